@@ -1,0 +1,44 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** Each layer may import only from the layers after it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'contexts',
+  'services',
+  'theme',
+  'utils',
+  'constants',
+  'types',
+];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((higherLayer) => `./src/${higherLayer}`),
+}));
+
+const releaseZone = {
+  target: ['./src', './App.tsx', './index.ts'],
+  from: ['./dev', './test', './e2e', './bench', './scripts'],
+};
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
+  expoConfig,
+  {
+    rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }] },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);
