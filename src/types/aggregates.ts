@@ -1,0 +1,56 @@
+import type { Category, Occurrence, Preset, Problem, Timestamp } from './model';
+
+export interface Totals {
+  count: number;
+  minutes: number;
+}
+
+export interface CategoryLabel {
+  categoryName: string;
+  categoryColor: string;
+}
+
+export interface ProblemSummary extends Problem, CategoryLabel, Totals {
+  titleKey: string;
+  recentCount: number;
+  /** The four `last` fields are null when the problem has no occurrence or no solution. */
+  lastOccurredAt: Timestamp | null;
+  lastMinutes: number | null;
+  lastSeverity: number | null;
+  lastSolvedAt: Timestamp | null;
+}
+
+export interface LabeledOccurrence extends Occurrence {
+  problemTitle: string;
+  categoryColor: string;
+}
+
+export interface LabeledPreset extends Preset {
+  problemTitle: string;
+  categoryColor: string;
+}
+
+export interface CategoryUsage extends Category {
+  problemCount: number;
+  occurrenceCount: number;
+}
+
+export interface ProblemTotals extends Totals {
+  problemId: string;
+}
+
+export interface CategoryTotals extends CategoryLabel, Totals {
+  categoryId: string;
+}
+
+/** The half-open interval `[start, end)`. */
+export interface TimeRange {
+  start: Timestamp;
+  end: Timestamp;
+}
+
+/** The earliest and the latest `occurredAt`, both inclusive. */
+export interface OccurrenceBounds {
+  first: Timestamp;
+  last: Timestamp;
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { MINUTES_RANGE, TEXT_LENGTHS, type Bounds } from '../../constants/limits';
+import type { CategoryReference } from '../../types/model';
+import { isLengthInRange, isStorableText, parseMinutes } from '../fieldRules';
+import { formatNumber } from '../formatNumber';
+import { countCodePoints } from '../text';
+
+/** Returns the message to show under a field, or null when its value is valid. */
+export type FindError<Value> = (value: Value) => string | null;
+
+/** Form schemas only validate. They never transform, so a field is never rewritten under the user. */
+export function createFieldSchema<Value>(findError?: FindError<Value>): z.ZodType<Value, Value> {
+  return z.custom<Value>().superRefine((value, context) => {
+    const message = findError?.(value);
+    if (message) context.addIssue({ code: 'custom', message });
+  });
+}
+
+export function findTextError(text: string, bounds: Bounds, emptyMessage = ''): string | null {
+  const trimmed = text.trim();
+  if (trimmed.length < bounds.min) return emptyMessage;
+  if (!isLengthInRange(trimmed, bounds)) {
+    const length = formatNumber(countCodePoints(trimmed));
+    return `Use ${formatNumber(bounds.max)} characters or fewer. This has ${length}.`;
+  }
+  return isStorableText(trimmed) ? null : 'This has a character that can’t be saved. Retype it.';
+}
+
+export function createTextFieldSchema(
+  bounds: Bounds,
+  emptyMessage?: string,
+): z.ZodType<string, string> {
+  return createFieldSchema((text: string) => findTextError(text, bounds, emptyMessage));
+}
+
+export function findTitleError(title: string): string | null {
+  return findTextError(title, TEXT_LENGTHS.problemTitle, 'Enter what got in the way.');
+}
+
+export function findCategoryNameError(name: string): string | null {
+  return findTextError(name, TEXT_LENGTHS.categoryName, 'Enter a name for the category.');
+}
+
+export function findCategoryError(category: CategoryReference | null): string | null {
+  if (!category) return 'Choose a category.';
+  return 'name' in category ? findCategoryNameError(category.name) : null;
+}
+
+export function findMinutesError(text: string): string | null {
+  if (parseMinutes(text) !== null) return null;
+  return `Enter ${MINUTES_RANGE.min} to ${formatNumber(MINUTES_RANGE.max)} minutes.`;
+}
