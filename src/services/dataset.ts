@@ -1,0 +1,33 @@
+import type { Dataset } from '../types/model';
+import type { DataContext } from '../types/repository';
+
+const INSERT_BATCH_SIZE = 1000;
+
+/** Call `repository.compact()` afterwards to remove the deleted text from the database's log. */
+export function deleteAllData(context: Pick<DataContext, 'repository'>): Promise<void> {
+  return context.repository.write(async (transaction) => {
+    await transaction.deleteDataset();
+    await transaction.deleteQuarantinedRows();
+  });
+}
+
+/** Replaces every record. Quarantined rows are kept, because no backup contains them. */
+export function replaceDataset(
+  context: Pick<DataContext, 'repository'>,
+  dataset: Dataset,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const { categories, problems, occurrences, solutions, presets } = dataset;
+  return context.repository.write(async (transaction) => {
+    await transaction.deleteDataset();
+    await transaction.insertCategories(categories);
+    await transaction.insertProblems(problems);
+    await transaction.insertSolutions(solutions);
+    await transaction.insertPresets(presets);
+    for (let start = 0; start < occurrences.length; start += INSERT_BATCH_SIZE) {
+      const end = Math.min(start + INSERT_BATCH_SIZE, occurrences.length);
+      await transaction.insertOccurrences(occurrences.slice(start, end));
+      onProgress?.(end / occurrences.length);
+    }
+  });
+}

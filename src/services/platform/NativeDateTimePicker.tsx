@@ -1,0 +1,69 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { DateTimePickerProps } from '../../types/services';
+import { combineDateAndTime } from '../../utils/forms/timeChoice';
+
+const MINIMUM_DATE = new Date(2000, 0, 1);
+
+type AndroidWeekday = Parameters<typeof DateTimePickerAndroid.open>[0]['firstDayOfWeek'];
+
+function IosPicker({
+  value,
+  maximumDate,
+  colorScheme,
+  onChange,
+}: DateTimePickerProps): ReactElement {
+  return (
+    <DateTimePicker
+      mode="datetime"
+      display="spinner"
+      value={value}
+      minimumDate={MINIMUM_DATE}
+      maximumDate={maximumDate}
+      themeVariant={colorScheme}
+      onValueChange={(_event, date) => onChange(date)}
+    />
+  );
+}
+
+/** Android has no combined picker, so a date dialog is followed by a time dialog. */
+function AndroidPicker(props: DateTimePickerProps): null {
+  const { value, maximumDate, calendar, onChange, onClose } = props;
+
+  function openTimeDialog(date: Date): void {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value,
+      is24Hour: calendar.uses24HourClock,
+      onValueChange: (_event, time) => {
+        onChange(combineDateAndTime(date, time));
+        onClose();
+      },
+      onDismiss: onClose,
+      onError: onClose,
+    });
+  }
+
+  const openDateDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value,
+      minimumDate: MINIMUM_DATE,
+      maximumDate,
+      firstDayOfWeek: calendar.firstWeekday as AndroidWeekday,
+      onValueChange: (_event, date) => openTimeDialog(date),
+      onDismiss: onClose,
+      onError: onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDateDialog();
+  }, []);
+
+  return null;
+}
+
+export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
+
+import type { AppServices } from '../../types/services';
+import { openSqliteRepository } from '../sqlite/openSqliteRepository';
+import { backupFiles } from './backupFiles';
+import { playTapHaptic } from './haptics';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+
+const DATABASE_NAME = 'unsnag.db';
+
+export const phoneServices: AppServices = {
+  openRepository: async () => openSqliteRepository(await openDatabaseAsync(DATABASE_NAME)),
+  preferenceStorage: AsyncStorage,
+  backupFiles,
+  DateTimePicker: NativeDateTimePicker,
+  createId: randomUUID,
+  playTapHaptic,
+  applyNativeTheme: (theme) =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+};

@@ -1,0 +1,35 @@
+import type { Timestamp } from '../../types/model';
+import type { Reader } from '../../types/repository';
+import {
+  compareWindows,
+  selectDefaultWindow,
+  type Comparison,
+  type WindowDays,
+} from '../../utils/comparison';
+import { addExactDays, createExactDayRanges } from '../../utils/timeRanges';
+
+export interface ProblemComparison extends Comparison {
+  /** The first occurrence, when it is later than the start of the before window. */
+  loggingBeganAt: Timestamp | null;
+}
+
+/** Compares the windows around the latest solution. Returns null when there is no solution. */
+export async function loadComparison(
+  reader: Reader,
+  now: Date,
+  problemId: string,
+  selectedWindowDays?: WindowDays,
+): Promise<ProblemComparison | null> {
+  const [solution] = await reader.listSolutions(problemId);
+  if (!solution) return null;
+  const anchor = solution.solvedAt;
+  const windowDays = selectedWindowDays ?? selectDefaultWindow(anchor, now);
+  const start = addExactDays(anchor, -windowDays);
+  const days = createExactDayRanges(start, 2 * windowDays);
+  const dailyTotals = await reader.sumByRange(days, problemId);
+  const bounds = await reader.findOccurrenceBounds(problemId);
+  return {
+    ...compareWindows({ anchor, now, windowDays, dailyTotals }),
+    loggingBeganAt: bounds && bounds.first > start ? bounds.first : null,
+  };
+}

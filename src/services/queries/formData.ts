@@ -1,0 +1,18 @@
+import type { Reader } from '../../types/repository';
+import type { EntryOptions } from '../../utils/forms/entryFields';
+import { requireRecord } from '../guards';
+import { loadProblemSummaries } from './problemList';
+
+export async function loadEntryOptions(
+  reader: Reader,
+  now: Date,
+  occurrenceId?: string,
+): Promise<EntryOptions> {
+  return {
+    problems: await loadProblemSummaries(reader, now),
+    categories: await reader.listCategories(),
+    occurrence: occurrenceId
+      ? requireRecord(await reader.findOccurrence(occurrenceId), 'occurrence', occurrenceId)
+      : undefined,
+  };
+}

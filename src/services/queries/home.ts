@@ -1,0 +1,30 @@
+import { LATEST_OCCURRENCE_COUNT } from '../../constants/logging';
+import type { LabeledOccurrence, LabeledPreset, Totals } from '../../types/aggregates';
+import type { Reader } from '../../types/repository';
+import { getLocalDayRange } from '../../utils/timeRanges';
+import { sumTotals } from '../../utils/totals';
+
+export interface HomePreset extends LabeledPreset {
+  /** Today's occurrences of the preset's problem. */
+  todayCount: number;
+}
+
+export interface HomeData {
+  today: Totals;
+  presets: HomePreset[];
+  latestOccurrences: LabeledOccurrence[];
+}
+
+export async function loadHome(reader: Reader, now: Date): Promise<HomeData> {
+  const todayByProblem = await reader.sumByProblem(getLocalDayRange(now));
+  const todayCounts = new Map(todayByProblem.map(({ problemId, count }) => [problemId, count]));
+  const presets = await reader.listPresets();
+  return {
+    today: sumTotals(todayByProblem),
+    presets: presets.map((preset) => ({
+      ...preset,
+      todayCount: todayCounts.get(preset.problemId) ?? 0,
+    })),
+    latestOccurrences: await reader.listLatestOccurrences(LATEST_OCCURRENCE_COUNT),
+  };
+}

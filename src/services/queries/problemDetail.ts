@@ -1,0 +1,38 @@
+import { LATEST_OCCURRENCE_COUNT } from '../../constants/logging';
+import type { ProblemSummary } from '../../types/aggregates';
+import type { Occurrence, Solution, Timestamp } from '../../types/model';
+import type { Reader } from '../../types/repository';
+import { addExactDays, getRecentSince } from '../../utils/timeRanges';
+import { estimateYearlyMinutes, PACE_WINDOW_DAYS } from '../../utils/yearlyPace';
+
+export interface ProblemDetail {
+  problem: ProblemSummary;
+  firstOccurredAt: Timestamp | null;
+  /** Null for a solved problem and for one with too little history. */
+  yearlyMinutes: number | null;
+  latestOccurrences: Occurrence[];
+  /** Latest first. */
+  solutions: Solution[];
+  presetCount: number;
+}
+
+export async function loadProblemDetail(
+  reader: Reader,
+  now: Date,
+  problemId: string,
+): Promise<ProblemDetail | null> {
+  const problem = await reader.findProblemSummary(problemId, getRecentSince(now));
+  if (!problem) return null;
+  const bounds = await reader.findOccurrenceBounds(problemId);
+  const paceTotals = await reader.sumProblem(problemId, addExactDays(now, -PACE_WINDOW_DAYS));
+  const presets = await reader.listPresets();
+  const hasPace = bounds !== null && problem.status === 'open';
+  return {
+    problem,
+    firstOccurredAt: bounds?.first ?? null,
+    yearlyMinutes: hasPace ? estimateYearlyMinutes(paceTotals, bounds.first, now) : null,
+    latestOccurrences: await reader.listProblemOccurrences(problemId, LATEST_OCCURRENCE_COUNT),
+    solutions: await reader.listSolutions(problemId),
+    presetCount: presets.filter((preset) => preset.problemId === problemId).length,
+  };
+}

@@ -1,0 +1,117 @@
+import type { OccurrenceBounds } from '../../types/aggregates';
+import type { AggregateReader } from '../../types/repository';
+import {
+  CATEGORY_COLUMNS,
+  CATEGORY_LABEL_COLUMNS,
+  NEWEST_FIRST,
+  PROBLEM_COLUMNS,
+  TABLE_NAMES,
+  TOTALS_COLUMNS,
+} from './columns';
+import { selectOptionalRow, selectRow, type SqlConnection } from './connection';
+
+const OWN_OCCURRENCES = 'FROM occurrences WHERE problem_id = problems.id';
+
+/** Takes `recentSince` as its parameter. Each subquery is a range scan of a covering index. */
+const SELECT_PROBLEM_SUMMARIES = `
+  SELECT ${PROBLEM_COLUMNS}, ${CATEGORY_LABEL_COLUMNS}, problems.title_key AS titleKey,
+    (SELECT count(*) ${OWN_OCCURRENCES}) AS count,
+    (SELECT coalesce(sum(minutes), 0) ${OWN_OCCURRENCES}) AS minutes,
+    (SELECT count(*) ${OWN_OCCURRENCES} AND occurred_at >= ?) AS recentCount,
+    latest.occurred_at AS lastOccurredAt,
+    latest.minutes AS lastMinutes,
+    latest.severity AS lastSeverity,
+    (SELECT max(solved_at) FROM solutions WHERE problem_id = problems.id) AS lastSolvedAt
+  FROM problems
+  CROSS JOIN categories ON categories.id = problems.category_id
+  LEFT JOIN occurrences AS latest
+    ON latest.rowid = (SELECT rowid ${OWN_OCCURRENCES} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
+
+const IN_RANGE = 'occurred_at >= ? AND occurred_at < ?';
+
+export function createAggregateReader(connection: SqlConnection): AggregateReader {
+  return {
+    listProblemSummaries: (recentSince) =>
+      connection.getAllAsync(`${SELECT_PROBLEM_SUMMARIES} ORDER BY problems.id`, [recentSince]),
+
+    findProblemSummary: (id, recentSince) =>
+      selectOptionalRow(connection, `${SELECT_PROBLEM_SUMMARIES} WHERE problems.id = ?`, [
+        recentSince,
+        id,
+      ]),
+
+    sumProblem: (problemId, since = '') =>
+      selectRow(
+        connection,
+        `SELECT ${TOTALS_COLUMNS} FROM occurrences WHERE problem_id = ? AND occurred_at >= ?`,
+        [problemId, since],
+      ),
+
+    sumByRange(ranges, problemId) {
+      const totals = `FROM occurrences
+        WHERE occurred_at >= bucket.value ->> 'start' AND occurred_at < bucket.value ->> 'end'
+        ${problemId ? 'AND problem_id = ?' : ''}`;
+      return connection.getAllAsync(
+        `SELECT (SELECT count(*) ${totals}) AS count,
+           (SELECT coalesce(sum(minutes), 0) ${totals}) AS minutes
+         FROM json_each(?) AS bucket ORDER BY bucket.key`,
+        [...(problemId ? [problemId, problemId] : []), JSON.stringify(ranges)],
+      );
+    },
+
+    // Without INDEXED BY, the planner scans the whole problem index to avoid sorting the groups.
+    sumByProblem: ({ start, end }) =>
+      connection.getAllAsync(
+        `SELECT problem_id AS problemId, ${TOTALS_COLUMNS}
+         FROM occurrences INDEXED BY occurrences_by_time
+         WHERE ${IN_RANGE} GROUP BY problem_id ORDER BY problem_id`,
+        [start, end],
+      ),
+
+    sumByCategory: ({ start, end }) =>
+      connection.getAllAsync(
+        `SELECT categories.id AS categoryId, ${CATEGORY_LABEL_COLUMNS}, count, minutes
+         FROM (
+           SELECT category_id, ${TOTALS_COLUMNS} FROM occurrences
+           WHERE ${IN_RANGE} GROUP BY category_id
+         ) CROSS JOIN categories ON categories.id = category_id
+         ORDER BY categories.id`,
+        [start, end],
+      ),
+
+    // min() and max() are index lookups only when each has its own SELECT.
+    findOccurrenceBounds(problemId) {
+      const source = `FROM occurrences ${problemId ? 'WHERE problem_id = ?' : ''}`;
+      return selectOptionalRow<OccurrenceBounds>(
+        connection,
+        `SELECT * FROM (SELECT min(occurred_at) AS first ${source}),
+           (SELECT max(occurred_at) AS last ${source})
+         WHERE first IS NOT NULL`,
+        problemId ? [problemId, problemId] : [],
+      );
+    },
+
+    listCategoryUsage: () =>
+      connection.getAllAsync(
+        `SELECT ${CATEGORY_COLUMNS},
+           (SELECT count(*) FROM problems WHERE category_id = categories.id) AS problemCount,
+           coalesce(usage.count, 0) AS occurrenceCount
+         FROM categories
+         LEFT JOIN (SELECT category_id, count(*) AS count FROM occurrences GROUP BY category_id)
+           AS usage ON usage.category_id = categories.id
+         ORDER BY categories.created_at, categories.id`,
+        [],
+      ),
+
+    countRecords() {
+      const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
+      return selectRow(connection, `SELECT ${counts.join(', ')}`);
+    },
+
+    async countQuarantinedRows() {
+      const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table})`);
+      const sql = `SELECT ${counts.join(' + ')} AS rowCount`;
+      return (await selectRow<{ rowCount: number }>(connection, sql)).rowCount;
+    },
+  };
+}

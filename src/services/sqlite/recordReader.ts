@@ -1,0 +1,112 @@
+import type { RecordReader } from '../../types/repository';
+import {
+  CATEGORY_COLOR,
+  CATEGORY_COLUMNS,
+  NEWEST_FIRST,
+  OCCURRENCE_COLUMNS,
+  PRESET_COLUMNS,
+  PROBLEM_COLUMNS,
+  SOLUTION_COLUMNS,
+  type TableName,
+} from './columns';
+import { selectOptionalRow, type SqlConnection, type SqlValue } from './connection';
+
+const LABEL_COLUMNS = `problems.title AS problemTitle, ${CATEGORY_COLOR} AS categoryColor`;
+
+export function createRecordReader(connection: SqlConnection): RecordReader {
+  async function selectProblemIds(condition: string, parameters: SqlValue[]): Promise<string[]> {
+    const sql = `SELECT id FROM problems WHERE ${condition} ORDER BY id`;
+    const rows = await connection.getAllAsync<{ id: string }>(sql, parameters);
+    return rows.map((row) => row.id);
+  }
+
+  function selectTable<Row>(table: TableName, columns: string): Promise<Row[]> {
+    return connection.getAllAsync(`SELECT ${columns} FROM ${table} ORDER BY id`, []);
+  }
+
+  return {
+    listCategories: () =>
+      connection.getAllAsync(
+        `SELECT ${CATEGORY_COLUMNS} FROM categories ORDER BY created_at, id`,
+        [],
+      ),
+
+    findProblem: (id) =>
+      selectOptionalRow(connection, `SELECT ${PROBLEM_COLUMNS} FROM problems WHERE id = ?`, [id]),
+
+    findOccurrence: (id) =>
+      selectOptionalRow(connection, `SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE id = ?`, [
+        id,
+      ]),
+
+    // CROSS JOIN fixes the join order, so that the time index is read backwards without a sort.
+    listLatestOccurrences: (limit) =>
+      connection.getAllAsync(
+        `SELECT ${OCCURRENCE_COLUMNS}, ${LABEL_COLUMNS} FROM occurrences
+         CROSS JOIN problems ON problems.id = occurrences.problem_id
+         CROSS JOIN categories ON categories.id = occurrences.category_id
+         ORDER BY ${NEWEST_FIRST} LIMIT ?`,
+        [limit],
+      ),
+
+    listProblemOccurrences: (problemId, limit, cursor) =>
+      connection.getAllAsync(
+        `SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE problem_id = ?
+         ${cursor ? 'AND (occurred_at, created_at, id) < (?, ?, ?)' : ''}
+         ORDER BY ${NEWEST_FIRST} LIMIT ?`,
+        [problemId, ...(cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : []), limit],
+      ),
+
+    async findLatestContext(problemId, excludedKeys) {
+      const row = await selectOptionalRow<{ context: string }>(
+        connection,
+        `SELECT context FROM occurrences
+         WHERE problem_id = ? AND context <> ''
+           AND context_key NOT IN (SELECT value FROM json_each(?))
+         ORDER BY ${NEWEST_FIRST} LIMIT 1`,
+        [problemId, JSON.stringify(excludedKeys)],
+      );
+      return row?.context ?? null;
+    },
+
+    listSolutions: (problemId) =>
+      connection.getAllAsync(
+        `SELECT ${SOLUTION_COLUMNS} FROM solutions WHERE problem_id = ?
+         ORDER BY solved_at DESC, id DESC`,
+        [problemId],
+      ),
+
+    listPresets: () =>
+      connection.getAllAsync(
+        `SELECT ${PRESET_COLUMNS}, ${LABEL_COLUMNS} FROM presets
+         CROSS JOIN problems ON problems.id = presets.problem_id
+         CROSS JOIN categories ON categories.id = problems.category_id
+         ORDER BY presets.sort_order, presets.id`,
+        [],
+      ),
+
+    listProblemIdsByTitleKey: (titleKey) => selectProblemIds('title_key = ?', [titleKey]),
+
+    // instr() has no wildcard characters, unlike LIKE.
+    searchProblemIds: (key) =>
+      selectProblemIds(
+        `instr(title_key, ?)
+         OR id IN (SELECT problem_id FROM occurrences WHERE instr(context_key, ?))`,
+        [key, key],
+      ),
+
+    listProblemIdsInCategory: (categoryId) =>
+      selectProblemIds(
+        'category_id = ? OR id IN (SELECT problem_id FROM occurrences WHERE category_id = ?)',
+        [categoryId, categoryId],
+      ),
+
+    exportDataset: async () => ({
+      categories: await selectTable('categories', CATEGORY_COLUMNS),
+      problems: await selectTable('problems', PROBLEM_COLUMNS),
+      occurrences: await selectTable('occurrences', OCCURRENCE_COLUMNS),
+      solutions: await selectTable('solutions', SOLUTION_COLUMNS),
+      presets: await selectTable('presets', PRESET_COLUMNS),
+    }),
+  };
+}
