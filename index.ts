@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { phoneServices } from './src/services/platform/phoneServices';
+
+registerRootComponent(() => createElement(App, { services: phoneServices }));

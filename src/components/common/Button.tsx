@@ -1,0 +1,68 @@
+import { Button as GluestackButton } from '@gluestack-ui/themed';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeProvider';
+import type { ColorName } from '../../theme/colors';
+import { PRESSED_OPACITY, radius, sizes, spacing } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const VARIANTS = {
+  primary: { fill: 'primary', text: 'onPrimary' },
+  secondary: { fill: 'primarySubtle', text: 'primary' },
+  danger: { fill: 'danger', text: 'onPrimary' },
+  dangerSubtle: { fill: 'dangerSubtle', text: 'danger' },
+  plain: { fill: null, text: 'textSecondary' },
+} satisfies Record<string, { fill: ColorName | null; text: ColorName }>;
+
+export type ButtonVariant = keyof typeof VARIANTS;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps): ReactElement {
+  const { label, onPress, variant = 'primary', icon, accessibilityLabel, style } = props;
+  const { colors } = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
+  const { fill, text } = VARIANTS[variant];
+  return (
+    <GluestackButton
+      aria-label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        styles.button,
+        fill && { backgroundColor: colors[fill] },
+        isPressed && styles.pressed,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} color={text} />}
+      <AppText variant={fill ? 'bodyStrong' : 'body'} color={text} isCentered>
+        {label}
+      </AppText>
+    </GluestackButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});

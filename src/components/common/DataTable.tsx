@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type TextStyle } from 'react-native';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useLayoutMode } from '../../hooks/useLayoutMode';
+import type { ColorName } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/metrics';
+import { AppText, Caption } from './AppText';
+
+export interface TableColumn {
+  heading: string;
+  /** Width relative to the label column. */
+  weight: number;
+}
+
+export interface TableRow {
+  label: string;
+  /** A cell with a color is emphasized. */
+  cells: { text: string; color?: ColorName }[];
+}
+
+interface DataTableProps {
+  columns: TableColumn[];
+  rows: TableRow[];
+}
+
+function describeRow(row: TableRow, columns: TableColumn[]): string {
+  const cells = row.cells.map((cell, index) => `${columns[index]?.heading} ${cell.text}`);
+  return `${row.label}: ${cells.join(', ')}`;
+}
+
+/** With very large text, each cell gets a line of its own. */
+export function DataTable({ columns, rows }: DataTableProps): ReactElement {
+  const styles = useStyles();
+  const { isStacked } = useLayoutMode();
+  const getCellStyle = (index: number): StyleProp<TextStyle> =>
+    !isStacked && [styles.cell, { flex: columns[index]?.weight }];
+
+  return (
+    <View>
+      {!isStacked && (
+        <View aria-hidden style={[styles.row, styles.heading]}>
+          <View style={styles.label} />
+          {columns.map(({ heading }, index) => (
+            <Caption key={heading} style={getCellStyle(index)}>
+              {heading}
+            </Caption>
+          ))}
+        </View>
+      )}
+      {rows.map((row) => (
+        <View
+          key={row.label}
+          accessible
+          role="group"
+          aria-label={describeRow(row, columns)}
+          style={[styles.body, !isStacked && styles.row]}
+        >
+          <AppText variant={isStacked ? 'labelStrong' : 'label'} style={!isStacked && styles.label}>
+            {row.label}
+          </AppText>
+          {row.cells.map(({ text, color }, index) => (
+            <AppText
+              key={columns[index]?.heading}
+              variant={color ? 'labelStrong' : 'label'}
+              color={color}
+              style={getCellStyle(index)}
+            >
+              {isStacked ? `${columns[index]?.heading}: ${text}` : text}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  heading: { paddingBottom: spacing.sm },
+  body: {
+    paddingVertical: spacing.md - spacing.xxs,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+  label: { flex: 1 },
+  cell: { textAlign: 'right' },
+}));

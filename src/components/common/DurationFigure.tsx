@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme/metrics';
+import { formatDuration, splitDuration } from '../../utils/formatNumber';
+import { AppText, Caption } from './AppText';
+import { CardHeading } from './Card';
+import { Column, Row } from './Layout';
+
+interface DurationFigureProps {
+  label: string;
+  minutes: number;
+  caption?: string;
+}
+
+/** The headline of a card: a small label over one large duration. */
+export function DurationFigure({ label, minutes, caption }: DurationFigureProps): ReactElement {
+  return (
+    <Column gap="xxs">
+      <CardHeading icon="hourglass-outline" label={label} />
+      <Row
+        wrap
+        accessible
+        role="img"
+        aria-label={`${label}: ${formatDuration(minutes)}`}
+        style={styles.figure}
+      >
+        {splitDuration(minutes).map(({ value, unit }) => (
+          <Row key={unit} gap="xs" style={styles.part}>
+            <AppText variant="figure">{value}</AppText>
+            <AppText color="textSecondary">{unit}</AppText>
+          </Row>
+        ))}
+      </Row>
+      {caption ? <Caption isCentered>{caption}</Caption> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { justifyContent: 'center', rowGap: 0, columnGap: spacing.sm },
+  part: { alignItems: 'baseline' },
+});

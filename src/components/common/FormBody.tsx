@@ -1,0 +1,65 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
+import { sizes, spacing } from '../../theme/metrics';
+import { Button } from './Button';
+
+interface FormBodyProps {
+  submitCount: number;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+/** The content of a full-screen form: scrolling fields over a Save button that follows the keyboard. */
+export function FormBody({ submitCount, onSave, children }: FormBodyProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(sizes.control);
+  const { scrollRef, contentRef, invalidFields } =
+    useErrorScroll<KeyboardAwareScrollViewRef>(submitCount);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + spacing.xl}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
+      </KeyboardAwareScrollView>
+      {/* The keyboard covers the home bar, so the bottom inset is given back while it is open. */}
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <View
+          style={[styles.footer, { marginBottom: insets.bottom }]}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <Button label="Save" onPress={onSave} />
+        </View>
+      </KeyboardStickyView>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  content: {
+    gap: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xl,
+  },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

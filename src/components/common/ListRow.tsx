@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLayoutMode } from '../../hooks/useLayoutMode';
+import type { ColorName } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/metrics';
+import type { TextVariant } from '../../theme/typography';
+import { AppText, Caption } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'aria-label' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
+  title: ReactNode;
+  onPress: () => void;
+  titleVariant?: TextVariant;
+  titleColor?: ColorName;
+  caption?: string;
+  leading?: ReactNode;
+  /** Beside the text, or under it when text is very large. */
+  value?: ReactNode;
+  hasChevron?: boolean;
+  /** A separate control at the end of the row. */
+  action?: ReactNode;
+}
+
+const MAX_LINE_COUNT = 3;
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const {
+    title,
+    titleVariant,
+    titleColor,
+    caption,
+    leading,
+    value,
+    hasChevron,
+    action,
+    onPress,
+    ...accessibilityProps
+  } = props;
+  const { isStacked } = useLayoutMode();
+  const numberOfLines = isStacked ? undefined : MAX_LINE_COUNT;
+  return (
+    <Row gap="xs">
+      <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.content}>
+        {leading}
+        <Column fill>
+          <AppText variant={titleVariant} color={titleColor}>
+            {title}
+          </AppText>
+          {caption ? <Caption numberOfLines={numberOfLines}>{caption}</Caption> : null}
+          {isStacked && value ? <Row>{value}</Row> : null}
+        </Column>
+        {!isStacked && value}
+        {hasChevron && <Icon name="chevron-forward" />}
+      </Touchable>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md - spacing.xxs,
+  },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+import { useContentPadding } from '../../hooks/useContentPadding';
+import { spacing } from '../../theme/metrics';
+
+interface ScrollContentProps extends ScrollViewProps {
+  extraBottomPadding?: number;
+}
+
+export function ScrollContent({ extraBottomPadding, ...props }: ScrollContentProps): ReactElement {
+  const padding = useContentPadding(extraBottomPadding);
+  return <ScrollView {...props} contentContainerStyle={[styles.content, padding]} />;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

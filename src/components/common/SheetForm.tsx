@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
+import { spacing } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { Button, type ButtonVariant } from './Button';
+
+interface SheetFormProps {
+  description?: string;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  submitCount: number;
+  onSubmit: () => void;
+  children?: ReactNode;
+}
+
+/** The content of a `Sheet`: fields that scroll when space is short, over a fixed button. */
+export function SheetForm(props: SheetFormProps): ReactElement {
+  const { description, submitLabel, submitVariant, submitCount, onSubmit, children } = props;
+  const { scrollRef, contentRef, invalidFields } = useErrorScroll<ScrollView>(submitCount);
+  return (
+    <>
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          {description ? (
+            <AppText variant="label" color="textSecondary" isCentered>
+              {description}
+            </AppText>
+          ) : null}
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
+      </ScrollView>
+      <Button
+        label={submitLabel}
+        variant={submitVariant}
+        onPress={onSubmit}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  button: { marginHorizontal: spacing.gutter, marginVertical: spacing.md },
+});

@@ -1,0 +1,96 @@
+import { Input, InputField, Textarea, TextareaInput } from '@gluestack-ui/themed';
+import { useState, type ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeProvider';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import { textStyles } from '../../theme/typography';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+export interface TextFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'onSubmitEditing' | 'multiline'
+> {
+  /** The accessible name. */
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+  isInvalid?: boolean;
+  /** Adds a search icon and a button that clears the text. */
+  isSearch?: boolean;
+}
+
+const TEXTAREA_MIN_HEIGHT = 88;
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, value, onChange, isInvalid, isSearch, multiline, ...inputProps } = props;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const frameStyle = [styles.frame, isFocused && styles.focused, isInvalid && styles.invalid];
+  const sharedProps = {
+    ...inputProps,
+    'aria-label': label,
+    value,
+    onChangeText: onChange,
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+    placeholderTextColor: colors.textSecondary,
+    cursorColor: colors.primary,
+  };
+
+  if (multiline) {
+    return (
+      <Textarea isInvalid={isInvalid} style={frameStyle}>
+        <TextareaInput {...sharedProps} multiline style={[styles.input, styles.multiline]} />
+      </Textarea>
+    );
+  }
+  return (
+    <Input isInvalid={isInvalid} style={[frameStyle, isSearch && styles.search]}>
+      {isSearch && <Icon name="search" />}
+      <InputField {...sharedProps} returnKeyType="done" style={styles.input} />
+      {isSearch && value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear text"
+          variant="small"
+          color="textSecondary"
+          onPress={() => onChange('')}
+        />
+      )}
+    </Input>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md + spacing.xxs,
+    borderRadius: radius.field,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  search: { paddingRight: spacing.xxs },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  // No lineHeight: on iOS it shifts the text of a single-line input off center.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2 * sizes.border,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.body.fontSize,
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: TEXTAREA_MIN_HEIGHT, textAlignVertical: 'top' },
+}));

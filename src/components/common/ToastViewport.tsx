@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import Animated from 'react-native-reanimated';
+
+import { useCurrentToast, type Toast } from '../../contexts/ToastProvider';
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useEntryAnimation } from '../../hooks/useMotion';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import { AppText, Caption } from './AppText';
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { TextButton } from './TextButton';
+
+export type ToastPosition = { top: number } | { bottom: number };
+
+interface ToastCardProps {
+  toast: Toast;
+  position: ToastPosition;
+}
+
+function ToastCard({ toast, position }: ToastCardProps): ReactElement {
+  const styles = useStyles();
+  const entryAnimation = useEntryAnimation('top' in position ? -spacing.sm : spacing.sm);
+  const isError = toast.tone === 'error';
+  return (
+    <Animated.View role="status" style={[styles.toast, position, entryAnimation]}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        size="lg"
+        color={isError ? 'toastDanger' : 'onToast'}
+      />
+      <Column fill>
+        <AppText variant="labelStrong" color="onToast" numberOfLines={3}>
+          {toast.title}
+        </AppText>
+        {toast.detail ? <Caption color="onToastSecondary">{toast.detail}</Caption> : null}
+      </Column>
+      {toast.action && <TextButton {...toast.action} variant="bodyStrong" color="toastAction" />}
+    </Animated.View>
+  );
+}
+
+/** Draws the current toast while its route has focus, so that it is always on the topmost screen. */
+export function ToastViewport({ position }: { position: ToastPosition }): ReactElement | null {
+  const toast = useCurrentToast();
+  const isFocused = useIsFocused();
+  // A confirmation belongs to the screen that caused it. At the top it would hide a form's header.
+  const isVisible = toast && isFocused && ('bottom' in position || toast.tone === 'error');
+  return isVisible ? <ToastCard toast={toast} position={position} /> : null;
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    minHeight: sizes.toast,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+
+import { useContentPadding } from '../../hooks/useContentPadding';
+import { spacing } from '../../theme/metrics';
+import { CardSegment } from './Card';
+
+interface VirtualCardListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
+> {
+  items: Item[];
+  renderRow: (item: Item, index: number) => ReactElement;
+}
+
+const INITIAL_ROW_COUNT = 8;
+/** In viewport heights, including the visible one. */
+const RENDER_WINDOW_SIZE = 5;
+
+/** A screen's scrolling content when it is one card of any number of rows. */
+export function VirtualCardList<Item extends { id: string }>({
+  items,
+  renderRow,
+  ...listProps
+}: VirtualCardListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      {...listProps}
+      data={items}
+      renderItem={({ item, index }) => (
+        <CardSegment index={index} count={items.length}>
+          {renderRow(item, index)}
+        </CardSegment>
+      )}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={RENDER_WINDOW_SIZE}
+      contentContainerStyle={useContentPadding()}
+      ListHeaderComponentStyle={styles.header}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: spacing.md },
+});

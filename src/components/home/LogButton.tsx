@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { createStylesHook } from '../../hooks/createStylesHook';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { radius, sizes, spacing } from '../../theme/metrics';
+import { Button } from '../common/Button';
+
+export function LogButton(): ReactElement {
+  const styles = useStyles();
+  const navigation = useRootNavigation();
+  return (
+    <Button
+      label="Log"
+      accessibilityLabel="Log event"
+      icon="add"
+      onPress={() => navigation.navigate('LogEvent')}
+      style={styles.button}
+    />
+  );
+}
+
+const useStyles = createStylesHook(({ shadows }) => ({
+  button: {
+    position: 'absolute',
+    alignSelf: 'center',
+    bottom: spacing.lg,
+    minHeight: sizes.floatingButton,
+    paddingHorizontal: spacing.xl + spacing.md,
+    paddingVertical: 0,
+    borderRadius: radius.round,
+    boxShadow: shadows.floating,
+  },
+}));

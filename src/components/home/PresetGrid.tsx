@@ -1,0 +1,51 @@
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { HomePreset } from '../../services/queries/home';
+import { spacing } from '../../theme/metrics';
+import { Section } from '../common/Section';
+import { PresetTile } from './PresetTile';
+
+interface PresetGridProps {
+  presets: HomePreset[];
+  onLog: (preset: HomePreset) => void;
+}
+
+const CELL_PADDING = spacing.md / 2;
+
+export function PresetGrid({ presets, onLog }: PresetGridProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { isNarrow } = useLayoutMode();
+  const openPrefilledForm = useCallback(
+    ({ problemId, minutes, severity, context }: HomePreset) =>
+      navigation.navigate('LogEvent', { template: { problemId, minutes, severity, context } }),
+    [navigation],
+  );
+
+  return (
+    <Section
+      title="Presets"
+      action={{
+        label: 'Edit',
+        accessibilityLabel: 'Edit presets',
+        onPress: () => navigation.navigate('Presets'),
+      }}
+    >
+      <View style={styles.grid}>
+        {presets.map((preset) => (
+          <View key={preset.id} style={[styles.cell, isNarrow && styles.fullCell]}>
+            <PresetTile preset={preset} onLog={onLog} onPrefill={openPrefilledForm} />
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { width: '50%', padding: CELL_PADDING },
+  fullCell: { width: '100%' },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { useOccurrenceForm } from '../../hooks/forms/useOccurrenceForm';
+import type { OccurrenceTemplate } from '../../types/navigation';
+import type { EntryOptions } from '../../utils/forms/entryFields';
+import { Button } from '../common/Button';
+import { ControlledTextField } from '../common/ControlledTextField';
+import { FormBody } from '../common/FormBody';
+import { CategoryField } from './CategoryField';
+import { ContextField } from './ContextField';
+import { MinutesField } from './MinutesField';
+import { ProblemField } from './ProblemField';
+import { SeverityField } from './SeverityField';
+import { TimeField } from './TimeField';
+
+interface OccurrenceFormProps {
+  options: EntryOptions;
+  template?: OccurrenceTemplate;
+}
+
+export function OccurrenceForm({ options, template }: OccurrenceFormProps): ReactElement {
+  const { form, entry, handleSave, handleDelete } = useOccurrenceForm(options, template);
+  const { control } = form;
+  const { occurrence, categories } = options;
+  return (
+    <FormBody submitCount={form.formState.submitCount} onSave={handleSave}>
+      <ProblemField entry={entry} />
+      <MinutesField entry={entry} />
+      <SeverityField entry={entry} />
+      <CategoryField
+        control={control}
+        name="category"
+        categories={categories}
+        fallback={entry.defaults.category}
+      />
+      <TimeField
+        control={control}
+        name="time"
+        title="When"
+        shortcuts={['now', 'hourAgo', 'yesterday']}
+      />
+      <ContextField entry={entry} />
+      <ControlledTextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Optional"
+        multiline
+      />
+      {occurrence && (
+        <Button
+          label="Delete event"
+          icon="trash-outline"
+          variant="dangerSubtle"
+          onPress={() => handleDelete(occurrence.id)}
+        />
+      )}
+    </FormBody>
+  );
+}

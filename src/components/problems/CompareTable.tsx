@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../../theme/colors';
+import type { Comparison, MetricChange } from '../../utils/comparison';
+import { getVerdict, isTooEarly, type Verdict } from '../../utils/comparisonText';
+import { formatChangePercent, formatDuration, formatNumber } from '../../utils/formatNumber';
+import { DataTable, type TableRow } from '../common/DataTable';
+
+export const VERDICT_COLORS: Record<Verdict, ColorName> = {
+  better: 'primary',
+  worse: 'danger',
+  neutral: 'textSecondary',
+};
+
+const COLUMNS = [
+  { heading: 'Before', weight: 1.2 },
+  { heading: 'After', weight: 1.2 },
+  { heading: 'Change', weight: 0.9 },
+];
+
+function formatAverage(minutes: number | null): string {
+  return minutes === null ? '—' : formatDuration(minutes);
+}
+
+export function CompareTable({ comparison }: { comparison: Comparison }): ReactElement {
+  const { count, minutes, average, isComplete } = comparison;
+
+  function createRow(
+    label: string,
+    before: string,
+    after: string,
+    { changePercent }: MetricChange<unknown>,
+  ): TableRow {
+    const verdict = isTooEarly(comparison) ? 'neutral' : getVerdict(changePercent);
+    const change = { text: formatChangePercent(changePercent), color: VERDICT_COLORS[verdict] };
+    return { label, cells: [{ text: before }, { text: after }, change] };
+  }
+
+  const beforeCount = isComplete ? formatNumber(count.before) : count.before.toFixed(1);
+  return (
+    <DataTable
+      columns={COLUMNS}
+      rows={[
+        createRow('Events', beforeCount, formatNumber(count.after), count),
+        createRow(
+          'Time lost',
+          formatDuration(minutes.before),
+          formatDuration(minutes.after),
+          minutes,
+        ),
+        createRow('Average', formatAverage(average.before), formatAverage(average.after), average),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { useProblemActions } from '../../hooks/useProblemActions';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { ProblemDetail } from '../../services/queries/problemDetail';
+import { formatNumber } from '../../utils/formatNumber';
+import { Caption } from '../common/AppText';
+import type { ButtonProps } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Card, CardList } from '../common/Card';
+import { Section } from '../common/Section';
+import { CompareCard } from './CompareCard';
+import { OccurrenceRow } from './OccurrenceRow';
+import { ProblemOverview } from './ProblemOverview';
+import { SolutionHistory } from './SolutionHistory';
+
+export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): ReactElement {
+  const { navigate } = useRootNavigation();
+  const { handleLogAgain, handleReopen } = useProblemActions(detail);
+  const { problem, latestOccurrences, solutions } = detail;
+  const params = { problemId: problem.id };
+
+  const logButton: ButtonProps = {
+    label: 'Log again',
+    icon: 'repeat',
+    variant: 'secondary',
+    onPress: handleLogAgain,
+  };
+  const statusButton: ButtonProps =
+    problem.status === 'open'
+      ? { label: 'Mark solved', icon: 'checkmark', onPress: () => navigate('Solve', params) }
+      : {
+          label: 'Reopen',
+          icon: 'arrow-undo-outline',
+          variant: 'secondary',
+          onPress: handleReopen,
+        };
+  const showAllAction = {
+    label: `Show all ${formatNumber(problem.count)}`,
+    onPress: () => navigate('ProblemOccurrences', params),
+  };
+
+  return (
+    <>
+      <ProblemOverview detail={detail} />
+      <ButtonRow buttons={[logButton, statusButton]} />
+      <Section
+        title="Events"
+        action={problem.count > latestOccurrences.length ? showAllAction : undefined}
+      >
+        {latestOccurrences.length === 0 ? (
+          <Card>
+            <Caption isCentered>No events yet. Log one the next time it happens.</Caption>
+          </Card>
+        ) : (
+          <CardList>
+            {latestOccurrences.map((occurrence) => (
+              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
+            ))}
+          </CardList>
+        )}
+      </Section>
+      {solutions[0] && (
+        <>
+          <SolutionHistory solutions={solutions} />
+          <CompareCard key={solutions[0].id} problemId={problem.id} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useToast } from '../../contexts/ToastProvider';
+import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { addCategory, editCategory, type CategoryInput } from '../../services/categories';
+import type { Category } from '../../types/model';
+import { getNextCategoryColor } from '../../utils/categoryColor';
+import { createFieldSchema, findCategoryNameError } from '../../utils/forms/fieldSchemas';
+import { findByName } from '../../utils/text';
+import { ControlledTextField } from '../common/ControlledTextField';
+import { FormField } from '../common/FormField';
+import { SheetForm } from '../common/SheetForm';
+import { ColorPicker } from './ColorPicker';
+
+interface CategoryFormProps {
+  /** The category being edited. */
+  category: Category | undefined;
+  otherCategories: Category[];
+}
+
+function createSchema(otherCategories: Category[]): z.ZodType<CategoryInput, CategoryInput> {
+  return z.object({
+    name: createFieldSchema((name: string) => {
+      const duplicate = findByName(otherCategories, name);
+      return duplicate
+        ? `You already have a category named “${duplicate.name}”.`
+        : findCategoryNameError(name);
+    }),
+    color: z.string(),
+  });
+}
+
+export function CategoryForm({ category, otherCategories }: CategoryFormProps): ReactElement {
+  const { showToast } = useToast();
+  const performWrite = useWrite();
+  const { control, formState, submit } = useValidatedForm(createSchema(otherCategories), {
+    name: category?.name ?? '',
+    color: category?.color ?? getNextCategoryColor(otherCategories),
+  });
+
+  function saveCategory(input: CategoryInput): Promise<boolean> {
+    return performWrite(async (context) => {
+      await (category ? editCategory(context, category.id, input) : addCategory(context, input));
+      showToast({ title: 'Category saved' });
+    });
+  }
+
+  return (
+    <SheetForm
+      submitLabel="Save"
+      submitCount={formState.submitCount}
+      onSubmit={() => submit(saveCategory)}
+    >
+      <ControlledTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Office, Home, Commute…"
+        autoFocus={!category}
+      />
+      <FormField title="Color">
+        <Controller
+          control={control}
+          name="color"
+          render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+        />
+      </FormField>
+    </SheetForm>
+  );
+}

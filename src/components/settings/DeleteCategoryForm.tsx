@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { useToast } from '../../contexts/ToastProvider';
+import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { deleteCategory } from '../../services/categories';
+import type { CategoryUsage } from '../../types/aggregates';
+import type { Category, CategoryReference } from '../../types/model';
+import { formatCategoryUsage, isCategoryInUse } from '../../utils/categoryUsage';
+import { getDefaultCategory } from '../../utils/forms/entryFields';
+import { createFieldSchema, findCategoryError } from '../../utils/forms/fieldSchemas';
+import { findByName } from '../../utils/text';
+import { SheetForm } from '../common/SheetForm';
+import { CategoryField } from '../log/CategoryField';
+
+interface DeleteCategoryFormProps {
+  category: CategoryUsage;
+  otherCategories: Category[];
+}
+
+interface FormValues {
+  replacement: CategoryReference | null;
+}
+
+function findReplacementError(
+  replacement: CategoryReference | null,
+  category: CategoryUsage,
+): string | null {
+  if (!isCategoryInUse(category)) return null;
+  const hasSameName =
+    replacement && 'name' in replacement && findByName([category], replacement.name);
+  return hasSameName
+    ? 'That is the category you’re deleting. Use another name.'
+    : findCategoryError(replacement);
+}
+
+export function DeleteCategoryForm({
+  category,
+  otherCategories,
+}: DeleteCategoryFormProps): ReactElement {
+  const { showToast } = useToast();
+  const performWrite = useWrite();
+  const isInUse = isCategoryInUse(category);
+  const schema = z.object({
+    replacement: createFieldSchema((value: FormValues['replacement']) =>
+      findReplacementError(value, category),
+    ),
+  });
+  const { control, formState, submit } = useValidatedForm<FormValues>(schema, {
+    replacement: isInUse ? getDefaultCategory(otherCategories) : null,
+  });
+
+  function saveDeletion({ replacement }: FormValues): Promise<boolean> {
+    return performWrite(async (context) => {
+      await deleteCategory(context, category.id, replacement ?? undefined);
+      showToast({ title: 'Category deleted' });
+    }, 'Couldn’t delete');
+  }
+
+  return (
+    <SheetForm
+      description={
+        isInUse
+          ? `“${category.name}” has ${formatCategoryUsage(category)}. They move to the category you choose.`
+          : `“${category.name}” isn’t used by any problem or event.`
+      }
+      submitLabel={isInUse ? 'Move and delete' : 'Delete'}
+      submitVariant="danger"
+      submitCount={formState.submitCount}
+      onSubmit={() => submit(saveDeletion)}
+    >
+      {isInUse && (
+        <CategoryField
+          control={control}
+          name="replacement"
+          title="Move to"
+          categories={otherCategories}
+        />
+      )}
+    </SheetForm>
+  );
+}

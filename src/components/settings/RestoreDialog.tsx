@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useClock } from '../../contexts/ClockProvider';
+import { useTheme } from '../../contexts/ThemeProvider';
+import type { RestoreStep } from '../../hooks/useRestoreBackup';
+import type { Dataset } from '../../types/model';
+import { formatDateTime } from '../../utils/formatDate';
+import { formatNumber } from '../../utils/formatNumber';
+import { Button } from '../common/Button';
+import { DataTable } from '../common/DataTable';
+import { Dialog } from '../common/Dialog';
+import { Column } from '../common/Layout';
+import { ProportionBar } from '../common/ProportionBar';
+
+interface RestoreDialogProps {
+  step: RestoreStep;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+const COLUMNS = [
+  { heading: 'This phone', weight: 1 },
+  { heading: 'Backup', weight: 0.8 },
+];
+
+const TABLE_LABELS: [keyof Dataset, string][] = [
+  ['occurrences', 'Events'],
+  ['problems', 'Problems'],
+  ['solutions', 'Solutions'],
+  ['presets', 'Presets'],
+  ['categories', 'Categories'],
+];
+
+const PROGRESS_TITLES = { checking: 'Checking the backup…', restoring: 'Restoring…' };
+
+export function RestoreDialog({ step, onConfirm, onCancel }: RestoreDialogProps): ReactElement {
+  const { colors } = useTheme();
+  const clock = useClock();
+
+  if (step.kind !== 'confirming') {
+    const title = PROGRESS_TITLES[step.kind];
+    return (
+      <Dialog title={title} message="Keep Unsnag open until this finishes.">
+        <View
+          accessible
+          role="progressbar"
+          aria-label={title}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(100 * step.progress)}
+        >
+          <ProportionBar fraction={step.progress} color={colors.primary} />
+        </View>
+      </Dialog>
+    );
+  }
+
+  const { backup, currentCounts } = step;
+  const rows = TABLE_LABELS.map(([table, label]) => ({
+    label,
+    cells: [
+      { text: formatNumber(currentCounts[table]) },
+      { text: formatNumber(backup.dataset[table].length), color: 'textPrimary' as const },
+    ],
+  }));
+  return (
+    <Dialog
+      title="Restore this backup?"
+      message={`Saved: ${formatDateTime(backup.exportedAt, clock)}. It replaces what is on this phone, and that can’t be undone.`}
+      onDismiss={onCancel}
+    >
+      <DataTable columns={COLUMNS} rows={rows} />
+      <Column gap="sm">
+        <Button label="Replace my data" variant="danger" onPress={onConfirm} />
+        <Button label="Cancel" variant="plain" onPress={onCancel} />
+      </Column>
+    </Dialog>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeProvider';
+import { formatNumber } from '../../utils/formatNumber';
+import { Caption } from '../common/AppText';
+import type { IconName } from '../common/Icon';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+
+interface SettingsRowProps {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+  count?: number;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+}
+
+export function SettingsRow(props: SettingsRowProps): ReactElement {
+  const { icon, title, onPress, count, isDestructive, isBusy } = props;
+  const { colors } = useTheme();
+  const countLabel = count !== undefined && (
+    <Caption variant="label">{formatNumber(count)}</Caption>
+  );
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={isDestructive ? 'negative' : 'positive'} />}
+      title={title}
+      titleColor={isDestructive ? 'danger' : 'textPrimary'}
+      value={isBusy ? <ActivityIndicator color={colors.primary} /> : countLabel}
+      hasChevron={!isBusy}
+      onPress={onPress}
+    />
+  );
+}

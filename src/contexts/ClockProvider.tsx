@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCalendars } from 'expo-localization';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { AppState } from 'react-native';
+
+import { MINUTE_MS } from '../constants/time';
+import type { CalendarSettings } from '../types/preferences';
+import { getLocalDayRange } from '../utils/timeRanges';
+import { useRequiredContext } from './useRequiredContext';
+
+export interface Clock extends CalendarSettings {
+  /** For display only: it advances once a minute. */
+  now: Date;
+}
+
+/** expo-localization numbers weekdays from 1 for Sunday. */
+const LOCALIZATION_MONDAY = 2;
+
+const Context = createContext<Clock | null>(null);
+
+/** Also invalidates every query at local midnight and on return to the foreground. */
+export function ClockProvider({ children }: { children: ReactNode }): ReactElement {
+  const queryClient = useQueryClient();
+  const [calendar] = useCalendars();
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    function advanceClock(): void {
+      const nextNow = new Date();
+      setNow(nextNow);
+      const isNewDay = getLocalDayRange(nextNow).start !== getLocalDayRange(now).start;
+      if (isNewDay) void queryClient.invalidateQueries();
+    }
+    const timer = setTimeout(advanceClock, MINUTE_MS - (now.getTime() % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now, queryClient]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      setNow(new Date());
+      void queryClient.invalidateQueries();
+    });
+    return () => subscription.remove();
+  }, [queryClient]);
+
+  const uses24HourClock = calendar.uses24hourClock ?? true;
+  const firstWeekday = (calendar.firstWeekday ?? LOCALIZATION_MONDAY) - 1;
+  const clock = useMemo(
+    () => ({ now, uses24HourClock, firstWeekday }),
+    [now, uses24HourClock, firstWeekday],
+  );
+  return <Context value={clock}>{children}</Context>;
+}
+
+export function useClock(): Clock {
+  return useRequiredContext(Context, 'ClockProvider');
+}

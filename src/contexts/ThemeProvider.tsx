@@ -1,0 +1,41 @@
+import { GluestackUIProvider } from '@gluestack-ui/themed';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { THEMES, type Theme } from '../theme/colors';
+import { GLUESTACK_CONFIG } from '../theme/gluestackConfig';
+import { usePreferences } from './PreferencesProvider';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+const Context = createContext<Theme | null>(null);
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { applyNativeTheme } = useServices();
+  const preference = usePreferences().preferences.theme;
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = THEMES[preference === 'system' ? systemScheme : preference];
+
+  useLayoutEffect(() => {
+    applyNativeTheme(preference);
+  }, [applyNativeTheme, preference]);
+
+  useLayoutEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <Context value={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <GluestackUIProvider config={GLUESTACK_CONFIG} colorMode={theme.scheme}>
+        {children}
+      </GluestackUIProvider>
+    </Context>
+  );
+}
+
+export function useTheme(): Theme {
+  return useRequiredContext(Context, 'ThemeProvider');
+}

@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+
+import { useToast } from '../../contexts/ToastProvider';
+import { addPreset, deletePreset, editPreset } from '../../services/presets';
+import type { Preset } from '../../types/model';
+import {
+  buildEntryInput,
+  createEntryValues,
+  type EntryOptions,
+} from '../../utils/forms/entryFields';
+import {
+  createPresetFormSchema,
+  getDefaultPresetLabel,
+  type PresetFormValues,
+} from '../../utils/forms/presetForm';
+import { useConfirmedDelete } from '../useConfirmedDelete';
+import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
+import { useWrite } from '../useWrite';
+import { useEntryFields, type EntryFields } from './useEntryFields';
+
+export interface PresetFormSource {
+  options: EntryOptions;
+  /** The preset being edited. */
+  preset?: Preset;
+  /** The problem that a new preset starts with. */
+  problemId?: string;
+}
+
+interface PresetForm {
+  form: ValidatedForm<PresetFormValues>;
+  entry: EntryFields;
+  handleSave: () => void;
+  handleDelete: (preset: Preset) => void;
+}
+
+export function usePresetForm({ options, preset, problemId }: PresetFormSource): PresetForm {
+  const { showToast } = useToast();
+  const performWrite = useWrite();
+  const confirmDelete = useConfirmedDelete();
+  const schema = useMemo(() => createPresetFormSchema(options), [options]);
+  const form = useValidatedForm(schema, {
+    ...createEntryValues(preset ?? { problemId }),
+    label: preset?.label ?? null,
+  });
+  const entry = useEntryFields(form, options);
+
+  function savePreset(values: PresetFormValues): Promise<boolean> {
+    const label = values.label ?? getDefaultPresetLabel(values.problem, options.problems);
+    const input = { ...buildEntryInput(values, options), label };
+    return performWrite(async (context) => {
+      await (preset ? editPreset(context, preset.id, input) : addPreset(context, input));
+      showToast({ title: 'Preset saved', detail: 'Tap it on the Log tab to log it.' });
+    });
+  }
+
+  return {
+    form,
+    entry,
+    handleSave: () => form.submit(savePreset, entry.confirmTitle),
+    handleDelete: ({ id, label }) =>
+      form.runAction(() =>
+        confirmDelete({
+          noun: 'Preset',
+          title: `Delete the preset “${label}”?`,
+          message: 'The events you logged with it are kept.',
+          deleteRecord: (context) => deletePreset(context, id),
+        }),
+      ),
+  };
+}

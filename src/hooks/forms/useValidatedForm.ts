@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useFormLifecycle, type FormAction, type FormOutcome } from './useFormLifecycle';
+
+type SaveValues<Values> = (values: Values) => Promise<FormOutcome>;
+
+export interface ValidatedForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  /** Runs an action other than Save, such as Delete, and closes the form when it succeeds. */
+  runAction: (action: FormAction) => Promise<void>;
+  /** Validates, calls `save` and closes the form when it succeeds. */
+  submit: (save: SaveValues<Values>, prepare?: () => Promise<boolean>) => Promise<void>;
+}
+
+/** `prepare`, given to `submit`, runs before validation and stops the submission by resolving false. */
+export function useValidatedForm<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+  defaultValues: Values,
+): ValidatedForm<Values> {
+  const form = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Values>,
+    shouldFocusError: false,
+  });
+  const runAction = useFormLifecycle(form.formState.isDirty);
+
+  function submit(save: SaveValues<Values>, prepare?: () => Promise<boolean>): Promise<void> {
+    return runAction(async () => {
+      if (prepare && !(await prepare())) return false;
+      let outcome: FormOutcome = false;
+      await form.handleSubmit(async (values) => {
+        outcome = await save(values);
+      })();
+      return outcome;
+    });
+  }
+
+  return { ...form, runAction, submit };
+}

@@ -1,0 +1,41 @@
+import { useOverlays } from '../contexts/OverlayContext';
+import { useToast } from '../contexts/ToastProvider';
+import { mergeProblems } from '../services/problems';
+import type { ProblemSummary } from '../types/aggregates';
+import { formatCount, formatDuration } from '../utils/formatNumber';
+import { sumTotals } from '../utils/totals';
+import { useFormLifecycle } from './forms/useFormLifecycle';
+import { useRootNavigation } from './useRootNavigation';
+import { useWrite } from './useWrite';
+
+function describeMerge(source: ProblemSummary, target: ProblemSummary): string {
+  const { count, minutes } = sumTotals([source, target]);
+  return (
+    `It will have ${formatCount(count, 'event')} and ${formatDuration(minutes)} in total, and stay ` +
+    `${target.status}. “${source.title}” goes away. This can’t be undone.`
+  );
+}
+
+/** Returns a function that previews the merge of `source` into a target, and performs it if confirmed. */
+export function useMergeAction(source: ProblemSummary): (target: ProblemSummary) => void {
+  const navigation = useRootNavigation();
+  const { showDialog } = useOverlays();
+  const { showToast } = useToast();
+  const performWrite = useWrite();
+  const runAction = useFormLifecycle(false);
+
+  return (target) =>
+    runAction(async () => {
+      const isConfirmed = await showDialog({
+        title: `Merge into “${target.title}”?`,
+        message: describeMerge(source, target),
+        choices: [{ value: true, label: 'Merge', variant: 'primary' }],
+      });
+      if (!isConfirmed) return false;
+      const isMerged = await performWrite(async (context) => {
+        await mergeProblems(context, source.id, target.id);
+        showToast({ title: 'Problems merged', detail: target.title });
+      }, 'Couldn’t merge');
+      return isMerged && (() => navigation.popTo('ProblemDetail', { problemId: target.id }));
+    });
+}

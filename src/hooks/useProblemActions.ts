@@ -1,0 +1,71 @@
+import { DEFAULT_MINUTES, DEFAULT_SEVERITY } from '../constants/logging';
+import { useToast } from '../contexts/ToastProvider';
+import { deleteProblem, reopenProblem } from '../services/problems';
+import type { ProblemDetail } from '../services/queries/problemDetail';
+import { formatCount } from '../utils/formatNumber';
+import { useConfirmedDelete } from './useConfirmedDelete';
+import { useProblemPrompts } from './useProblemPrompts';
+import { useQuickLog } from './useQuickLog';
+import { useRootNavigation } from './useRootNavigation';
+import { useWrite } from './useWrite';
+
+interface ProblemActions {
+  handleLogAgain: () => void;
+  handleReopen: () => void;
+  handleDelete: () => void;
+}
+
+function describeDeletion({ problem, presetCount, solutions }: ProblemDetail): string {
+  const events = formatCount(problem.count, 'event');
+  const presets = formatCount(presetCount, 'preset');
+  const contents =
+    solutions.length > 0
+      ? `${events}, ${presets} and ${formatCount(solutions.length, 'solution')}`
+      : `${events} and ${presets}`;
+  return `This also deletes ${contents}. It can’t be undone.`;
+}
+
+export function useProblemActions(detail: ProblemDetail): ProblemActions {
+  const { problem, latestOccurrences } = detail;
+  const navigation = useRootNavigation();
+  const { showToast } = useToast();
+  const { writeWithMergeOffer } = useProblemPrompts();
+  const performWrite = useWrite();
+  const logQuickly = useQuickLog();
+  const confirmDelete = useConfirmedDelete();
+
+  /** After a merge the problem on screen is gone, and its target takes its place. */
+  function showProblem(problemId: string): void {
+    if (problemId !== problem.id) navigation.setParams({ problemId });
+  }
+
+  return {
+    handleLogAgain() {
+      const [latestOccurrence] = latestOccurrences;
+      if (latestOccurrence)
+        return logQuickly(latestOccurrence, (result) => showProblem(result.problem.id));
+      const defaults = { minutes: DEFAULT_MINUTES, severity: DEFAULT_SEVERITY, context: '' };
+      return navigation.navigate('LogEvent', { template: { ...defaults, problemId: problem.id } });
+    },
+
+    handleReopen: () =>
+      performWrite(async (context) => {
+        const target = await writeWithMergeOffer(context, () => reopenProblem(context, problem.id));
+        showToast({
+          title: target ? 'Problems merged' : 'Problem reopened',
+          detail: problem.title,
+        });
+        if (target) showProblem(target.id);
+      }),
+
+    async handleDelete() {
+      const isDeleted = await confirmDelete({
+        noun: 'Problem',
+        title: `Delete “${problem.title}”?`,
+        message: describeDeletion(detail),
+        deleteRecord: (context) => deleteProblem(context, problem.id),
+      });
+      if (isDeleted) navigation.popTo('Tabs');
+    },
+  };
+}

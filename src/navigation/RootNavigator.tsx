@@ -1,0 +1,83 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+
+import { useTheme } from '../contexts/ThemeProvider';
+import { CategoriesScreen } from '../screens/CategoriesScreen';
+import { CategoryFormScreen } from '../screens/CategoryFormScreen';
+import { ChangeCategoryScreen } from '../screens/ChangeCategoryScreen';
+import { DeleteAllDataScreen } from '../screens/DeleteAllDataScreen';
+import { DeleteCategoryScreen } from '../screens/DeleteCategoryScreen';
+import { LogEventScreen } from '../screens/LogEventScreen';
+import { MergeProblemScreen } from '../screens/MergeProblemScreen';
+import { PresetFormScreen } from '../screens/PresetFormScreen';
+import { PresetsScreen } from '../screens/PresetsScreen';
+import { ProblemDetailScreen } from '../screens/ProblemDetailScreen';
+import { ProblemOccurrencesScreen } from '../screens/ProblemOccurrencesScreen';
+import { RenameProblemScreen } from '../screens/RenameProblemScreen';
+import { SolveScreen } from '../screens/SolveScreen';
+import type { Theme } from '../theme/colors';
+import { MOTION_DURATION_MS } from '../theme/metrics';
+import type { RootStackParamList } from '../types/navigation';
+import { RouteLayout } from './RouteLayout';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <RouteLayout {...props} />}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ProblemDetail" component={ProblemDetailScreen} />
+        <Stack.Screen name="ProblemOccurrences" component={ProblemOccurrencesScreen} />
+        <Stack.Screen name="Presets" component={PresetsScreen} />
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="LogEvent" component={LogEventScreen} />
+          <Stack.Screen name="PresetForm" component={PresetFormScreen} />
+          <Stack.Screen name="MergeProblem" component={MergeProblemScreen} />
+        </Stack.Group>
+        <Stack.Group
+          screenOptions={{
+            presentation: 'transparentModal',
+            animation: 'fade',
+            animationDuration: MOTION_DURATION_MS,
+          }}
+        >
+          <Stack.Screen name="Solve" component={SolveScreen} />
+          <Stack.Screen name="RenameProblem" component={RenameProblemScreen} />
+          <Stack.Screen name="ChangeCategory" component={ChangeCategoryScreen} />
+          <Stack.Screen name="CategoryForm" component={CategoryFormScreen} />
+          <Stack.Screen name="DeleteCategory" component={DeleteCategoryScreen} />
+          <Stack.Screen name="DeleteAllData" component={DeleteAllDataScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

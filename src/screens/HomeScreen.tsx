@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { Card, CardList } from '../components/common/Card';
+import { DurationFigure } from '../components/common/DurationFigure';
+import { QueryContent } from '../components/common/QueryContent';
+import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { Section } from '../components/common/Section';
+import { LatestOccurrenceRow } from '../components/home/LatestOccurrenceRow';
+import { LogButton } from '../components/home/LogButton';
+import { NoPresets } from '../components/home/NoPresets';
+import { PresetGrid } from '../components/home/PresetGrid';
+import { useClock } from '../contexts/ClockProvider';
+import { useHome } from '../hooks/queries';
+import { useQuickLog } from '../hooks/useQuickLog';
+import { FLOATING_BUTTON_CLEARANCE } from '../theme/metrics';
+import { formatDayHeading } from '../utils/formatDate';
+import { formatCount } from '../utils/formatNumber';
+
+export function HomeScreen(): ReactElement {
+  const { now } = useClock();
+  const query = useHome();
+  const logQuickly = useQuickLog();
+
+  return (
+    <Screen kind="tab" title={formatDayHeading(now)}>
+      <QueryContent query={query}>
+        {({ today, presets, latestOccurrences }) => (
+          <ScrollContent extraBottomPadding={FLOATING_BUTTON_CLEARANCE}>
+            <Card>
+              <DurationFigure
+                label="Lost today"
+                minutes={today.minutes}
+                caption={today.count > 0 ? formatCount(today.count, 'event') : 'No events yet'}
+              />
+            </Card>
+            {presets.length > 0 ? (
+              <PresetGrid presets={presets} onLog={logQuickly} />
+            ) : (
+              <NoPresets isCompact={latestOccurrences.length > 0} />
+            )}
+            {latestOccurrences.length > 0 && (
+              <Section title="Latest">
+                <CardList>
+                  {latestOccurrences.map((occurrence) => (
+                    <LatestOccurrenceRow
+                      key={occurrence.id}
+                      occurrence={occurrence}
+                      onLogAgain={logQuickly}
+                    />
+                  ))}
+                </CardList>
+              </Section>
+            )}
+          </ScrollContent>
+        )}
+      </QueryContent>
+      <LogButton />
+    </Screen>
+  );
+}

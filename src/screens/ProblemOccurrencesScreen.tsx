@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Caption } from '../components/common/AppText';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { QueryContent } from '../components/common/QueryContent';
+import { Screen } from '../components/common/Screen';
+import { VirtualCardList } from '../components/common/VirtualCardList';
+import { OccurrenceRow } from '../components/problems/OccurrenceRow';
+import { useProblemDetail, useProblemOccurrences } from '../hooks/queries';
+import type { RootScreenProps } from '../types/navigation';
+import { formatTotals } from '../utils/formatNumber';
+
+export function ProblemOccurrencesScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ProblemOccurrences'>): ReactElement {
+  const { problemId } = route.params;
+  const problem = useProblemDetail(problemId).data?.problem;
+  const query = useProblemOccurrences(problemId);
+
+  return (
+    <Screen kind="pushed" title={problem?.title ?? 'Events'}>
+      <QueryContent query={query}>
+        {(occurrences) => (
+          <VirtualCardList
+            items={occurrences}
+            renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} />}
+            onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+            ListHeaderComponent={
+              problem?.count ? <Caption isCentered>{formatTotals(problem)}</Caption> : null
+            }
+            ListEmptyComponent={
+              <EmptyState
+                drawing="straightened"
+                title="No events"
+                message="This problem has no events left."
+              >
+                <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { QueryContent } from '../components/common/QueryContent';
+import { Screen } from '../components/common/Screen';
+import { VirtualCardList } from '../components/common/VirtualCardList';
+import { ProblemFilters } from '../components/problems/ProblemFilters';
+import { ProblemRow } from '../components/problems/ProblemRow';
+import { ProblemsEmptyState } from '../components/problems/ProblemsEmptyState';
+import { usePreferences } from '../contexts/PreferencesProvider';
+import { useProblemList, type ProblemListData } from '../hooks/useProblemList';
+import type { TabParamList } from '../types/navigation';
+import { getSortMetric } from '../utils/ranking';
+
+export function ProblemsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParamList, 'Problems'>): ReactElement {
+  const sort = usePreferences().preferences.problemsSort;
+  const { query, category, searchText, setSearchText } = useProblemList(route.params);
+
+  function clearFilters(): void {
+    setSearchText('');
+    navigation.setParams({ categoryId: undefined });
+  }
+
+  function renderList(data: ProblemListData): ReactElement {
+    const [topProblem] = data.rankedProblems;
+    const maxMetric = Math.max(1, topProblem ? getSortMetric(topProblem, sort) : 0);
+    const filters = (
+      <ProblemFilters
+        visibleProblems={data.rankedProblems}
+        searchText={searchText}
+        onSearch={setSearchText}
+        category={category}
+        onClearCategory={clearFilters}
+      />
+    );
+    return (
+      <VirtualCardList
+        items={data.rankedProblems}
+        renderRow={(problem, index) => (
+          <ProblemRow
+            problem={problem}
+            rank={index + 1}
+            fraction={getSortMetric(problem, sort) / maxMetric}
+          />
+        )}
+        ListHeaderComponent={data.hasProblems ? filters : null}
+        ListEmptyComponent={<ProblemsEmptyState data={data} onClearFilters={clearFilters} />}
+      />
+    );
+  }
+
+  return (
+    <Screen kind="tab" title="Problems">
+      <QueryContent query={query}>{renderList}</QueryContent>
+    </Screen>
+  );
+}

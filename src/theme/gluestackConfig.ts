@@ -1,0 +1,9 @@
+import { config } from '@gluestack-ui/config';
+
+const { Actionsheet, AlertDialog } = config.components;
+
+/**
+ * Keeps gluestack's overlay layout and drops its other stock component themes, whose fixed heights
+ * clip large text. The wrappers in `components/common` style each control from the app's tokens.
+ */
+export const GLUESTACK_CONFIG = { ...config, components: { Actionsheet, AlertDialog } };

@@ -1,0 +1,50 @@
+import type { TextStyle } from 'react-native';
+
+export const fontFamilies = {
+  light: 'NotoSans_300Light',
+  regular: 'NotoSans_400Regular',
+  semibold: 'NotoSans_600SemiBold',
+};
+
+function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+  return {
+    fontFamily,
+    fontSize,
+    lineHeight,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+  };
+}
+
+export const FIGURE_FONT_SIZE = 44;
+
+export const textStyles = {
+  figure: createTextStyle(fontFamilies.light, FIGURE_FONT_SIZE, 56),
+  title: createTextStyle(fontFamilies.semibold, 24, 32),
+  heading: createTextStyle(fontFamilies.semibold, 20, 27),
+  statistic: createTextStyle(fontFamilies.regular, 20, 27),
+  body: createTextStyle(fontFamilies.regular, 16, 22),
+  bodyStrong: createTextStyle(fontFamilies.semibold, 16, 22),
+  label: createTextStyle(fontFamilies.regular, 14, 20),
+  labelStrong: createTextStyle(fontFamilies.semibold, 14, 20),
+  caption: createTextStyle(fontFamilies.regular, 13, 18),
+  captionStrong: createTextStyle(fontFamilies.semibold, 13, 18),
+  micro: createTextStyle(fontFamilies.regular, 11, 16),
+  microStrong: createTextStyle(fontFamilies.semibold, 11, 16),
+};
+
+export type TextVariant = keyof typeof textStyles;
+
+/** Text that is already large, or that labels a chart or a tab, follows the phone's text size this far. */
+export const MAX_FONT_SCALES = {
+  figure: 1.3,
+  title: 1.5,
+  heading: 1.6,
+  micro: 1.25,
+  microStrong: 1.25,
+};
+
+export function getMaxFontScale(variant: TextVariant): number | undefined {
+  const scales: Partial<Record<TextVariant, number>> = MAX_FONT_SCALES;
+  return scales[variant];
+}
