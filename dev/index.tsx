@@ -1,0 +1,11 @@
+// First, because it scales the text styles before any component reads them.
+import './standIns/fontScale';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '../App';
+import { createPreviewServices } from './previewServices';
+
+const services = createPreviewServices(new URLSearchParams(window.location.search));
+
+registerRootComponent(() => <App services={services} />);

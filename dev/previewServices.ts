@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { AppServices } from '../src/types/services';
+import { openWithFault } from './faults';
+import { openScenario } from './scenarios';
+import { browserBackupFiles } from './standIns/browserBackupFiles';
+import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+
+export function createPreviewServices(parameters: URLSearchParams): AppServices {
+  return {
+    openRepository: () =>
+      openWithFault(parameters.get('fault'), () => openScenario(parameters.get('scenario'))),
+    preferenceStorage: AsyncStorage,
+    backupFiles: browserBackupFiles,
+    DateTimePicker: BrowserDateTimePicker,
+    createId: randomUUID,
+    // A browser has no haptic engine.
+    playTapHaptic: () => undefined,
+    applyNativeTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
+  };
+}
