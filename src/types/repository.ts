@@ -58,7 +58,7 @@ export interface AggregateReader {
   findProblemSummary(id: string, recentSince: Timestamp): Promise<ProblemSummary | null>;
   /** Totals of one problem's occurrences, all of them or those with `occurredAt >= since`. */
   sumProblem(problemId: string, since?: Timestamp): Promise<Totals>;
-  /** One zero-filled entry per range, over one problem or all of them. */
+  /** One zero-filled entry for each of the ascending `ranges`, over one problem or all of them. */
   sumByRange(ranges: TimeRange[], problemId?: string): Promise<Totals[]>;
   /** Problems with an occurrence in `range`, in ascending ID order. */
   sumByProblem(range: TimeRange): Promise<ProblemTotals[]>;

@@ -7,8 +7,8 @@ const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 // With the `u` flag, the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
-// Arabic-Indic, Persian, Devanagari, Bengali and Thai. NFKC already maps full-width digits.
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
+// Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width digits.
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
 
 export function isIntegerInRange(value: number, { min, max }: Bounds): boolean {
   return Number.isInteger(value) && value >= min && value <= max;
@@ -45,7 +45,7 @@ function convertToAsciiDigit(character: string): string {
 
 /** Returns null unless `text` is a whole number of minutes within `MINUTES_RANGE`. */
 export function parseMinutes(text: string): number | null {
-  const digits = text.normalize('NFKC').trim().replace(/\D/g, convertToAsciiDigit);
+  const digits = text.trim().replace(/\D/g, convertToAsciiDigit);
   if (!/^\d+$/.test(digits)) return null;
   const minutes = Number(digits);
   return isIntegerInRange(minutes, MINUTES_RANGE) ? minutes : null;

@@ -8,6 +8,8 @@ export interface DisplayClock {
   uses24HourClock: boolean;
 }
 
+const YEARLESS_DAYS = 120;
+
 function getRelativeDayName(timestamp: Timestamp, now: Date): string | null {
   const day = moment(timestamp);
   if (day.isSame(now, 'day')) return 'Today';
@@ -18,10 +20,11 @@ function formatTime(timestamp: Timestamp, { uses24HourClock }: DisplayClock): st
   return moment(timestamp).format(uses24HourClock ? 'H:mm' : 'h:mm A');
 }
 
-/** "26 Dec", with the year when it is not the current one. */
+/** "26 Dec", with the year when it is neither in the current year nor in the last few months. */
 export function formatDate(timestamp: Timestamp, now: Date): string {
   const day = moment(timestamp);
-  return day.format(day.year() === now.getFullYear() ? 'D MMM' : 'D MMM YYYY');
+  const isRecent = Math.abs(day.diff(now, 'days')) <= YEARLESS_DAYS;
+  return day.format(isRecent || day.year() === now.getFullYear() ? 'D MMM' : 'D MMM YYYY');
 }
 
 /** "today", "yesterday" or a date, for the middle of a sentence. */

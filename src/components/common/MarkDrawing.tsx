@@ -9,7 +9,7 @@ export type DrawingKind = 'loop' | 'dotted' | 'straightened' | 'broken';
 
 const DASH_PATTERNS: Partial<Record<DrawingKind, number[]>> = {
   dotted: [0.1, 10.9],
-  broken: [98, 16, 400],
+  broken: [121, 13, 400],
 };
 
 export function MarkDrawing({ kind }: { kind: DrawingKind }): ReactElement {

@@ -1,9 +1,10 @@
-import { Switch } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useTheme } from '../../contexts/ThemeProvider';
-import { spacing } from '../../theme/metrics';
+import { useMotionDuration } from '../../hooks/useMotion';
+import { radius, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -13,9 +14,13 @@ interface ToggleProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control, because a bare switch is smaller than a touch target. */
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 18;
+
+/** The whole row is the control, because a platform switch is smaller than a touch target. */
 export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const { colors } = useTheme();
+  const transitionDuration = useMotionDuration();
   return (
     <Touchable
       role="switch"
@@ -25,14 +30,28 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
       style={styles.row}
     >
       <AppText variant="label">{label}</AppText>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          trackColor={{ false: colors.neutral, true: colors.primary }}
-          thumbColor={colors.switchThumb}
-          ios_backgroundColor={colors.neutral}
+      <Animated.View
+        style={[
+          styles.track,
+          {
+            backgroundColor: value ? colors.primary : colors.neutral,
+            transitionProperty: 'backgroundColor',
+            transitionDuration,
+          },
+        ]}
+      >
+        <Animated.View
+          style={[
+            styles.thumb,
+            {
+              backgroundColor: colors.switchThumb,
+              transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
+              transitionProperty: 'transform',
+              transitionDuration,
+            },
+          ]}
         />
-      </View>
+      </Animated.View>
     </Touchable>
   );
 }
@@ -45,5 +64,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  indicator: { pointerEvents: 'none' },
+  track: {
+    padding: spacing.xxs,
+    paddingRight: spacing.xxs + THUMB_TRAVEL,
+    borderRadius: radius.round,
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radius.round },
 });

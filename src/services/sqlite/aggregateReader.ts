@@ -80,15 +80,15 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
       ),
 
     // min() and max() are index lookups only when each has its own SELECT.
-    findOccurrenceBounds(problemId) {
+    async findOccurrenceBounds(problemId) {
       const source = `FROM occurrences ${problemId ? 'WHERE problem_id = ?' : ''}`;
-      return selectOptionalRow<OccurrenceBounds>(
+      const { first, last } = await selectRow<Record<keyof OccurrenceBounds, string | null>>(
         connection,
-        `SELECT * FROM (SELECT min(occurred_at) AS first ${source}),
-           (SELECT max(occurred_at) AS last ${source})
-         WHERE first IS NOT NULL`,
+        `SELECT (SELECT min(occurred_at) ${source}) AS first,
+           (SELECT max(occurred_at) ${source}) AS last`,
         problemId ? [problemId, problemId] : [],
       );
+      return first && last ? { first, last } : null;
     },
 
     listCategoryUsage: () =>

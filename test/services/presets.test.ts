@@ -1,0 +1,50 @@
+import { addPreset, deletePreset, editPreset, reorderPresets } from '../../src/services/presets';
+import { readDataset, REPOSITORIES } from '../support/dataContext';
+import { createPopulatedDataset } from '../support/factories';
+
+const INPUT = { label: 'Quick', problem: { id: 'train' }, minutes: 8, severity: 2, context: '' };
+
+describe.each(REPOSITORIES)('preset use cases on %s', (_name, openContext) => {
+  let context;
+  beforeEach(async () => {
+    context = await openContext(createPopulatedDataset());
+  });
+
+  async function listLabels() {
+    const presets = await context.repository.read((reader) => reader.listPresets());
+    return presets.map(({ label }) => label);
+  }
+
+  it('adds a preset last', async () => {
+    await addPreset(context, INPUT);
+    expect(await listLabels()).toEqual(['Jam', 'Late', 'Quick']);
+  });
+
+  it('creates the problem and category of a new preset', async () => {
+    await addPreset(context, {
+      ...INPUT,
+      problem: { title: 'Lost keys' },
+      category: { name: 'Home' },
+    });
+    const { problems, categories } = await readDataset(context);
+    const category = categories.find(({ name }) => name === 'Home');
+    expect(problems).toContainEqual(
+      expect.objectContaining({ title: 'Lost keys', categoryId: category.id }),
+    );
+  });
+
+  it('keeps the position of an edited preset', async () => {
+    await editPreset(context, 'jam', INPUT);
+    expect(await listLabels()).toEqual(['Quick', 'Late']);
+  });
+
+  it('reorders presets', async () => {
+    await reorderPresets(context, ['late', 'jam']);
+    expect(await listLabels()).toEqual(['Late', 'Jam']);
+  });
+
+  it('deletes a preset', async () => {
+    await deletePreset(context, 'jam');
+    expect(await listLabels()).toEqual(['Late']);
+  });
+});

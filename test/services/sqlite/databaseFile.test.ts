@@ -1,0 +1,102 @@
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import { deleteAllData } from '../../../src/services/dataset';
+import { UnsupportedSchemaError } from '../../../src/services/errors';
+import { editOccurrence, logOccurrence } from '../../../src/services/occurrences';
+import { SCHEMA_VERSION } from '../../../src/services/sqlite/migrations';
+import BACKUP_V1 from '../../fixtures/backupV1.json';
+import { openDatabaseFile, openSqliteContext, readDataset } from '../../support/dataContext';
+import {
+  createDataset,
+  createOccurrenceInput,
+  createPopulatedDataset,
+} from '../../support/factories';
+import { createDatabasePath } from '../../support/temporaryFiles';
+
+function createSqliteFile(sql) {
+  const path = createDatabasePath();
+  new Database(path).exec(sql).close();
+  return path;
+}
+
+async function expectRejectedAndUnchanged(path, expectedError) {
+  const originalBytes = readFileSync(path);
+  await expect(openDatabaseFile(path)).rejects.toThrow(expectedError);
+  expect(readFileSync(path).equals(originalBytes)).toBe(true);
+}
+
+function listFilesContaining(directory, text) {
+  return readdirSync(directory).filter((name) =>
+    readFileSync(join(directory, name)).includes(text),
+  );
+}
+
+it('configures the connection for durability', async () => {
+  const { database } = (await openDatabaseFile(createDatabasePath())).connection;
+  const values = ['journal_mode', 'synchronous', 'foreign_keys'].map((name) =>
+    database.pragma(name, { simple: true }),
+  );
+  expect(values).toEqual(['wal', 2, 1]);
+});
+
+it('keeps records across a restart', async () => {
+  const path = createDatabasePath();
+  await (await openSqliteContext(createPopulatedDataset(), path)).connection.closeAsync();
+  expect(await readDataset(await openDatabaseFile(path))).toEqual(createPopulatedDataset());
+});
+
+it('opens the version 1 fixture whole', async () => {
+  const path = createDatabasePath();
+  copyFileSync(join(__dirname, '../../fixtures/databaseV1.sqlite'), path);
+  const { categories, problems, occurrences, solutions, presets } = BACKUP_V1;
+  expect(await readDataset(await openDatabaseFile(path))).toEqual({
+    categories,
+    problems,
+    occurrences,
+    solutions,
+    presets,
+  });
+});
+
+it('rejects a file that is not a database and leaves it unchanged', async () => {
+  const path = createDatabasePath();
+  writeFileSync(path, 'This is not a database. '.repeat(100));
+  await expectRejectedAndUnchanged(path, 'file is not a database');
+});
+
+it.each(['DELETE', 'WAL'])(
+  'rejects a newer user_version in %s mode and leaves it unchanged',
+  async (mode) => {
+    const path = createSqliteFile(
+      `PRAGMA journal_mode = ${mode}; CREATE TABLE future (id); PRAGMA user_version = ${SCHEMA_VERSION + 1}`,
+    );
+    await expectRejectedAndUnchanged(path, UnsupportedSchemaError);
+  },
+);
+
+it('leaves the file unchanged when a migration fails midway', async () => {
+  await expectRejectedAndUnchanged(createSqliteFile('CREATE TABLE presets (id)'), 'already exists');
+});
+
+it('leaves no deleted text in the database file or its log', async () => {
+  const path = createDatabasePath();
+  const context = await openSqliteContext(createDataset(), path);
+  const { occurrence } = await logOccurrence(
+    context,
+    createOccurrenceInput({ note: 'confidential draft '.repeat(50) }),
+  );
+  context.connection.database.pragma('wal_checkpoint');
+  await editOccurrence(
+    context,
+    occurrence.id,
+    createOccurrenceInput({ note: 'confidential final' }),
+  );
+  expect(listFilesContaining(dirname(path), 'confidential')).toHaveLength(2);
+
+  await deleteAllData(context);
+  await context.repository.compact();
+  expect(listFilesContaining(dirname(path), 'confidential')).toEqual([]);
+});

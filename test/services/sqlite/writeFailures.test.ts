@@ -1,0 +1,134 @@
+import { addCategory, deleteCategory, editCategory } from '../../../src/services/categories';
+import { deleteAllData, replaceDataset } from '../../../src/services/dataset';
+import { isDiskFullError } from '../../../src/services/errors';
+import {
+  deleteOccurrence,
+  editOccurrence,
+  logOccurrence,
+  undoLog,
+} from '../../../src/services/occurrences';
+import { addPreset, deletePreset, editPreset, reorderPresets } from '../../../src/services/presets';
+import {
+  changeProblemCategory,
+  deleteProblem,
+  mergeProblems,
+  renameProblem,
+  reopenProblem,
+} from '../../../src/services/problems';
+import { editSolution, solveProblem } from '../../../src/services/solutions';
+import { openSqliteContext, readDataset } from '../../support/dataContext';
+import {
+  createDataset,
+  createOccurrence,
+  createOccurrenceInput,
+  createPopulatedDataset,
+  createProblem,
+  getDaysAgo,
+} from '../../support/factories';
+import { createDatabasePath } from '../../support/temporaryFiles';
+
+const NEW_PROBLEM = { problem: { title: 'Lost keys' }, category: { name: 'Home' } };
+const PRESET = { ...NEW_PROBLEM, label: 'Keys', minutes: 4, severity: 2, context: '' };
+const SOLUTION = { intervention: 'Fix', note: '', solvedAt: getDaysAgo(1) };
+const CATEGORY = { name: 'Work', color: '#73914A' };
+const REOPENING_LOG = {
+  occurrence: { id: 'train-1' },
+  reopenSnapshot: { problem: createProblem({ id: 'train' }), solutionIds: ['earlier'] },
+};
+
+const USE_CASES = [
+  ['logOccurrence with a new problem', logOccurrence, createOccurrenceInput(NEW_PROBLEM)],
+  ['logOccurrence with a reopen', logOccurrence, createOccurrenceInput({ solvedAction: 'reopen' })],
+  ['undoLog', undoLog, REOPENING_LOG],
+  [
+    'editOccurrence',
+    editOccurrence,
+    'train-1',
+    createOccurrenceInput({ solvedAction: 'reopen', category: { name: 'Home' } }),
+  ],
+  ['deleteOccurrence', deleteOccurrence, 'train-1'],
+  ['solveProblem', solveProblem, 'train', SOLUTION],
+  ['editSolution', editSolution, { id: 'cable', problemId: 'printer' }, SOLUTION],
+  ['reopenProblem', reopenProblem, 'printer'],
+  ['renameProblem', renameProblem, 'train', 'Late bus'],
+  [
+    'changeProblemCategory',
+    changeProblemCategory,
+    'train',
+    { category: { name: 'Home' }, includePastOccurrences: true },
+  ],
+  ['mergeProblems', mergeProblems, 'printer', 'train'],
+  ['deleteProblem', deleteProblem, 'printer'],
+  ['addPreset', addPreset, PRESET],
+  ['editPreset', editPreset, 'jam', PRESET],
+  ['reorderPresets', reorderPresets, ['late', 'jam']],
+  ['deletePreset', deletePreset, 'jam'],
+  ['addCategory', addCategory, CATEGORY],
+  ['editCategory', editCategory, 'office', CATEGORY],
+  ['deleteCategory', deleteCategory, 'office', { name: 'Home' }],
+  ['deleteAllData', deleteAllData],
+  ['replaceDataset', replaceDataset, createDataset({ occurrences: [createOccurrence()] })],
+].map(([name, useCase, ...parameters]) => [name, (context) => useCase(context, ...parameters)]);
+
+async function countStatements(runUseCase) {
+  const context = await openSqliteContext(createPopulatedDataset());
+  context.connection.onStatement = jest.fn();
+  await runUseCase(context);
+  return context.connection.onStatement.mock.calls.length;
+}
+
+function failStatement(connection, failingIndex) {
+  let index = -1;
+  connection.onStatement = () => {
+    index += 1;
+    if (index === failingIndex) throw new Error('injected failure');
+  };
+}
+
+it.each(USE_CASES)('%s changes no byte when any one statement fails', async (_name, runUseCase) => {
+  const statementCount = await countStatements(runUseCase);
+  const context = await openSqliteContext(createPopulatedDataset());
+  const originalBytes = context.connection.database.serialize();
+
+  for (let index = 0; index < statementCount; index += 1) {
+    failStatement(context.connection, index);
+    await expect(runUseCase(context)).rejects.toThrow('injected failure');
+    expect(context.connection.database.serialize().equals(originalBytes)).toBe(true);
+  }
+  expect(statementCount).toBeGreaterThanOrEqual(3);
+});
+
+describe('a full disk', () => {
+  const LARGE_INPUT = createOccurrenceInput({ ...NEW_PROBLEM, note: '😀'.repeat(1000) });
+  const LARGE_DATASET = createDataset({
+    occurrences: Array.from({ length: 1500 }, () => createOccurrence()),
+  });
+  const WRITES = [
+    ['logOccurrence', (context) => logOccurrence(context, LARGE_INPUT)],
+    ['replaceDataset', (context) => replaceDataset(context, LARGE_DATASET)],
+  ];
+
+  async function openFullDatabase() {
+    const context = await openSqliteContext(createPopulatedDataset(), createDatabasePath());
+    // SQLite raises a smaller limit to the current page count.
+    context.connection.database.pragma('max_page_count = 1');
+    return context;
+  }
+
+  it.each(WRITES)(
+    'fails %s with a recognizable error and changes nothing',
+    async (_name, runWrite) => {
+      const context = await openFullDatabase();
+      expect(await runWrite(context).catch(isDiskFullError)).toBe(true);
+      expect(await readDataset(context)).toEqual(createPopulatedDataset());
+    },
+  );
+
+  it.each(WRITES)('lets %s succeed once there is room', async (_name, runWrite) => {
+    const context = await openFullDatabase();
+    await expect(runWrite(context)).rejects.toThrow();
+    context.connection.database.pragma('max_page_count = 100000');
+    await runWrite(context);
+    expect((await readDataset(context)).occurrences.length).toBeGreaterThan(2);
+  });
+});

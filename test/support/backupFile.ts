@@ -1,0 +1,16 @@
+import { NOW } from './factories';
+
+export function createBackupDocument(dataset, header = {}) {
+  return {
+    format: 'unsnag-backup',
+    version: 1,
+    exportedAt: NOW.toISOString(),
+    ...dataset,
+    ...header,
+  };
+}
+
+export function createPickedFile(content) {
+  const bytes = Buffer.from(content);
+  return { byteCount: bytes.length, readBytes: jest.fn(async () => bytes), release: jest.fn() };
+}

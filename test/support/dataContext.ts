@@ -1,0 +1,48 @@
+import { replaceDataset } from '../../src/services/dataset';
+import { openSqliteRepository } from '../../src/services/sqlite/openSqliteRepository';
+import { createDataset, NOW } from './factories';
+import { createFakeRepository } from './fakeRepository';
+import { openNodeConnection } from './nodeConnection';
+
+export function createIdSequence() {
+  let count = 0;
+  return () => `id-${String((count += 1)).padStart(6, '0')}`;
+}
+
+/** Tests move the clock by assigning `context.now`. */
+export function createContext(repository) {
+  const context = { repository, now: NOW, getNow: () => context.now, createId: createIdSequence() };
+  return context;
+}
+
+export async function openFakeContext(dataset = createDataset()) {
+  const context = createContext(createFakeRepository());
+  await replaceDataset(context, dataset);
+  return context;
+}
+
+export async function openDatabaseFile(path) {
+  const connection = openNodeConnection(path);
+  return Object.assign(createContext(await openSqliteRepository(connection)), { connection });
+}
+
+export async function openSqliteContext(dataset = createDataset(), path = ':memory:') {
+  const context = await openDatabaseFile(path);
+  await replaceDataset(context, dataset);
+  return context;
+}
+
+/** For `describe.each`, to run one suite against both implementations. */
+export const REPOSITORIES = [
+  ['SQLite', openSqliteContext],
+  ['fake', openFakeContext],
+];
+
+export function readDataset(context) {
+  return context.repository.read((reader) => reader.exportDataset());
+}
+
+/** Runs a query that takes `(reader, now, ...parameters)`. */
+export function runQuery(context, query, ...parameters) {
+  return context.repository.read((reader) => query(reader, context.now, ...parameters));
+}

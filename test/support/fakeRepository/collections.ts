@@ -1,0 +1,43 @@
+import type { Totals } from '../../../src/types/aggregates';
+import type { Occurrence } from '../../../src/types/model';
+import type { OccurrenceCursor } from '../../../src/types/repository';
+import { compareText } from '../../../src/utils/text';
+
+export function sortById<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...items].sort((left, right) => compareText(left.id, right.id));
+}
+
+export function getById<Item extends { id: string }>(items: Item[], id: string): Item {
+  const item = items.find((candidate) => candidate.id === id);
+  if (!item) throw new Error(`no record has id ${id}`);
+  return item;
+}
+
+export function compareNewestFirst(left: OccurrenceCursor, right: OccurrenceCursor): number {
+  return (
+    compareText(right.occurredAt, left.occurredAt) ||
+    compareText(right.createdAt, left.createdAt) ||
+    compareText(right.id, left.id)
+  );
+}
+
+export function sumOccurrences(occurrences: Occurrence[]): Totals {
+  return {
+    count: occurrences.length,
+    minutes: occurrences.reduce((sum, { minutes }) => sum + minutes, 0),
+  };
+}
+
+/** Groups in one pass, so that the benchmark's baseline is not needlessly slow. */
+export function groupOccurrences(
+  occurrences: Occurrence[],
+  field: 'problemId' | 'categoryId',
+): Map<string, Occurrence[]> {
+  const groups = new Map<string, Occurrence[]>();
+  for (const occurrence of occurrences) {
+    const group = groups.get(occurrence[field]);
+    if (group) group.push(occurrence);
+    else groups.set(occurrence[field], [occurrence]);
+  }
+  return groups;
+}

@@ -1,0 +1,23 @@
+import { formatDateTime } from '../../../src/utils/formatDate';
+import { combineDateAndTime, createShortcutChoice } from '../../../src/utils/forms/timeChoice';
+
+const DAY_AFTER_CHANGE = new Date('2026-03-29T19:15:00.000Z');
+
+it('reads a time picked across a daylight-saving change back unchanged', () => {
+  const picked = combineDateAndTime(new Date(2026, 2, 27), DAY_AFTER_CHANGE);
+  expect(
+    formatDateTime(picked.toISOString(), { now: DAY_AFTER_CHANGE, uses24HourClock: true }),
+  ).toBe('Fri 27 Mar, 21:15');
+});
+
+it('keeps the local time for "Yesterday" across a daylight-saving change', () => {
+  expect(createShortcutChoice('yesterday', DAY_AFTER_CHANGE).timestamp).toBe(
+    '2026-03-28T20:15:00.000Z',
+  );
+});
+
+it('subtracts exactly one hour for "1 h ago"', () => {
+  expect(createShortcutChoice('hourAgo', DAY_AFTER_CHANGE).timestamp).toBe(
+    '2026-03-29T18:15:00.000Z',
+  );
+});
