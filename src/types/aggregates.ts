@@ -39,6 +39,10 @@ export interface ProblemTotals extends Totals {
   problemId: string;
 }
 
+export interface DayTotals extends Totals {
+  dayIndex: number;
+}
+
 export interface CategoryTotals extends CategoryLabel, Totals {
   categoryId: string;
 }

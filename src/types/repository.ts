@@ -1,6 +1,7 @@
 import type {
   CategoryTotals,
   CategoryUsage,
+  DayTotals,
   LabeledOccurrence,
   LabeledPreset,
   OccurrenceBounds,
@@ -48,7 +49,7 @@ export interface RecordReader {
   searchProblemIds(key: string): Promise<string[]>;
   /** IDs, in ascending order, of problems that have the category or an occurrence in it. */
   listProblemIdsInCategory(categoryId: string): Promise<string[]>;
-  /** Every table, each in ascending ID order. */
+  /** Every table, each in insertion order. */
   exportDataset(): Promise<Dataset>;
 }
 
@@ -58,8 +59,10 @@ export interface AggregateReader {
   findProblemSummary(id: string, recentSince: Timestamp): Promise<ProblemSummary | null>;
   /** Totals of one problem's occurrences, all of them or those with `occurredAt >= since`. */
   sumProblem(problemId: string, since?: Timestamp): Promise<Totals>;
-  /** One zero-filled entry for each of the ascending `ranges`, over one problem or all of them. */
-  sumByRange(ranges: TimeRange[], problemId?: string): Promise<Totals[]>;
+  /** One zero-filled entry for each of the ascending `ranges`. */
+  sumByRange(ranges: TimeRange[]): Promise<Totals[]>;
+  /** The 24-hour periods from `range.start` in which the problem occurred, in order. */
+  sumProblemByDay(problemId: string, range: TimeRange): Promise<DayTotals[]>;
   /** Problems with an occurrence in `range`, in ascending ID order. */
   sumByProblem(range: TimeRange): Promise<ProblemTotals[]>;
   /** Categories with an occurrence in `range`, in ascending ID order. */

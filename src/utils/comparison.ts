@@ -1,5 +1,5 @@
 import { DAY_MS } from '../constants/time';
-import type { Totals } from '../types/aggregates';
+import type { DayTotals, Totals } from '../types/aggregates';
 import type { Timestamp } from '../types/model';
 import { computeBinomialCdf } from './binomial';
 import { sumTotals } from './totals';
@@ -25,11 +25,10 @@ export interface Comparison {
   count: MetricChange;
   minutes: MetricChange;
   average: MetricChange<number | null>;
-  /** The probability of an after count at least this extreme if the rate had not changed. */
-  tailProbability: number;
+  /** Whether the change in count is unlikely to be chance. */
   isSignificant: boolean;
-  dailyBefore: Totals[];
-  dailyAfter: Totals[];
+  /** Unscaled, one entry per 24 hours of the before window and then of the after window. */
+  dailyMinutes: number[];
 }
 
 function getElapsedMs(anchor: Timestamp, now: Date): number {
@@ -102,18 +101,18 @@ interface ComparisonInput {
   anchor: Timestamp;
   now: Date;
   windowDays: WindowDays;
-  /** One entry per 24 hours, from `windowDays` before the anchor to `windowDays` after it. */
-  dailyTotals: Totals[];
+  /** Day 0 starts `windowDays` before the anchor. Days without occurrences are omitted. */
+  dayTotals: DayTotals[];
 }
 
 export function compareWindows(input: ComparisonInput): Comparison {
-  const { anchor, now, windowDays, dailyTotals } = input;
+  const { anchor, now, windowDays, dayTotals } = input;
   const windowMs = windowDays * DAY_MS;
   const elapsedMs = Math.min(getElapsedMs(anchor, now), windowMs);
-  const dailyBefore = dailyTotals.slice(0, windowDays);
-  const dailyAfter = dailyTotals.slice(windowDays);
-  const before = sumTotals(dailyBefore);
-  const after = sumTotals(dailyAfter);
+  const before = sumTotals(dayTotals.filter(({ dayIndex }) => dayIndex < windowDays));
+  const after = sumTotals(dayTotals.filter(({ dayIndex }) => dayIndex >= windowDays));
+  const dailyMinutes = new Array<number>(2 * windowDays).fill(0);
+  for (const { dayIndex, minutes } of dayTotals) dailyMinutes[dayIndex] = minutes;
   const afterShare = elapsedMs / (windowMs + elapsedMs);
   const tailProbability = computeTailProbability(before.count, after.count, afterShare);
 
@@ -124,9 +123,7 @@ export function compareWindows(input: ComparisonInput): Comparison {
     count: compareRates(before.count, after.count, windowMs, elapsedMs),
     minutes: compareRates(before.minutes, after.minutes, windowMs, elapsedMs),
     average: compareAverages(before, after),
-    tailProbability,
     isSignificant: tailProbability <= SIGNIFICANCE_LEVEL,
-    dailyBefore,
-    dailyAfter,
+    dailyMinutes,
   };
 }

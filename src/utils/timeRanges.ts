@@ -19,70 +19,81 @@ export function addExactDays(instant: Date | Timestamp, dayCount: number): Times
   return new Date(new Date(instant).getTime() + dayCount * DAY_MS).toISOString();
 }
 
-/** Returns `dayCount` consecutive ranges of 24 hours each. */
-export function createExactDayRanges(firstStart: Timestamp, dayCount: number): TimeRange[] {
-  const ranges: TimeRange[] = [];
-  for (let start = firstStart; ranges.length < dayCount;) {
-    const end = addExactDays(start, 1);
-    ranges.push({ start, end });
-    start = end;
-  }
-  return ranges;
-}
-
 export function getRecentSince(now: Date): Timestamp {
   return addExactDays(now, -RECENT_DAYS);
 }
 
-/**
- * Returns the start of the local day or month `offset` units from `instant`. The offset is applied
- * at noon because some zones skip or repeat midnight, or the hour before it.
- */
-function getUnitStart(instant: Moment, unit: 'day' | 'month', offset: number): Moment {
-  return instant.clone().hour(12).add(offset, unit).startOf(unit);
+/** Offsets are applied at noon because some zones skip or repeat midnight, or the hour before it. */
+function getNoon(instant: Date): Moment {
+  return moment(instant).hour(12);
+}
+
+function getDayStart(noon: Moment, dayOffset: number): Timestamp {
+  return noon
+    .clone()
+    .date(noon.date() + dayOffset)
+    .startOf('day')
+    .toDate()
+    .toISOString();
+}
+
+function getMonthStart(noon: Moment, monthOffset: number): Timestamp {
+  return noon
+    .clone()
+    .month(noon.month() + monthOffset)
+    .startOf('month')
+    .toDate()
+    .toISOString();
 }
 
 export function getLocalDayRange(now: Date): TimeRange {
-  return {
-    start: getUnitStart(moment(now), 'day', 0).toISOString(),
-    end: getUnitStart(moment(now), 'day', 1).toISOString(),
-  };
+  const noon = getNoon(now);
+  return { start: getDayStart(noon, 0), end: getDayStart(noon, 1) };
 }
 
-function createBucketPlan(
-  unit: BucketUnit,
-  start: Moment,
-  end: Moment,
-  getNextStart: (bucketStart: Moment) => Moment,
-): BucketPlan {
-  const buckets: TimeRange[] = [];
-  for (let bucketStart = start; bucketStart.isBefore(end);) {
-    const bucketEnd = moment.min(getNextStart(bucketStart), end);
-    buckets.push({ start: bucketStart.toISOString(), end: bucketEnd.toISOString() });
-    bucketStart = bucketEnd;
-  }
-  return { unit, range: { start: start.toISOString(), end: end.toISOString() }, buckets };
+/** Returns the integers from `first` to `last`, inclusive. */
+function listOffsets(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-function planDays(now: Moment, dayCount: number): BucketPlan {
-  const start = getUnitStart(now, 'day', 1 - dayCount);
-  const end = getUnitStart(now, 'day', 1);
-  return createBucketPlan('day', start, end, (day) => getUnitStart(day, 'day', 1));
+function createBucketPlan(unit: BucketUnit, boundaries: Timestamp[]): BucketPlan {
+  const range = { start: boundaries[0] ?? '', end: boundaries.at(-1) ?? '' };
+  const buckets = boundaries
+    .slice(1)
+    .map((end, index) => ({ start: boundaries[index] ?? end, end }));
+  return { unit, range, buckets };
 }
 
-function planWeeks(now: Moment, dayCount: number, firstWeekday: number): BucketPlan {
-  const start = getUnitStart(now, 'day', 1 - dayCount);
-  const end = getUnitStart(now, 'day', 1);
-  return createBucketPlan('week', start, end, (day) => {
-    const daysIntoWeek = (day.day() - firstWeekday + 7) % 7;
-    return getUnitStart(day, 'day', 7 - daysIntoWeek);
-  });
+function planDays(noon: Moment, dayCount: number): BucketPlan {
+  return createBucketPlan(
+    'day',
+    listOffsets(1 - dayCount, 1).map((offset) => getDayStart(noon, offset)),
+  );
 }
 
-function planMonths(first: Moment, last: Moment): BucketPlan {
-  const start = getUnitStart(first, 'month', 0);
-  const end = getUnitStart(last, 'month', 1);
-  return createBucketPlan('month', start, end, (month) => getUnitStart(month, 'month', 1));
+/** The first and the last week are clipped to the period. */
+function planWeeks(noon: Moment, dayCount: number, firstWeekday: number): BucketPlan {
+  const firstOffset = 1 - dayCount;
+  const offsetFromWeekStart = noon.day() - firstWeekday;
+  const offsets = listOffsets(firstOffset, 1).filter(
+    (offset) => offset === firstOffset || offset === 1 || (offsetFromWeekStart + offset) % 7 === 0,
+  );
+  return createBucketPlan(
+    'week',
+    offsets.map((offset) => getDayStart(noon, offset)),
+  );
+}
+
+function planMonths(noon: Moment, firstOffset: number, lastOffset: number): BucketPlan {
+  return createBucketPlan(
+    'month',
+    listOffsets(firstOffset, lastOffset + 1).map((offset) => getMonthStart(noon, offset)),
+  );
+}
+
+function getMonthOffset(noon: Moment, timestamp: Timestamp): number {
+  const instant = moment(timestamp);
+  return 12 * (instant.year() - noon.year()) + instant.month() - noon.month();
 }
 
 interface BucketOptions {
@@ -93,19 +104,21 @@ interface BucketOptions {
 
 /** Partitions an analytics period into consecutive buckets of the local calendar. */
 export function planBuckets(period: AnalyticsPeriod, options: BucketOptions): BucketPlan {
-  const now = moment(options.now);
+  const noon = getNoon(options.now);
   switch (period) {
     case '7d':
-      return planDays(now, 7);
+      return planDays(noon, 7);
     case '30d':
-      return planDays(now, 30);
+      return planDays(noon, 30);
     case '90d':
-      return planWeeks(now, 90, options.firstWeekday);
+      return planWeeks(noon, 90, options.firstWeekday);
     case '12m':
-      return planMonths(getUnitStart(now, 'month', -11), now);
+      return planMonths(noon, -11, 0);
     case 'all': {
-      const { first, last } = options.occurrenceBounds ?? { first: now, last: now };
-      return planMonths(moment(first), moment.max(moment(last), now));
+      const bounds = options.occurrenceBounds;
+      if (!bounds) return planMonths(noon, 0, 0);
+      const lastOffset = Math.max(0, getMonthOffset(noon, bounds.last));
+      return planMonths(noon, getMonthOffset(noon, bounds.first), lastOffset);
     }
   }
 }

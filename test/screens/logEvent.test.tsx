@@ -105,7 +105,7 @@ it('shows a message for a picked time in the future', async () => {
   const { services } = await openForm();
   await pressButton(/^Printer jam/);
   await pressRadio('Pick a date and time');
-  act(() => services.DateTimePicker.mock.lastCall[0].onChange(new Date(getDaysAgo(-0.1))));
+  act(() => void services.DateTimePicker.mock.lastCall[0].onChange(new Date(getDaysAgo(-0.1))));
   await pressButton('Save');
   expect(screen.getByText('That time is in the future. Pick an earlier one.')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { replaceDataset } from '../../src/services/dataset';
 import { openSqliteRepository } from '../../src/services/sqlite/openSqliteRepository';
 import { createDataset, NOW } from './factories';
 import { createFakeRepository } from './fakeRepository';
+import { sortById } from './fakeRepository/collections';
 import { openNodeConnection } from './nodeConnection';
 
 export function createIdSequence() {
@@ -38,8 +39,12 @@ export const REPOSITORIES = [
   ['fake', openFakeContext],
 ];
 
-export function readDataset(context) {
-  return context.repository.read((reader) => reader.exportDataset());
+/** Returns every table in ascending ID order. */
+export async function readDataset(context) {
+  const dataset = await context.repository.read((reader) => reader.exportDataset());
+  return Object.fromEntries(
+    Object.entries(dataset).map(([table, records]) => [table, sortById(records)]),
+  );
 }
 
 /** Runs a query that takes `(reader, now, ...parameters)`. */

@@ -5,9 +5,12 @@ import { getDaysAgo, NOW } from '../support/factories';
 
 /** Compares 7-day windows of occurrences that last 10 minutes each. */
 function compareCounts(beforeCount, afterCount, elapsedDays = 7) {
-  const counts = [beforeCount, 0, 0, 0, 0, 0, 0, afterCount, 0, 0, 0, 0, 0, 0];
-  const dailyTotals = counts.map((count) => ({ count, minutes: 10 * count }));
-  return compareWindows({ anchor: getDaysAgo(elapsedDays), now: NOW, windowDays: 7, dailyTotals });
+  const dayTotals = [beforeCount, afterCount].map((count, index) => ({
+    dayIndex: 7 * index,
+    count,
+    minutes: 10 * count,
+  }));
+  return compareWindows({ anchor: getDaysAgo(elapsedDays), now: NOW, windowDays: 7, dayTotals });
 }
 
 /** P(X ≤ successCount) for p = 1 / denominator, in exact integer arithmetic. */

@@ -6,7 +6,6 @@ import { useTheme } from '../../contexts/ThemeProvider';
 import { spacing } from '../../theme/metrics';
 import type { Comparison } from '../../utils/comparison';
 import { formatDuration } from '../../utils/formatNumber';
-import { sumTotals } from '../../utils/totals';
 import { AppText, Caption } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 
@@ -26,17 +25,17 @@ const CENTER_GAP = spacing.md;
 export function CompareChart({ comparison, afterColor }: CompareChartProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const { dailyBefore, dailyAfter, windowDays, elapsedDays, isComplete } = comparison;
-  const days = [...dailyBefore, ...dailyAfter];
-  const maxMinutes = Math.max(...days.map((day) => day.minutes));
-  const slotWidth = (width - CENTER_GAP) / days.length;
+  const { dailyMinutes, windowDays, elapsedDays, isComplete } = comparison;
+  const maxMinutes = Math.max(...dailyMinutes);
+  const slotWidth = (width - CENTER_GAP) / dailyMinutes.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const pendingX = (width + CENTER_GAP) / 2 + (elapsedDays + 1) * slotWidth;
+  const describePeak = (days: number[]): string => formatDuration(Math.max(...days));
   const summary =
-    `Time lost each day: ${formatDuration(sumTotals(dailyBefore).minutes)} in the ${windowDays} ` +
-    `days before the fix, ${formatDuration(sumTotals(dailyAfter).minutes)} after it.`;
+    `Time lost each day. The worst day cost ${describePeak(dailyMinutes.slice(0, windowDays))} ` +
+    `before the fix, and ${describePeak(dailyMinutes.slice(windowDays))} after it.`;
 
-  const bars = days.map(({ minutes }, index) => {
+  const bars = dailyMinutes.map((minutes, index) => {
     const isAfter = index >= windowDays;
     const barColor = isAfter ? afterColor : colors.neutral;
     const height =

@@ -6,7 +6,7 @@ import {
   type Comparison,
   type WindowDays,
 } from '../../utils/comparison';
-import { addExactDays, createExactDayRanges } from '../../utils/timeRanges';
+import { addExactDays } from '../../utils/timeRanges';
 
 export interface ProblemComparison extends Comparison {
   /** The first occurrence, when it is later than the start of the before window. */
@@ -25,11 +25,11 @@ export async function loadComparison(
   const anchor = solution.solvedAt;
   const windowDays = selectedWindowDays ?? selectDefaultWindow(anchor, now);
   const start = addExactDays(anchor, -windowDays);
-  const days = createExactDayRanges(start, 2 * windowDays);
-  const dailyTotals = await reader.sumByRange(days, problemId);
+  const end = addExactDays(anchor, windowDays);
+  const dayTotals = await reader.sumProblemByDay(problemId, { start, end });
   const bounds = await reader.findOccurrenceBounds(problemId);
   return {
-    ...compareWindows({ anchor, now, windowDays, dailyTotals }),
+    ...compareWindows({ anchor, now, windowDays, dayTotals }),
     loggingBeganAt: bounds && bounds.first > start ? bounds.first : null,
   };
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/time';
 import type { OccurrenceBounds } from '../../types/aggregates';
 import type { AggregateReader } from '../../types/repository';
 import {
@@ -8,7 +9,7 @@ import {
   TABLE_NAMES,
   TOTALS_COLUMNS,
 } from './columns';
-import { selectOptionalRow, selectRow, type SqlConnection } from './connection';
+import type { SqlConnection } from './connection';
 
 const OWN_OCCURRENCES = 'FROM occurrences WHERE problem_id = problems.id';
 
@@ -32,36 +33,42 @@ const IN_RANGE = 'occurred_at >= ? AND occurred_at < ?';
 export function createAggregateReader(connection: SqlConnection): AggregateReader {
   return {
     listProblemSummaries: (recentSince) =>
-      connection.getAllAsync(`${SELECT_PROBLEM_SUMMARIES} ORDER BY problems.id`, [recentSince]),
+      connection.selectRows(`${SELECT_PROBLEM_SUMMARIES} ORDER BY problems.id`, [recentSince]),
 
     findProblemSummary: (id, recentSince) =>
-      selectOptionalRow(connection, `${SELECT_PROBLEM_SUMMARIES} WHERE problems.id = ?`, [
+      connection.selectOptionalRow(`${SELECT_PROBLEM_SUMMARIES} WHERE problems.id = ?`, [
         recentSince,
         id,
       ]),
 
     sumProblem: (problemId, since = '') =>
-      selectRow(
-        connection,
+      connection.selectRow(
         `SELECT ${TOTALS_COLUMNS} FROM occurrences WHERE problem_id = ? AND occurred_at >= ?`,
         [problemId, since],
       ),
 
-    sumByRange(ranges, problemId) {
-      const totals = `FROM occurrences
-        WHERE occurred_at >= bucket.value ->> 'start' AND occurred_at < bucket.value ->> 'end'
-        ${problemId ? 'AND problem_id = ?' : ''}`;
-      return connection.getAllAsync(
-        `SELECT (SELECT count(*) ${totals}) AS count,
-           (SELECT coalesce(sum(minutes), 0) ${totals}) AS minutes
+    sumByRange(ranges) {
+      const source = `FROM occurrences
+        WHERE occurred_at >= bucket.value ->> 'start' AND occurred_at < bucket.value ->> 'end'`;
+      return connection.selectRows(
+        `SELECT (SELECT count(*) ${source}) AS count,
+           (SELECT coalesce(sum(minutes), 0) ${source}) AS minutes
          FROM json_each(?) AS bucket ORDER BY bucket.key`,
-        [...(problemId ? [problemId, problemId] : []), JSON.stringify(ranges)],
+        [JSON.stringify(ranges)],
       );
     },
 
+    sumProblemByDay: (problemId, { start, end }) =>
+      connection.selectRows(
+        `SELECT CAST(round(1000 * unixepoch(occurred_at, 'subsec')) - ? AS INTEGER) / ${DAY_MS}
+           AS dayIndex, ${TOTALS_COLUMNS}
+         FROM occurrences WHERE problem_id = ? AND ${IN_RANGE} GROUP BY dayIndex ORDER BY dayIndex`,
+        [Date.parse(start), problemId, start, end],
+      ),
+
     // Without INDEXED BY, the planner scans the whole problem index to avoid sorting the groups.
     sumByProblem: ({ start, end }) =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT problem_id AS problemId, ${TOTALS_COLUMNS}
          FROM occurrences INDEXED BY occurrences_by_time
          WHERE ${IN_RANGE} GROUP BY problem_id ORDER BY problem_id`,
@@ -69,7 +76,7 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
       ),
 
     sumByCategory: ({ start, end }) =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT categories.id AS categoryId, ${CATEGORY_LABEL_COLUMNS}, count, minutes
          FROM (
            SELECT category_id, ${TOTALS_COLUMNS} FROM occurrences
@@ -82,8 +89,9 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
     // min() and max() are index lookups only when each has its own SELECT.
     async findOccurrenceBounds(problemId) {
       const source = `FROM occurrences ${problemId ? 'WHERE problem_id = ?' : ''}`;
-      const { first, last } = await selectRow<Record<keyof OccurrenceBounds, string | null>>(
-        connection,
+      const { first, last } = await connection.selectRow<
+        Record<keyof OccurrenceBounds, string | null>
+      >(
         `SELECT (SELECT min(occurred_at) ${source}) AS first,
            (SELECT max(occurred_at) ${source}) AS last`,
         problemId ? [problemId, problemId] : [],
@@ -92,7 +100,7 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
     },
 
     listCategoryUsage: () =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT ${CATEGORY_COLUMNS},
            (SELECT count(*) FROM problems WHERE category_id = categories.id) AS problemCount,
            coalesce(usage.count, 0) AS occurrenceCount
@@ -100,18 +108,17 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
          LEFT JOIN (SELECT category_id, count(*) AS count FROM occurrences GROUP BY category_id)
            AS usage ON usage.category_id = categories.id
          ORDER BY categories.created_at, categories.id`,
-        [],
       ),
 
     countRecords() {
       const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
-      return selectRow(connection, `SELECT ${counts.join(', ')}`);
+      return connection.selectRow(`SELECT ${counts.join(', ')}`);
     },
 
     async countQuarantinedRows() {
       const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table})`);
       const sql = `SELECT ${counts.join(' + ')} AS rowCount`;
-      return (await selectRow<{ rowCount: number }>(connection, sql)).rowCount;
+      return (await connection.selectRow<{ rowCount: number }>(sql)).rowCount;
     },
   };
 }

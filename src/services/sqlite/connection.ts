@@ -1,49 +1,87 @@
 export type SqlValue = string | number | null;
 
+export interface SqlStatement {
+  executeAsync<Row>(parameters: SqlValue[]): Promise<{ getAllAsync(): Promise<Row[]> }>;
+  finalizeAsync(): Promise<void>;
+}
+
 /** The subset of expo-sqlite's `SQLiteDatabase` that the repository calls. */
-export interface SqlConnection {
+export interface SqlDatabase {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  prepareAsync(sql: string): Promise<SqlStatement>;
   isInTransactionAsync(): Promise<boolean>;
   closeAsync(): Promise<void>;
 }
 
-export async function selectOptionalRow<Row>(
-  connection: SqlConnection,
-  sql: string,
-  parameters: SqlValue[] = [],
-): Promise<Row | null> {
-  const [row] = await connection.getAllAsync<Row>(sql, parameters);
-  return row ?? null;
+/** Not safe for concurrent use: callers go through the repository's queue. */
+export interface SqlConnection {
+  /** Runs one or more statements that have no parameters. */
+  runScript(sql: string): Promise<void>;
+  runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
+  selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  selectOptionalRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row | null>;
+  /** For statements that always return a row, such as an aggregate without GROUP BY. */
+  selectRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row>;
+  runInTransaction<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
-/** For statements that always return a row, such as an aggregate without GROUP BY. */
-export async function selectRow<Row>(
-  connection: SqlConnection,
-  sql: string,
-  parameters: SqlValue[] = [],
-): Promise<Row> {
-  const row = await selectOptionalRow<Row>(connection, sql, parameters);
-  if (row === null) throw new Error(`expected one row, received none from: ${sql}`);
-  return row;
-}
+export function createConnection(database: SqlDatabase): SqlConnection {
+  // Values are always bound, so the set of SQL texts is small and fixed. Reusing a statement saves
+  // its compilation and two asynchronous native calls.
+  const statementsBySql = new Map<string, SqlStatement>();
 
-/**
- * Replaces expo-sqlite's `withTransactionAsync`, which always issues ROLLBACK. SQLite rolls back by
- * itself on a full disk, and the redundant ROLLBACK would then throw and mask the original error.
- */
-export async function runInTransaction<Result>(
-  connection: SqlConnection,
-  task: () => Promise<Result>,
-): Promise<Result> {
-  await connection.execAsync('BEGIN IMMEDIATE');
-  try {
-    const result = await task();
-    await connection.execAsync('COMMIT');
-    return result;
-  } catch (error) {
-    if (await connection.isInTransactionAsync()) await connection.execAsync('ROLLBACK');
-    throw error;
+  async function withStatement<Result>(
+    sql: string,
+    task: (statement: SqlStatement) => Promise<Result>,
+  ): Promise<Result> {
+    const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+    statementsBySql.set(sql, statement);
+    try {
+      return await task(statement);
+    } catch (error) {
+      // A failed statement repeats its error when it is next reset or finalized.
+      statementsBySql.delete(sql);
+      await statement.finalizeAsync().catch(() => undefined);
+      throw error;
+    }
   }
+
+  function selectRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    return withStatement(sql, async (statement) =>
+      (await statement.executeAsync<Row>(parameters)).getAllAsync(),
+    );
+  }
+
+  return {
+    runScript: (sql) => database.execAsync(sql),
+
+    async runStatement(sql, parameters = []) {
+      await withStatement(sql, (statement) => statement.executeAsync(parameters));
+    },
+
+    selectRows,
+
+    selectOptionalRow: async <Row>(sql: string, parameters?: SqlValue[]) =>
+      (await selectRows<Row>(sql, parameters))[0] ?? null,
+
+    async selectRow<Row>(sql: string, parameters?: SqlValue[]) {
+      const [row] = await selectRows<Row>(sql, parameters);
+      if (row === undefined) throw new Error(`expected one row, received none from: ${sql}`);
+      return row;
+    },
+
+    // expo-sqlite's withTransactionAsync always issues ROLLBACK. SQLite rolls back by itself on a
+    // full disk, and the redundant ROLLBACK would then throw and mask the original error.
+    async runInTransaction(task) {
+      await database.execAsync('BEGIN IMMEDIATE');
+      try {
+        const result = await task();
+        await database.execAsync('COMMIT');
+        return result;
+      } catch (error) {
+        if (await database.isInTransactionAsync()) await database.execAsync('ROLLBACK');
+        throw error;
+      }
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import { UnsupportedSchemaError } from '../errors';
-import { runInTransaction, selectRow, type SqlConnection } from './connection';
+import type { SqlConnection } from './connection';
 
 /** Entry N upgrades `user_version` N to N + 1. A released entry is never edited: append one. */
 const MIGRATIONS = [
@@ -37,6 +37,8 @@ const MIGRATIONS = [
   );
   CREATE INDEX occurrences_by_problem ON occurrences (problem_id, occurred_at, minutes);
   CREATE INDEX occurrences_by_time ON occurrences (occurred_at, category_id, minutes);
+  CREATE INDEX occurrences_by_context ON occurrences (context_key, problem_id)
+    WHERE context_key <> '';
 
   CREATE TABLE solutions (
     id TEXT PRIMARY KEY NOT NULL,
@@ -70,15 +72,14 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
 
 /** Writes nothing when the schema is current or newer, or when the file is not a database. */
 export async function migrateDatabase(connection: SqlConnection): Promise<void> {
-  const { user_version: version } = await selectRow<{ user_version: number }>(
-    connection,
+  const { user_version: version } = await connection.selectRow<{ user_version: number }>(
     'PRAGMA user_version',
   );
   if (version === SCHEMA_VERSION) return;
   if (version > SCHEMA_VERSION) throw new UnsupportedSchemaError(version, SCHEMA_VERSION);
 
-  await runInTransaction(connection, async () => {
-    for (const migration of MIGRATIONS.slice(version)) await connection.execAsync(migration);
-    await connection.execAsync(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+  await connection.runInTransaction(async () => {
+    for (const migration of MIGRATIONS.slice(version)) await connection.runScript(migration);
+    await connection.runScript(`PRAGMA user_version = ${SCHEMA_VERSION}`);
   });
 }

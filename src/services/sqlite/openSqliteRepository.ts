@@ -1,29 +1,32 @@
 import type { Repository } from '../../types/repository';
 import { createSerialQueue } from '../../utils/serialQueue';
 import { createAggregateReader } from './aggregateReader';
-import { runInTransaction, type SqlConnection } from './connection';
+import { createConnection, type SqlConnection, type SqlDatabase } from './connection';
 import { migrateDatabase } from './migrations';
 import { quarantineInvalidRows } from './quarantine';
 import { createRecordReader } from './recordReader';
 import { createWriter } from './writer';
 
+/** An upper limit that holds the indexes of 100,000 occurrences, which a restore writes at random. */
+const PAGE_CACHE_KIBIBYTES = 32 * 1024;
+
 async function prepareDatabase(connection: SqlConnection): Promise<void> {
   // These settings belong to the connection and leave the file untouched.
-  await connection.execAsync(
-    'PRAGMA synchronous = FULL; PRAGMA secure_delete = ON; PRAGMA foreign_keys = OFF',
-  );
+  await connection.runScript(`PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
+    PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}; PRAGMA foreign_keys = OFF`);
   await migrateDatabase(connection);
   await quarantineInvalidRows(connection);
   // Switching to WAL rewrites the file header, so it waits until the file is known to be usable.
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
 }
 
-/** Takes ownership of `connection`, and closes it when the database cannot be used. */
-export async function openSqliteRepository(connection: SqlConnection): Promise<Repository> {
+/** Takes ownership of `database`, and closes it when it cannot be used. */
+export async function openSqliteRepository(database: SqlDatabase): Promise<Repository> {
+  const connection = createConnection(database);
   try {
     await prepareDatabase(connection);
   } catch (error) {
-    await connection.closeAsync();
+    await database.closeAsync();
     throw error;
   }
 
@@ -34,8 +37,8 @@ export async function openSqliteRepository(connection: SqlConnection): Promise<R
 
   return {
     read: (task) => enqueueTask(() => task(reader)),
-    write: (task) => enqueueTask(() => runInTransaction(connection, () => task(transaction))),
+    write: (task) => enqueueTask(() => connection.runInTransaction(() => task(transaction))),
     compact: () =>
-      enqueueTask(() => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+      enqueueTask(() => connection.runScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }

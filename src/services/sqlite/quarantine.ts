@@ -1,6 +1,6 @@
 import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '../../constants/limits';
 import { TABLE_NAMES, type TableName } from './columns';
-import { runInTransaction, type SqlConnection } from './connection';
+import type { SqlConnection } from './connection';
 
 function buildTextRule(column: string, { min, max }: Bounds): string {
   return `typeof(${column}) = 'text' AND length(${column}) <= ${max}
@@ -75,14 +75,14 @@ const ROW_RULES: Record<TableName, string[]> = {
  * otherwise destroy the children of an invalid problem.
  */
 export function quarantineInvalidRows(connection: SqlConnection): Promise<void> {
-  return runInTransaction(connection, async () => {
+  return connection.runInTransaction(async () => {
     for (const table of TABLE_NAMES) {
       const isValid = ROW_RULES[table].map((rule) => `(${rule})`).join(' AND ');
       const invalidRows = `FROM ${table} WHERE (${isValid}) IS NOT TRUE`;
-      const sample = await connection.getAllAsync(`SELECT 1 ${invalidRows} LIMIT 1`, []);
+      const sample = await connection.selectRows(`SELECT 1 ${invalidRows} LIMIT 1`);
       if (sample.length === 0) continue;
-      await connection.execAsync(`INSERT INTO quarantined_${table} SELECT * ${invalidRows}`);
-      await connection.execAsync(`DELETE ${invalidRows}`);
+      await connection.runScript(`INSERT INTO quarantined_${table} SELECT * ${invalidRows}`);
+      await connection.runScript(`DELETE ${invalidRows}`);
     }
   });
 }

@@ -9,57 +9,60 @@ import {
   SOLUTION_COLUMNS,
   type TableName,
 } from './columns';
-import { selectOptionalRow, type SqlConnection, type SqlValue } from './connection';
+import type { SqlConnection, SqlValue } from './connection';
+
+/** With a bare parameter as its limit, SQLite recompiles a statement each time it is bound. */
+const LIMIT = 'LIMIT CAST(? AS INTEGER)';
 
 const LABEL_COLUMNS = `problems.title AS problemTitle, ${CATEGORY_COLOR} AS categoryColor`;
 
 export function createRecordReader(connection: SqlConnection): RecordReader {
   async function selectProblemIds(condition: string, parameters: SqlValue[]): Promise<string[]> {
     const sql = `SELECT id FROM problems WHERE ${condition} ORDER BY id`;
-    const rows = await connection.getAllAsync<{ id: string }>(sql, parameters);
+    const rows = await connection.selectRows<{ id: string }>(sql, parameters);
     return rows.map((row) => row.id);
   }
 
   function selectTable<Row>(table: TableName, columns: string): Promise<Row[]> {
-    return connection.getAllAsync(`SELECT ${columns} FROM ${table} ORDER BY id`, []);
+    return connection.selectRows(`SELECT ${columns} FROM ${table} ORDER BY rowid`);
   }
 
   return {
     listCategories: () =>
-      connection.getAllAsync(
-        `SELECT ${CATEGORY_COLUMNS} FROM categories ORDER BY created_at, id`,
-        [],
-      ),
+      connection.selectRows(`SELECT ${CATEGORY_COLUMNS} FROM categories ORDER BY created_at, id`),
 
     findProblem: (id) =>
-      selectOptionalRow(connection, `SELECT ${PROBLEM_COLUMNS} FROM problems WHERE id = ?`, [id]),
+      connection.selectOptionalRow(`SELECT ${PROBLEM_COLUMNS} FROM problems WHERE id = ?`, [id]),
 
     findOccurrence: (id) =>
-      selectOptionalRow(connection, `SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE id = ?`, [
+      connection.selectOptionalRow(`SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE id = ?`, [
         id,
       ]),
 
-    // CROSS JOIN fixes the join order, so that the time index is read backwards without a sort.
+    // The time index covers only the first sort term, and given a plain LIMIT the planner sorts the
+    // whole table. The subquery first narrows the rows to the range of the newest ones.
     listLatestOccurrences: (limit) =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT ${OCCURRENCE_COLUMNS}, ${LABEL_COLUMNS} FROM occurrences
          CROSS JOIN problems ON problems.id = occurrences.problem_id
          CROSS JOIN categories ON categories.id = occurrences.category_id
-         ORDER BY ${NEWEST_FIRST} LIMIT ?`,
-        [limit],
+         WHERE occurred_at >= (
+           SELECT min(occurred_at)
+           FROM (SELECT occurred_at FROM occurrences ORDER BY occurred_at DESC ${LIMIT}))
+         ORDER BY ${NEWEST_FIRST} ${LIMIT}`,
+        [limit, limit],
       ),
 
     listProblemOccurrences: (problemId, limit, cursor) =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE problem_id = ?
          ${cursor ? 'AND (occurred_at, created_at, id) < (?, ?, ?)' : ''}
-         ORDER BY ${NEWEST_FIRST} LIMIT ?`,
+         ORDER BY ${NEWEST_FIRST} ${LIMIT}`,
         [problemId, ...(cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : []), limit],
       ),
 
     async findLatestContext(problemId, excludedKeys) {
-      const row = await selectOptionalRow<{ context: string }>(
-        connection,
+      const row = await connection.selectOptionalRow<{ context: string }>(
         `SELECT context FROM occurrences
          WHERE problem_id = ? AND context <> ''
            AND context_key NOT IN (SELECT value FROM json_each(?))
@@ -70,19 +73,18 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
     },
 
     listSolutions: (problemId) =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT ${SOLUTION_COLUMNS} FROM solutions WHERE problem_id = ?
          ORDER BY solved_at DESC, id DESC`,
         [problemId],
       ),
 
     listPresets: () =>
-      connection.getAllAsync(
+      connection.selectRows(
         `SELECT ${PRESET_COLUMNS}, ${LABEL_COLUMNS} FROM presets
          CROSS JOIN problems ON problems.id = presets.problem_id
          CROSS JOIN categories ON categories.id = problems.category_id
          ORDER BY presets.sort_order, presets.id`,
-        [],
       ),
 
     listProblemIdsByTitleKey: (titleKey) => selectProblemIds('title_key = ?', [titleKey]),
@@ -91,7 +93,8 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
     searchProblemIds: (key) =>
       selectProblemIds(
         `instr(title_key, ?)
-         OR id IN (SELECT problem_id FROM occurrences WHERE instr(context_key, ?))`,
+         OR id IN (
+           SELECT problem_id FROM occurrences WHERE context_key <> '' AND instr(context_key, ?))`,
         [key, key],
       ),
 

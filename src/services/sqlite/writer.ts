@@ -1,6 +1,6 @@
 import type { Writer } from '../../types/repository';
 import { TABLE_NAMES, type TableName } from './columns';
-import type { SqlConnection, SqlValue } from './connection';
+import type { SqlConnection } from './connection';
 import {
   createCategoryRow,
   createOccurrenceRow,
@@ -11,9 +11,7 @@ import {
 } from './rows';
 
 export function createWriter(connection: SqlConnection): Writer {
-  async function runStatement(sql: string, parameters: SqlValue[] = []): Promise<void> {
-    await connection.runAsync(sql, parameters);
-  }
+  const { runStatement } = connection;
 
   /** Binds all rows as one JSON array, so that any number of rows is a single native call. */
   async function insertRows(table: TableName, rows: Row[]): Promise<void> {

@@ -29,15 +29,16 @@ export function sumOccurrences(occurrences: Occurrence[]): Totals {
 }
 
 /** Groups in one pass, so that the benchmark's baseline is not needlessly slow. */
-export function groupOccurrences(
+export function groupOccurrences<Key>(
   occurrences: Occurrence[],
-  field: 'problemId' | 'categoryId',
-): Map<string, Occurrence[]> {
-  const groups = new Map<string, Occurrence[]>();
+  getKey: (occurrence: Occurrence) => Key,
+): Map<Key, Occurrence[]> {
+  const groups = new Map<Key, Occurrence[]>();
   for (const occurrence of occurrences) {
-    const group = groups.get(occurrence[field]);
+    const key = getKey(occurrence);
+    const group = groups.get(key);
     if (group) group.push(occurrence);
-    else groups.set(occurrence[field], [occurrence]);
+    else groups.set(key, [occurrence]);
   }
   return groups;
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../src/constants/time';
 import type { ProblemSummary, TimeRange } from '../../../src/types/aggregates';
 import type { Dataset, Occurrence, Problem } from '../../../src/types/model';
 import type { AggregateReader } from '../../../src/types/repository';
@@ -28,7 +29,10 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
   }
 
   function sumByField(range: TimeRange, field: 'problemId' | 'categoryId') {
-    const groups = groupOccurrences(filterByRange(data.occurrences, range), field);
+    const groups = groupOccurrences(
+      filterByRange(data.occurrences, range),
+      (occurrence) => occurrence[field],
+    );
     return sortById(
       [...groups].map(([id, occurrences]) => ({ id, totals: sumOccurrences(occurrences) })),
     );
@@ -60,7 +64,7 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
 
   return {
     async listProblemSummaries(recentSince) {
-      const groups = groupOccurrences(data.occurrences, 'problemId');
+      const groups = groupOccurrences(data.occurrences, ({ problemId }) => problemId);
       return sortById(data.problems).map((problem) =>
         summarizeProblem(problem, groups.get(problem.id) ?? [], recentSince),
       );
@@ -74,10 +78,20 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
     sumProblem: async (problemId, since = '') =>
       sumOccurrences(listOccurrences(problemId).filter(({ occurredAt }) => occurredAt >= since)),
 
-    async sumByRange(ranges, problemId) {
+    async sumByRange(ranges) {
       const span = { start: ranges[0]?.start ?? '', end: ranges.at(-1)?.end ?? '' };
-      const occurrences = filterByRange(listOccurrences(problemId), span);
+      const occurrences = filterByRange(data.occurrences, span);
       return ranges.map((range) => sumOccurrences(filterByRange(occurrences, range)));
+    },
+
+    async sumProblemByDay(problemId, range) {
+      const groups = groupOccurrences(
+        filterByRange(listOccurrences(problemId), range),
+        ({ occurredAt }) => Math.floor((Date.parse(occurredAt) - Date.parse(range.start)) / DAY_MS),
+      );
+      return [...groups]
+        .map(([dayIndex, occurrences]) => ({ dayIndex, ...sumOccurrences(occurrences) }))
+        .sort((left, right) => left.dayIndex - right.dayIndex);
     },
 
     sumByProblem: async (range) =>
@@ -100,7 +114,7 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
     },
 
     async listCategoryUsage() {
-      const groups = groupOccurrences(data.occurrences, 'categoryId');
+      const groups = groupOccurrences(data.occurrences, ({ categoryId }) => categoryId);
       return (await createFakeRecordReader(data).listCategories()).map((category) => ({
         ...category,
         problemCount: data.problems.filter(({ categoryId }) => categoryId === category.id).length,

@@ -72,12 +72,6 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
         data.occurrences.filter((occurrence) => occurrence.categoryId === categoryId),
       ),
 
-    exportDataset: async () => ({
-      categories: sortById(data.categories),
-      problems: sortById(data.problems),
-      occurrences: sortById(data.occurrences),
-      solutions: sortById(data.solutions),
-      presets: sortById(data.presets),
-    }),
+    exportDataset: async () => ({ ...data }),
   };
 }
