@@ -21,5 +21,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'scripts/screenshots', testMatch: 'capture.ts' },
+    { name: 'bench', testDir: 'bench/screens', testMatch: '*.bench.ts' },
   ],
 });

@@ -14,6 +14,6 @@ Dimensions.addEventListener('change', applyWindowFontScale);
 
 for (const [variant, style] of Object.entries(textStyles)) {
   const scale = Math.min(fontScale, getMaxFontScale(variant as TextVariant) ?? fontScale);
-  style.fontSize = scale * (style.fontSize ?? 0);
-  style.lineHeight = scale * (style.lineHeight ?? 0);
+  style.fontSize &&= scale * style.fontSize;
+  style.lineHeight &&= scale * style.lineHeight;
 }

@@ -1,8 +1,9 @@
 import { GluestackUIProvider } from '@gluestack-ui/themed';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 
 import { THEMES, type Theme } from '../theme/colors';
 import { GLUESTACK_CONFIG } from '../theme/gluestackConfig';
@@ -17,6 +18,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const preference = usePreferences().preferences.theme;
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[preference === 'system' ? systemScheme : preference];
+  const barStyle = theme.scheme === 'dark' ? 'light' : 'dark';
 
   useLayoutEffect(() => {
     applyNativeTheme(preference);
@@ -28,7 +30,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <Context value={theme}>
-      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      {Platform.OS === 'android' && <NavigationBar style={barStyle} />}
       <GluestackUIProvider config={GLUESTACK_CONFIG} colorMode={theme.scheme}>
         {children}
       </GluestackUIProvider>

@@ -6,7 +6,7 @@ export const fontFamilies = {
   semibold: 'NotoSans_600SemiBold',
 };
 
-function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+function createTextStyle(fontFamily: string, fontSize: number, lineHeight?: number): TextStyle {
   return {
     fontFamily,
     fontSize,
@@ -18,10 +18,11 @@ function createTextStyle(fontFamily: string, fontSize: number, lineHeight: numbe
 
 export const FIGURE_FONT_SIZE = 44;
 
+// Variants in MAX_FONT_SCALES keep the font's own line height: Android scales an explicit one past the limit.
 export const textStyles = {
-  figure: createTextStyle(fontFamilies.light, FIGURE_FONT_SIZE, 56),
-  title: createTextStyle(fontFamilies.semibold, 24, 32),
-  heading: createTextStyle(fontFamilies.semibold, 20, 27),
+  figure: createTextStyle(fontFamilies.light, FIGURE_FONT_SIZE),
+  title: createTextStyle(fontFamilies.semibold, 24),
+  heading: createTextStyle(fontFamilies.semibold, 20),
   statistic: createTextStyle(fontFamilies.regular, 20, 27),
   body: createTextStyle(fontFamilies.regular, 16, 22),
   bodyStrong: createTextStyle(fontFamilies.semibold, 16, 22),
@@ -29,8 +30,8 @@ export const textStyles = {
   labelStrong: createTextStyle(fontFamilies.semibold, 14, 20),
   caption: createTextStyle(fontFamilies.regular, 13, 18),
   captionStrong: createTextStyle(fontFamilies.semibold, 13, 18),
-  micro: createTextStyle(fontFamilies.regular, 11, 16),
-  microStrong: createTextStyle(fontFamilies.semibold, 11, 16),
+  micro: createTextStyle(fontFamilies.regular, 11),
+  microStrong: createTextStyle(fontFamilies.semibold, 11),
 };
 
 export type TextVariant = keyof typeof textStyles;

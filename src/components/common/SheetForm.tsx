@@ -1,5 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { spacing } from '../../theme/metrics';
@@ -19,9 +26,25 @@ interface SheetFormProps {
 export function SheetForm(props: SheetFormProps): ReactElement {
   const { description, submitLabel, submitVariant, submitCount, onSubmit, children } = props;
   const { scrollRef, contentRef, invalidFields } = useErrorScroll<ScrollView>(submitCount);
+
+  /** The keyboard shrinks the sheet. Android then keeps the focused input in view, and iOS does not. */
+  function scrollToFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (!input || !contentRef.current) return;
+    input.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const y = Math.max(0, top + height + spacing.sm - nativeEvent.layout.height);
+      scrollRef.current?.scrollTo({ y, animated: false });
+    });
+  }
+
   return (
     <>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={Platform.OS === 'ios' ? scrollToFocusedInput : undefined}
+        style={styles.scroll}
+      >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {description ? (
             <AppText variant="label" color="textSecondary" isCentered>

@@ -4,6 +4,7 @@ import type { TextInputProps } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { getInputColors } from '../../theme/inputColors';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { textStyles } from '../../theme/typography';
 import { Icon } from './Icon';
@@ -37,8 +38,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     onChangeText: onChange,
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
-    placeholderTextColor: colors.textSecondary,
-    cursorColor: colors.primary,
+    ...getInputColors(colors),
   };
 
   if (multiline) {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { spacing } from '../../theme/metrics';
@@ -17,6 +18,10 @@ const INITIAL_ROW_COUNT = 8;
 /** In viewport heights, including the visible one. */
 const RENDER_WINDOW_SIZE = 5;
 
+function renderScrollComponent(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView {...props} />;
+}
+
 /** A screen's scrolling content when it is one card of any number of rows. */
 export function VirtualCardList<Item extends { id: string }>({
   items,
@@ -32,6 +37,7 @@ export function VirtualCardList<Item extends { id: string }>({
           {renderRow(item, index)}
         </CardSegment>
       )}
+      renderScrollComponent={renderScrollComponent}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       contentContainerStyle={useContentPadding()}

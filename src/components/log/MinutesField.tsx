@@ -8,6 +8,7 @@ import { useTheme } from '../../contexts/ThemeProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import type { EntryFields } from '../../hooks/forms/useEntryFields';
 import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { getInputColors } from '../../theme/inputColors';
 import { sizes, spacing } from '../../theme/metrics';
 import { FIGURE_FONT_SIZE, MAX_FONT_SCALES, textStyles } from '../../theme/typography';
 import { isIntegerInRange, parseMinutes } from '../../utils/fieldRules';
@@ -55,7 +56,7 @@ export function MinutesField({ entry }: { entry: EntryFields }): ReactElement {
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus
-              cursorColor={colors.primary}
+              {...getInputColors(colors)}
               maxFontSizeMultiplier={MAX_FONT_SCALES.figure}
               style={[styles.input, { width: inputWidth }]}
             />

@@ -1,5 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useFormLifecycle, type FormAction, type FormOutcome } from './useFormLifecycle';
@@ -13,13 +19,25 @@ export interface ValidatedForm<Values extends FieldValues> extends UseFormReturn
   submit: (save: SaveValues<Values>, prepare?: () => Promise<boolean>) => Promise<void>;
 }
 
+/** Not `@hookform/resolvers`, whose CommonJS build makes Metro bundle react-hook-form twice. */
+function createResolver<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+): Resolver<Values> {
+  return (values) => {
+    const issues = schema.safeParse(values).error?.issues;
+    if (!issues) return { values, errors: {} };
+    const entries = issues.map(({ path, code, message }) => [path[0], { type: code, message }]);
+    return { values: {}, errors: Object.fromEntries(entries) as FieldErrors<Values> };
+  };
+}
+
 /** `prepare`, given to `submit`, runs before validation and stops the submission by resolving false. */
 export function useValidatedForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   defaultValues: Values,
 ): ValidatedForm<Values> {
   const form = useForm<Values>({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
     shouldFocusError: false,
   });

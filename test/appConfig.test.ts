@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+
+/** Runs the config plugins, as `expo prebuild` does, without writing a native project. */
+function introspectConfig(variant) {
+  const output = execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    {
+      env: { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+  return JSON.parse(output.toString())._internal.modResults;
+}
+
+function listRequestedPermissions({ android }) {
+  return android.manifest.manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name']);
+}
+
+describe('a release build', () => {
+  let nativeConfig;
+  beforeAll(() => {
+    nativeConfig = introspectConfig('');
+  });
+
+  it('requests no Android permission', () => {
+    expect(listRequestedPermissions(nativeConfig)).toEqual([]);
+  });
+
+  it('requests no iOS permission', () => {
+    expect(
+      Object.keys(nativeConfig.ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
+    ).toEqual([]);
+  });
+
+  it("opts out of Android's cloud backup", () => {
+    expect(nativeConfig.android.manifest.manifest.application[0].$['android:allowBackup']).toBe(
+      'false',
+    );
+  });
+
+  it("gives Android's dialogs an accent for each color scheme", () => {
+    const { colors, colorsNight } = nativeConfig.android;
+    expect(colors.resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: '#3F6B53' });
+    expect(colorsNight.resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: '#9FC8AD',
+    });
+  });
+});
+
+it('keeps only INTERNET in a development build', () => {
+  expect(listRequestedPermissions(introspectConfig('development'))).toEqual([
+    'android.permission.INTERNET',
+  ]);
+});
