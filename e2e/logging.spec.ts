@@ -106,6 +106,27 @@ test('a double tap on Undo removes one event and logs nothing under the toast', 
   await expect(getText(page, '3 events')).toBeVisible();
 });
 
+test('a double tap on "Log again" logs the same problem twice', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await getButton(page, 'Log again: Late train').first().dblclick({ delay: 100 });
+  await expect(getButton(page, /^Log Late train, 12 min, 3 today/)).toBeVisible();
+});
+
+test('rapid taps reach a preset that the toast covers', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, 'scenario=sample');
+  const { x, y, width } = await getButton(page, /^Log Late train/).boundingBox();
+  await page.mouse.click(x + width - 20, y + 10, { clickCount: 4, delay: 60 });
+  await expect(getText(page, '7 events')).toBeAttached();
+});
+
+test('a double tap leaves the prompt that it opens unanswered', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await getButton(page, /^Log VPN drops/).dblclick({ delay: 100 });
+  await getButton(page, 'Log only').click();
+  await expect(getText(page, '4 events')).toBeVisible();
+});
+
 test('a long press opens the form prefilled from the preset', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, /^Log Printer jam/).click({ delay: 900 });

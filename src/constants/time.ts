@@ -3,4 +3,6 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
+/** Taps closer together than this are taken as aimed at the same control. */
+export const REPEAT_TAP_MS = 500;
 export const RECENT_DAYS = 14;

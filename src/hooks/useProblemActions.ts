@@ -1,4 +1,3 @@
-import { DEFAULT_MINUTES, DEFAULT_SEVERITY } from '../constants/logging';
 import { useToast } from '../contexts/ToastProvider';
 import { deleteProblem, reopenProblem } from '../services/problems';
 import type { ProblemDetail } from '../services/queries/problemDetail';
@@ -43,9 +42,8 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
     handleLogAgain() {
       const [latestOccurrence] = latestOccurrences;
       if (latestOccurrence)
-        return logQuickly(latestOccurrence, (result) => showProblem(result.problem.id));
-      const defaults = { minutes: DEFAULT_MINUTES, severity: DEFAULT_SEVERITY, context: '' };
-      return navigation.navigate('LogEvent', { template: { ...defaults, problemId: problem.id } });
+        logQuickly(latestOccurrence, (result) => showProblem(result.problem.id));
+      else navigation.navigate('LogEvent', { template: { problemId: problem.id } });
     },
 
     handleReopen: () =>

@@ -25,7 +25,7 @@ export function useProblemList(params: TabParamList['Problems']): ProblemList {
   const { problemsSort, showSolved } = usePreferences().preferences;
   // Each tap on an Analytics bar delivers new params, which discards the text typed before it.
   const [search, setSearch] = useState({ params, text: '' });
-  const searchText = search.params === params ? search.text : '';
+  const searchText = params?.categoryId && params !== search.params ? '' : search.text;
 
   const problemsQuery = useProblemSummaries();
   const categoriesQuery = useCategories();

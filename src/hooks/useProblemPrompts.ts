@@ -47,7 +47,8 @@ async function confirmMerge(showDialog: ShowDialog, error: unknown): Promise<Tit
   if (!(error instanceof TitleConflictError)) throw error;
   const isConfirmed = await showDialog({
     title: `“${error.openProblem.title}” is already open`,
-    message: 'Two open problems can’t share a title. Merge them to keep all their events together.',
+    message:
+      'Two open problems can’t share a title. Merging keeps all their events together, and can’t be undone.',
     choices: [{ value: true, label: 'Merge them', variant: 'primary' }],
   });
   if (!isConfirmed) throw new CancelledError();

@@ -43,10 +43,11 @@ export function useQuickLog(): QuickLog {
           logOccurrence(dataContext, { ...input, solvedAction }),
         );
         playTapHaptic();
-        offerUndo(result);
+        if (result.isMerged) showToast(createLogToast(result));
+        else offerUndo(result);
         onLogged?.(result);
       });
     },
-    [offerUndo, performWrite, playTapHaptic, writeWithReopenPrompt],
+    [offerUndo, performWrite, playTapHaptic, showToast, writeWithReopenPrompt],
   );
 }

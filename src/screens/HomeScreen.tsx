@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Card, CardList } from '../components/common/Card';
+import { Card } from '../components/common/Card';
 import { DurationFigure } from '../components/common/DurationFigure';
 import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { Section } from '../components/common/Section';
-import { LatestOccurrenceRow } from '../components/home/LatestOccurrenceRow';
+import { LatestOccurrences } from '../components/home/LatestOccurrences';
 import { LogButton } from '../components/home/LogButton';
 import { NoPresets } from '../components/home/NoPresets';
 import { PresetGrid } from '../components/home/PresetGrid';
@@ -40,17 +39,7 @@ export function HomeScreen(): ReactElement {
               <NoPresets isCompact={latestOccurrences.length > 0} />
             )}
             {latestOccurrences.length > 0 && (
-              <Section title="Latest">
-                <CardList>
-                  {latestOccurrences.map((occurrence) => (
-                    <LatestOccurrenceRow
-                      key={occurrence.id}
-                      occurrence={occurrence}
-                      onLogAgain={logQuickly}
-                    />
-                  ))}
-                </CardList>
-              </Section>
+              <LatestOccurrences occurrences={latestOccurrences} onLogAgain={logQuickly} />
             )}
           </ScrollContent>
         )}

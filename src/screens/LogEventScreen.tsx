@@ -9,12 +9,13 @@ import type { RootScreenProps } from '../types/navigation';
 
 export function LogEventScreen({ route }: RootScreenProps<'LogEvent'>): ReactElement {
   const { occurrenceId, template } = route.params ?? {};
-  const query = useSnapshotQuery((reader, now) => loadEntryOptions(reader, now, occurrenceId));
+  const query = useSnapshotQuery(async (reader, now) => ({
+    ...(await loadEntryOptions(reader, now, occurrenceId)),
+    template,
+  }));
   return (
     <Screen kind="modal" title={occurrenceId ? 'Edit event' : 'Log event'}>
-      <QueryContent query={query}>
-        {(options) => <OccurrenceForm options={options} template={template} />}
-      </QueryContent>
+      <QueryContent query={query}>{(options) => <OccurrenceForm options={options} />}</QueryContent>
     </Screen>
   );
 }

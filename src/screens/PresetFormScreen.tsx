@@ -10,15 +10,16 @@ import type { RootScreenProps } from '../types/navigation';
 
 export function PresetFormScreen({ route }: RootScreenProps<'PresetForm'>): ReactElement {
   const { presetId, problemId } = route.params ?? {};
-  const query = useSnapshotQuery(async (reader, now) => ({
-    options: await loadEntryOptions(reader, now),
-    preset: presetId ? requireById(await reader.listPresets(), 'preset', presetId) : undefined,
-  }));
+  const query = useSnapshotQuery(async (reader, now) => {
+    const preset = presetId
+      ? requireById(await reader.listPresets(), 'preset', presetId)
+      : undefined;
+    const template = preset ?? { problemId };
+    return { preset, options: { ...(await loadEntryOptions(reader, now)), template } };
+  });
   return (
     <Screen kind="modal" title={presetId ? 'Edit preset' : 'New preset'}>
-      <QueryContent query={query}>
-        {(data) => <PresetForm {...data} problemId={problemId} />}
-      </QueryContent>
+      <QueryContent query={query}>{(data) => <PresetForm {...data} />}</QueryContent>
     </Screen>
   );
 }

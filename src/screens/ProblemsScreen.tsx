@@ -19,8 +19,9 @@ export function ProblemsScreen({
   const sort = usePreferences().preferences.problemsSort;
   const { query, category, searchText, setSearchText } = useProblemList(route.params);
 
-  function clearFilters(): void {
-    setSearchText('');
+  function clearCategory(): void {
+    // Keeps the text on screen rather than one typed before the category was chosen.
+    setSearchText(searchText);
     navigation.setParams({ categoryId: undefined });
   }
 
@@ -33,7 +34,7 @@ export function ProblemsScreen({
         searchText={searchText}
         onSearch={setSearchText}
         category={category}
-        onClearCategory={clearFilters}
+        onClearCategory={clearCategory}
       />
     );
     return (
@@ -47,7 +48,12 @@ export function ProblemsScreen({
           />
         )}
         ListHeaderComponent={data.hasProblems ? filters : null}
-        ListEmptyComponent={<ProblemsEmptyState data={data} onClearFilters={clearFilters} />}
+        ListEmptyComponent={
+          <ProblemsEmptyState
+            data={data}
+            onClear={searchText ? () => setSearchText('') : clearCategory}
+          />
+        }
       />
     );
   }

@@ -39,7 +39,9 @@ export interface OccurrenceInput extends Pick<
 
 interface TargetProblem {
   problem: Problem;
-  reopenSnapshot: ReopenSnapshot | null;
+  reopenSnapshot?: ReopenSnapshot;
+  /** A merge cannot be reverted, so `undoLog` would remove only the occurrence. */
+  isMerged?: boolean;
 }
 
 export interface LogResult extends TargetProblem {
@@ -53,8 +55,7 @@ async function applySolvedAction(
   action: SolvedAction | undefined,
 ): Promise<TargetProblem> {
   const { transaction } = scope;
-  if (problem.status === 'open' || action === 'keepSolved')
-    return { problem, reopenSnapshot: null };
+  if (problem.status === 'open' || action === 'keepSolved') return { problem };
   if (action === undefined) {
     const [solution] = await listActiveSolutions(transaction, problem.id);
     throw new ProblemSolvedError(problem, solution ?? null);
@@ -62,7 +63,7 @@ async function applySolvedAction(
   const conflict = action === 'reopenOrMerge' && (await findTitleConflict(transaction, problem));
   if (conflict) {
     await applyMerge(scope, problem, conflict);
-    return { problem: conflict, reopenSnapshot: null };
+    return { problem: conflict, isMerged: true };
   }
   const reopenSnapshot = await applyReopen(scope, problem);
   return { problem: { ...problem, status: 'open', updatedAt: scope.timestamp }, reopenSnapshot };

@@ -19,7 +19,7 @@ export type RootStackParamList = {
   ProblemOccurrences: { problemId: string };
   Presets: undefined;
   Categories: undefined;
-  LogEvent: { occurrenceId?: string; template?: OccurrenceTemplate } | undefined;
+  LogEvent: { occurrenceId?: string; template?: Partial<OccurrenceTemplate> } | undefined;
   PresetForm: { presetId?: string; problemId?: string } | undefined;
   MergeProblem: { problemId: string };
   Solve: { problemId: string; solutionId?: string };

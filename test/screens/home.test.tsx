@@ -7,10 +7,18 @@ import {
   createDataset,
   createOccurrence,
   createPreset,
+  createProblem,
   createSolvedDataset,
   NOW,
 } from '../support/factories';
-import { advanceTime, getButton, pressButton, pressTwice, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  pressOverlayButton,
+  pressTwice,
+  renderApp,
+} from '../support/renderApp';
 
 const PRESET_BUTTON = /^Log Jam/;
 const PRESETS = { presets: [createPreset({ minutes: 7, severity: 4, context: '3rd floor' })] };
@@ -37,6 +45,7 @@ describe('a preset', () => {
   it('plays one haptic for the log and one for a double-tapped Undo', async () => {
     const { services } = await renderApp(createDataset(PRESETS));
     await pressButton(PRESET_BUTTON);
+    await advanceTime(1000);
     await pressTwice('Undo');
     expect(services.playTapHaptic).toHaveBeenCalledTimes(2);
   });
@@ -80,7 +89,7 @@ describe('a preset of a solved problem', () => {
     async (choice, status, occurrenceCount) => {
       const { readStored } = await renderApp(createSolvedDataset(PRESETS));
       await pressTwice(PRESET_BUTTON);
-      await pressButton(choice);
+      await pressOverlayButton(choice);
       const { problems, occurrences } = await readStored();
       expect([problems[0].status, occurrences.length]).toEqual([status, occurrenceCount]);
     },
@@ -89,8 +98,8 @@ describe('a preset of a solved problem', () => {
   it('is solved again after Undo', async () => {
     const { readStored } = await renderApp(createSolvedDataset(PRESETS));
     await pressButton(PRESET_BUTTON);
-    await pressButton('Reopen and log');
-    await pressButton('Undo');
+    await pressOverlayButton('Reopen and log');
+    await pressOverlayButton('Undo');
     expect(await readStored()).toEqual(createSolvedDataset(PRESETS));
   });
 });
@@ -109,6 +118,16 @@ it('copies minutes, severity and context, but not the note or old category, for 
     note: '',
     categoryId: 'office',
   });
+});
+
+it('offers no Undo after a log that merged two problems', async () => {
+  const problems = [createProblem({ status: 'solved' }), createProblem({ id: 'open' })];
+  await renderApp(createSolvedDataset({ ...PRESETS, problems }));
+  await pressButton(PRESET_BUTTON);
+  await pressOverlayButton('Reopen and log');
+  await pressOverlayButton('Merge them');
+  expect(screen.getByText('Printer jam · 7 min')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 it('shows the new day on return to the foreground', async () => {

@@ -4,6 +4,7 @@ import {
   createDataset,
   createOccurrence,
   createPopulatedDataset,
+  createPreset,
   createProblem,
   getDaysAgo,
   NOW,
@@ -12,6 +13,7 @@ import {
   advanceTime,
   getButton,
   pressButton,
+  pressOverlayButton,
   pressRadio,
   pressTwice,
   renderApp,
@@ -101,6 +103,26 @@ it('asks for a category when a new problem has several to choose from', async ()
   expect(screen.getByText('Choose a category.')).toBeOnTheScreen();
 });
 
+it('clears the category error when a picked problem supplies one', async () => {
+  await openForm(createPopulatedDataset());
+  await pressButton('Save');
+  await pressButton(/^Late train/);
+  expect(screen.queryByText('Choose a category.')).toBeNull();
+});
+
+it("follows a preset's new problem with its default label and minutes", async () => {
+  await renderApp({
+    ...createPopulatedDataset(),
+    presets: [createPreset({ label: 'Printer jam' })],
+  });
+  await pressButton('Edit presets');
+  await pressButton(/^Edit preset:/);
+  await pressButton(/^Change problem/);
+  await pressButton(/^Late train/);
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Late train');
+  expect(screen.getByLabelText('Minutes lost')).toHaveDisplayValue('20');
+});
+
 it('shows a message for a picked time in the future', async () => {
   const { services } = await openForm();
   await pressButton(/^Printer jam/);
@@ -116,7 +138,7 @@ describe('a title close to an existing one', () => {
     await typeText('Problem', 'printer jammed');
     await pressButton('Save');
     app.repository.failNextWrite();
-    await pressButton('Keep as new');
+    await pressOverlayButton('Keep as new');
     await pressButton('Save');
     expect((await app.readStored()).problems).toHaveLength(2);
   });
@@ -133,7 +155,7 @@ describe('a title close to an existing one', () => {
     const app = await openForm();
     await typeText('Problem', 'printer jammed');
     await pressButton('Save');
-    await pressButton('Add to Printer jam');
+    await pressOverlayButton('Add to Printer jam');
     expect(await readNewOccurrence(app)).toMatchObject({ problemId: 'printer', minutes: 5 });
   });
 });
@@ -154,7 +176,7 @@ describe('editing', () => {
     await pressButton(/^Change problem/);
     await typeText('Problem', 'printer jam');
     await pressButton('Save');
-    await pressButton('Cancel');
+    await pressOverlayButton('Cancel');
     expect(screen.getByLabelText('Problem')).toHaveDisplayValue('printer jam');
     expect(await app.readStored()).toEqual(createPopulatedDataset());
   });
@@ -164,7 +186,7 @@ describe('editing', () => {
     await pressButton(/^Edit event/);
     await pressButton('Delete event');
     expect((await app.readStored()).occurrences).toHaveLength(1);
-    await pressButton('Delete');
+    await pressOverlayButton('Delete');
     expect((await app.readStored()).occurrences).toHaveLength(0);
   });
 });
@@ -180,7 +202,7 @@ describe('closing', () => {
     await openForm();
     await typeText('Note', 'Draft');
     await pressButton('Close');
-    await pressButton('Keep editing');
+    await pressOverlayButton('Keep editing');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Draft');
   });
 
@@ -188,7 +210,7 @@ describe('closing', () => {
     await openForm();
     await typeText('Note', 'Draft');
     await pressButton('Close');
-    await pressButton('Discard');
+    await pressOverlayButton('Discard');
     expect(getButton('Log event')).toBeOnTheScreen();
   });
 });

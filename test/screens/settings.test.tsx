@@ -10,6 +10,7 @@ import {
   getButton,
   openTab,
   pressButton,
+  pressOverlayButton,
   pressRadio,
   renderApp,
   typeText,
@@ -119,7 +120,7 @@ describe('backups', () => {
     );
     await pressButton('Restore from a backup');
     repository.failNextWrite();
-    await pressButton('Replace my data');
+    await pressOverlayButton('Replace my data');
     expect(screen.getByText('Couldn’t restore the backup')).toBeOnTheScreen();
     expect(await readStored()).toEqual(createPopulatedDataset());
   });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
+import { REPEAT_TAP_MS } from '../../src/constants/time';
 import { createIdSequence, openFakeContext, readDataset } from './dataContext';
 import { createDataset, NOW } from './factories';
 
@@ -50,6 +51,12 @@ export function getButton(name) {
 export async function pressButton(name) {
   fireEvent.press(getButton(name));
   await advanceTime();
+}
+
+/** Presses a button of a dialog or toast, which ignores taps for a moment after it appears. */
+export async function pressOverlayButton(name) {
+  await advanceTime(REPEAT_TAP_MS);
+  await pressButton(name);
 }
 
 export async function pressTwice(name) {

@@ -5,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useBlockingOverlay } from '../../hooks/useBlockingOverlay';
+import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Column } from './Layout';
@@ -23,13 +24,14 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const maxHeight = frame.height - 2 * (Math.max(insets.top, insets.bottom) + spacing.xl);
+  const isGuarded = useRepeatTapGuard();
   useBlockingOverlay();
 
   return (
-    <AlertDialog isOpen onClose={onDismiss}>
+    <AlertDialog isOpen onClose={onDismiss} closeOnOverlayClick={!isGuarded}>
       <AlertDialogBackdrop style={styles.backdrop} />
       <AlertDialogContent aria-label={title} style={[styles.dialog, { maxHeight }]}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView style={isGuarded && styles.inert} contentContainerStyle={styles.content}>
           <Column gap="sm">
             <AppText variant="heading" role="heading" isCentered>
               {title}
@@ -58,5 +60,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  inert: { pointerEvents: 'none' },
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.xl },
 }));

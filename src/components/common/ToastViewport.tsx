@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useCurrentToast, type Toast } from '../../contexts/ToastProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useEntryAnimation } from '../../hooks/useMotion';
+import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { radius, sizes, spacing } from '../../theme/metrics';
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
@@ -21,9 +22,14 @@ interface ToastCardProps {
 function ToastCard({ toast, position }: ToastCardProps): ReactElement {
   const styles = useStyles();
   const entryAnimation = useEntryAnimation('top' in position ? -spacing.sm : spacing.sm);
+  // A toast can appear over the preset being tapped. Further taps pass through it instead of undoing.
+  const isPassThrough = useRepeatTapGuard(toast) && toast.action !== undefined;
   const isError = toast.tone === 'error';
   return (
-    <Animated.View role="status" style={[styles.toast, position, entryAnimation]}>
+    <Animated.View
+      role="status"
+      style={[styles.toast, isPassThrough && styles.passThrough, position, entryAnimation]}
+    >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         size="lg"
@@ -64,4 +70,5 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
+  passThrough: { pointerEvents: 'none' },
 }));

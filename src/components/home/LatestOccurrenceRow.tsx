@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { useClock } from '../../contexts/ClockProvider';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -15,7 +15,7 @@ interface LatestOccurrenceRowProps {
   onLogAgain: (occurrence: LabeledOccurrence) => void;
 }
 
-export const LatestOccurrenceRow = memo(function LatestOccurrenceRow({
+export function LatestOccurrenceRow({
   occurrence,
   onLogAgain,
 }: LatestOccurrenceRowProps): ReactElement {
@@ -41,4 +41,4 @@ export const LatestOccurrenceRow = memo(function LatestOccurrenceRow({
       }
     />
   );
-});
+}

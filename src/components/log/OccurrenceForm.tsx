@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useOccurrenceForm } from '../../hooks/forms/useOccurrenceForm';
-import type { OccurrenceTemplate } from '../../types/navigation';
+
 import type { EntryOptions } from '../../utils/forms/entryFields';
 import { Button } from '../common/Button';
 import { ControlledTextField } from '../common/ControlledTextField';
@@ -13,13 +13,8 @@ import { ProblemField } from './ProblemField';
 import { SeverityField } from './SeverityField';
 import { TimeField } from './TimeField';
 
-interface OccurrenceFormProps {
-  options: EntryOptions;
-  template?: OccurrenceTemplate;
-}
-
-export function OccurrenceForm({ options, template }: OccurrenceFormProps): ReactElement {
-  const { form, entry, handleSave, handleDelete } = useOccurrenceForm(options, template);
+export function OccurrenceForm({ options }: { options: EntryOptions }): ReactElement {
+  const { form, entry, handleSave, handleDelete } = useOccurrenceForm(options);
   const { control } = form;
   const { occurrence, categories } = options;
   return (

@@ -48,7 +48,12 @@ function ChosenProblem({ problem, newTitle, onChange }: ChosenProblemProps): Rea
 }
 
 export function ProblemField({ entry }: { entry: EntryFields }): ReactElement {
-  const { field, fieldState } = useController({ control: entry.control, name: 'problem' });
+  // The problem supplies the default category, so a change can resolve that field's error.
+  const { field, fieldState } = useController({
+    control: entry.control,
+    name: 'problem',
+    rules: { deps: 'category' },
+  });
   const { value: choice, onChange } = field;
   // With recent problems to tap, the keyboard would only cover them.
   const [shouldFocus, setShouldFocus] = useState(entry.problems.length === 0);

@@ -23,9 +23,7 @@ interface ComparisonProps {
 const WINDOW_SEGMENTS = WINDOW_DAY_CHOICES.map((days) => ({ value: days, label: `${days} days` }));
 
 function ComparisonNotes({ comparison }: ComparisonProps): ReactElement {
-  const { now } = useClock();
-  const { count, average, isSignificant, isComplete, elapsedDays, windowDays, loggingBeganAt } =
-    comparison;
+  const { count, average, isSignificant, isComplete, elapsedDays, windowDays } = comparison;
   const hasOccurrences = average.before !== null || average.after !== null;
   const significantTone = count.after < count.before ? 'positive' : 'negative';
 
@@ -39,17 +37,12 @@ function ComparisonNotes({ comparison }: ComparisonProps): ReactElement {
           “Before” is scaled down to match.
         </Notice>
       )}
-      {hasOccurrences && (
+      {hasOccurrences && !isTooEarly(comparison) && (
         <Notice
           icon={isSignificant ? 'shield-checkmark-outline' : 'dice-outline'}
-          tone={isSignificant && !isTooEarly(comparison) ? significantTone : 'neutral'}
+          tone={isSignificant ? significantTone : 'neutral'}
         >
           {describeChance(comparison)}
-        </Notice>
-      )}
-      {loggingBeganAt && (
-        <Notice icon="information-circle-outline">
-          Logging began on {formatDate(loggingBeganAt, now)}, so “Before” may be too low.
         </Notice>
       )}
     </Column>
@@ -61,6 +54,7 @@ function ComparisonResult(
 ): ReactElement {
   const { comparison, onSelectWindow } = props;
   const { colors } = useTheme();
+  const { now } = useClock();
   const { verdict, headline, detail } = describeFinding(comparison);
   return (
     <Card role="region" aria-label="Compare">
@@ -75,6 +69,11 @@ function ComparisonResult(
         </AppText>
         <Caption isCentered>{detail}</Caption>
       </Column>
+      {comparison.loggingBeganAt && (
+        <Notice icon="information-circle-outline">
+          Logging began on {formatDate(comparison.loggingBeganAt, now)}, so “Before” may be too low.
+        </Notice>
+      )}
       <SegmentedControl
         label="Window length"
         segments={WINDOW_SEGMENTS}

@@ -31,8 +31,12 @@ export function CompareTable({ comparison }: { comparison: Comparison }): ReactE
     after: string,
     { changePercent }: MetricChange<unknown>,
   ): TableRow {
-    const verdict = isTooEarly(comparison) ? 'neutral' : getVerdict(changePercent);
-    const change = { text: formatChangePercent(changePercent), color: VERDICT_COLORS[verdict] };
+    // Minutes after a fix, every change would read −100%.
+    const shownPercent = isTooEarly(comparison) ? null : changePercent;
+    const change = {
+      text: formatChangePercent(shownPercent),
+      color: VERDICT_COLORS[getVerdict(shownPercent)],
+    };
     return { label, cells: [{ text: before }, { text: after }, change] };
   }
 

@@ -9,13 +9,10 @@ import { EmptyState } from '../common/EmptyState';
 
 interface ProblemsEmptyStateProps {
   data: ProblemListData;
-  onClearFilters: () => void;
+  onClear: () => void;
 }
 
-export function ProblemsEmptyState({
-  data,
-  onClearFilters,
-}: ProblemsEmptyStateProps): ReactElement {
+export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): ReactElement {
   const navigation = useRootNavigation();
   const { updatePreferences } = usePreferences();
   const { hasProblems, isFiltered, hiddenSolvedCount } = data;
@@ -60,7 +57,7 @@ export function ProblemsEmptyState({
       }
     >
       {hiddenSolvedCount > 0 && showSolvedButton}
-      <Button label="Clear search" variant="secondary" onPress={onClearFilters} />
+      <Button label="Clear search" variant="secondary" onPress={onClear} />
     </EmptyState>
   );
 }

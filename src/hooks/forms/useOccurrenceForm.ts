@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useDataContext } from '../../contexts/DataProvider';
 import { useToast } from '../../contexts/ToastProvider';
 import { deleteOccurrence, editOccurrence, logOccurrence } from '../../services/occurrences';
-import type { OccurrenceTemplate } from '../../types/navigation';
+
 import {
   buildEntryInput,
   createEntryValues,
@@ -28,10 +28,7 @@ interface OccurrenceForm {
   handleDelete: (occurrenceId: string) => void;
 }
 
-export function useOccurrenceForm(
-  options: EntryOptions,
-  template?: OccurrenceTemplate,
-): OccurrenceForm {
+export function useOccurrenceForm(options: EntryOptions): OccurrenceForm {
   const { occurrence } = options;
   const { getNow } = useDataContext();
   const { showToast } = useToast();
@@ -40,7 +37,7 @@ export function useOccurrenceForm(
   const confirmDelete = useConfirmedDelete();
   const schema = useMemo(() => createOccurrenceFormSchema(options, getNow), [options, getNow]);
   const form = useValidatedForm(schema, {
-    ...createEntryValues(occurrence ?? template),
+    ...createEntryValues(options),
     time: createInitialTimeChoice(occurrence?.occurredAt),
     note: occurrence?.note ?? '',
   });

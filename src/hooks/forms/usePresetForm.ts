@@ -22,8 +22,6 @@ export interface PresetFormSource {
   options: EntryOptions;
   /** The preset being edited. */
   preset?: Preset;
-  /** The problem that a new preset starts with. */
-  problemId?: string;
 }
 
 interface PresetForm {
@@ -33,15 +31,15 @@ interface PresetForm {
   handleDelete: (preset: Preset) => void;
 }
 
-export function usePresetForm({ options, preset, problemId }: PresetFormSource): PresetForm {
+export function usePresetForm({ options, preset }: PresetFormSource): PresetForm {
   const { showToast } = useToast();
   const performWrite = useWrite();
   const confirmDelete = useConfirmedDelete();
   const schema = useMemo(() => createPresetFormSchema(options), [options]);
-  const form = useValidatedForm(schema, {
-    ...createEntryValues(preset ?? { problemId }),
-    label: preset?.label ?? null,
-  });
+  const entryValues = createEntryValues(options);
+  const defaultLabel = getDefaultPresetLabel(entryValues.problem, options.problems);
+  const customLabel = preset && preset.label !== defaultLabel ? preset.label : null;
+  const form = useValidatedForm(schema, { ...entryValues, label: customLabel });
   const entry = useEntryFields(form, options);
 
   function savePreset(values: PresetFormValues): Promise<boolean> {

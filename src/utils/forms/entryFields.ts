@@ -36,6 +36,8 @@ export interface EntryOptions {
   categories: Category[];
   /** The occurrence being edited, which keeps its own category unless it moves to another problem. */
   occurrence?: Occurrence;
+  /** The preset whose minutes and severity are the defaults while its problem stays chosen. */
+  template?: Partial<OccurrenceTemplate>;
 }
 
 export interface EntryDefaults {
@@ -49,13 +51,13 @@ export interface EntryInput extends Omit<OccurrenceTemplate, 'problemId'> {
   category?: CategoryReference;
 }
 
-export function createEntryValues(template: Partial<OccurrenceTemplate> = {}): EntryValues {
-  const { problemId, minutes, severity, context } = template;
+export function createEntryValues({ occurrence, template }: EntryOptions): EntryValues {
+  const { problemId, context } = occurrence ?? template ?? {};
   return {
     problem: problemId ? { kind: 'existing', id: problemId } : { kind: 'typed', title: '' },
     category: null,
-    minutes: minutes?.toString() ?? null,
-    severity: severity ?? null,
+    minutes: occurrence?.minutes.toString() ?? null,
+    severity: occurrence?.severity ?? null,
     context: context ?? '',
   };
 }
@@ -78,13 +80,14 @@ export function getDefaultCategory(categories: Category[]): CategoryReference | 
 
 export function getEntryDefaults(
   problem: ProblemSummary | undefined,
-  { categories, occurrence }: EntryOptions,
+  { categories, occurrence, template }: EntryOptions,
 ): EntryDefaults {
   const categoryOwner = !problem || problem.id === occurrence?.problemId ? occurrence : problem;
+  const ownTemplate = problem?.id === template?.problemId ? template : undefined;
   return {
     category: categoryOwner ? { id: categoryOwner.categoryId } : getDefaultCategory(categories),
-    minutes: String(problem?.lastMinutes ?? DEFAULT_MINUTES),
-    severity: problem?.lastSeverity ?? DEFAULT_SEVERITY,
+    minutes: String(ownTemplate?.minutes ?? problem?.lastMinutes ?? DEFAULT_MINUTES),
+    severity: ownTemplate?.severity ?? problem?.lastSeverity ?? DEFAULT_SEVERITY,
   };
 }
 

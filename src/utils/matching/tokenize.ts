@@ -17,10 +17,12 @@ export interface TokenizedText {
 }
 
 const STOP_WORD_WEIGHT = 0.1;
+// Not "in", "on", "to" or "from", which can be all that separates two problems.
 const STOP_WORDS = new Set(
   (
-    'a again always am an and are at be been by for from get gets got had has have i in is it its ' +
-    'keep keeps kept me my of on our so still that the this to too very was were with ' +
+    'a again always am an and are at be been by for get gets got had has have i is it its ' +
+    'keep keeps kept me my of our so still that the this too very was were with ' +
+    'das de der du el es est ist la le les los un una une ' +
     'が で と に の は へ も を 了 的'
   ).split(' '),
 );
@@ -35,7 +37,7 @@ const SCRIPT_RUN_PATTERN = new RegExp(
 );
 const UNSEGMENTED_PATTERN = new RegExp(`^[${UNSEGMENTED}]{3}`);
 const SEPARATOR_PATTERN = /[\s\p{P}]+/u;
-const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036F'’]/g;
+const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036F\u064B-\u0655'’]/g;
 
 export function splitIntoBigrams(text: string): string[] {
   return Array.from({ length: text.length - 1 }, (_, index) => text.slice(index, index + 2));
@@ -51,9 +53,13 @@ export function splitIntoWords(text: string): string[] {
     .flatMap((run) => (UNSEGMENTED_PATTERN.test(run) ? splitIntoBigrams(run) : [run]));
 }
 
+export function isAsciiWord(word: string): boolean {
+  return /^[a-z]+$/.test(word);
+}
+
 /** Applies the English stemmer. Endings in other languages are matched by common prefix. */
 export function stemWord(word: string): string {
-  return /^[a-z]+$/.test(word) ? stem(word) : word;
+  return isAsciiWord(word) ? stem(word) : word;
 }
 
 export function tokenizeText(text: string): TokenizedText {

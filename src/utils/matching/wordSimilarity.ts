@@ -1,12 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 
-import { splitIntoBigrams } from './tokenize';
+import { isAsciiWord, splitIntoBigrams } from './tokenize';
 
 /** Two words at or above this similarity count as the same word. */
 export const SAME_WORD_SIMILARITY = 0.8;
-/** Enough to suggest a title, never enough to ask whether it is a duplicate. */
+// Enough to suggest a title, never enough to ask whether it is a duplicate.
+const CLOSE_WORD_SIMILARITY = 0.7;
 const RELATED_WORD_SIMILARITY = 0.55;
-const PREFIX_SIMILARITY = 0.7;
 
 const MIN_RELIABLE_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
@@ -27,11 +27,30 @@ function isTransposition(left: string, right: string, index: number): boolean {
   );
 }
 
-function isTypo(shorter: string, longer: string, prefixLength: number): boolean {
-  const maxEditCount = shorter.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
-  if (longer.length - shorter.length > maxEditCount) return false;
+function hasOneExtraLetter(shorter: string, longer: string, index: number): boolean {
+  return shorter.slice(index) === longer.slice(index + 1);
+}
+
+/**
+ * Swapped or dropped letters and added endings rarely make another word. A replaced letter, another
+ * first letter or another digit often does ("Slack" and "Stack"), so those only count as close.
+ */
+function isSameWord(shorter: string, longer: string, prefixLength: number): boolean {
+  if (longer.length < MIN_RELIABLE_LENGTH || prefixLength === 0 || /\d/.test(longer)) return false;
+  if (isTransposition(shorter, longer, prefixLength)) return true;
+  if (hasOneExtraLetter(shorter, longer, prefixLength)) return true;
+  // The stemmer has already compared the endings of words that could be English.
+  const isEndingComparable = prefixLength === shorter.length || !isAsciiWord(longer);
+  const endingLength = longer.length - prefixLength;
   return (
-    isTransposition(shorter, longer, prefixLength) || distance(shorter, longer) <= maxEditCount
+    isEndingComparable && prefixLength >= MIN_RELIABLE_LENGTH && endingLength <= MAX_ENDING_LENGTH
+  );
+}
+
+function isWithinEditDistance(shorter: string, longer: string): boolean {
+  const maxEditCount = shorter.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
+  return (
+    longer.length - shorter.length <= maxEditCount && distance(shorter, longer) <= maxEditCount
   );
 }
 
@@ -42,16 +61,13 @@ export function computeWordSimilarity(typedWord: string, titleWord: string): num
   const longer = isTypedShorter ? titleWord : typedWord;
   const prefixLength = countCommonPrefix(shorter, longer);
 
-  const hasOtherEnding =
-    prefixLength >= MIN_RELIABLE_LENGTH && longer.length - prefixLength <= MAX_ENDING_LENGTH;
-  const hasTypo = shorter.length >= MIN_PARTIAL_LENGTH && isTypo(shorter, longer, prefixLength);
-  // One edit often turns a short word, a first letter or a number into another valid one.
-  const isReliableTypo = hasTypo && prefixLength > 0 && longer.length >= MIN_RELIABLE_LENGTH;
-  if ((hasOtherEnding || isReliableTypo) && !/\d/.test(longer)) return SAME_WORD_SIMILARITY;
-
-  if (prefixLength === typedWord.length) return PREFIX_SIMILARITY;
-  const isSubstring = shorter.length >= MIN_PARTIAL_LENGTH && longer.includes(shorter);
-  return hasTypo || isSubstring || prefixLength >= MIN_RELIABLE_LENGTH
+  if (isSameWord(shorter, longer, prefixLength)) return SAME_WORD_SIMILARITY;
+  if (prefixLength === typedWord.length) return CLOSE_WORD_SIMILARITY;
+  if (shorter.length < MIN_PARTIAL_LENGTH) return 0;
+  if (isTransposition(shorter, longer, prefixLength) || isWithinEditDistance(shorter, longer)) {
+    return CLOSE_WORD_SIMILARITY;
+  }
+  return prefixLength >= MIN_RELIABLE_LENGTH || longer.includes(shorter)
     ? RELATED_WORD_SIMILARITY
     : 0;
 }

@@ -52,6 +52,8 @@ it.each([
 it.each([
   ['a number', 'Room 13 projector', 'Room 12 projector'],
   ['one of many words', 'Big meeting room speaker broken', 'Big meeting room projector broken'],
+  ['a replaced letter', 'Stack is down', 'Slack is down'],
+  ['a direction', 'Commute to work', 'Commute from work'],
   ['a first letter', 'Rain delay', 'Train delay'],
 ])('does not treat a title that differs by %s as a near duplicate', (_case, typedText, title) => {
   expect(findNearDuplicate(indexTitles([title]), typedText)).toBeUndefined();
