@@ -22,6 +22,7 @@ const SCENARIOS: Record<string, (now: Date) => Dataset> = {
   outlier: createOutlierDataset,
   solved: createAllSolvedDataset,
   longest: createLongestTextDataset,
+  decade: (now) => createSkewedDataset({ ...DATASET_SIZES.large, occurrenceCount: 3000 }, now),
   small: (now) => createSkewedDataset(DATASET_SIZES.small, now),
   medium: (now) => createSkewedDataset(DATASET_SIZES.medium, now),
   large: (now) => createSkewedDataset(DATASET_SIZES.large, now),

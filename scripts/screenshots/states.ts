@@ -131,7 +131,7 @@ const ANALYTICS_STATES: State[] = [
   ['analytics-single', 'scenario=single', selectTab('Analytics'), tapRadio('7 days')],
   ['analytics-one-bucket', 'scenario=single', selectTab('Analytics'), tapRadio('All')],
   ['analytics-outlier', 'scenario=outlier', selectTab('Analytics')],
-  ['analytics-ten-years', 'scenario=large', selectTab('Analytics'), tapRadio('All')],
+  ['analytics-ten-years', 'scenario=decade', selectTab('Analytics'), tapRadio('All')],
   ['analytics-longest', LONGEST, selectTab('Analytics')],
 ];
 

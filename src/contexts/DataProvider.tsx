@@ -11,12 +11,14 @@ interface DataProviderProps {
   children: ReactNode;
 }
 
+/** Results go stale with time alone, because "recent" and Compare are relative to the clock. */
+export const STALE_TIME_MS = MINUTE_MS;
+
 const Context = createContext<DataContext | null>(null);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
-    // Results go stale with time alone, because "recent" and Compare are relative to the clock.
-    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: MINUTE_MS } },
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS } },
   });
 }
 

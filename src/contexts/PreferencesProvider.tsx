@@ -1,9 +1,15 @@
-import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { savePreferences } from '../services/preferences';
 import type { Preferences } from '../types/preferences';
 import { useServices } from './ServicesContext';
-import { useToast } from './ToastProvider';
+import { useToast, type Toast } from './ToastProvider';
 import { useRequiredContext } from './useRequiredContext';
 
 interface PreferencesProviderProps {
@@ -11,36 +17,60 @@ interface PreferencesProviderProps {
   children: ReactNode;
 }
 
-interface PreferencesValue {
-  preferences: Preferences;
+/** A store rather than state, so that a change re-renders only the readers of that preference. */
+interface PreferencesStore {
+  getPreferences: () => Preferences;
   updatePreferences: (changes: Partial<Preferences>) => void;
+  subscribe: (listener: () => void) => () => void;
 }
 
-const Context = createContext<PreferencesValue | null>(null);
+const SAVE_FAILURE_TOAST: Toast = {
+  tone: 'error',
+  title: 'Couldn’t save this setting',
+  detail: 'It applies until you close Unsnag.',
+};
 
-export function PreferencesProvider(props: PreferencesProviderProps): ReactElement {
+const Context = createContext<PreferencesStore | null>(null);
+
+function createStore(
+  initialPreferences: Preferences,
+  onChange: (preferences: Preferences) => void,
+): PreferencesStore {
+  const listeners = new Set<() => void>();
+  let preferences = initialPreferences;
+  return {
+    getPreferences: () => preferences,
+    updatePreferences(changes) {
+      preferences = { ...preferences, ...changes };
+      listeners.forEach((listener) => listener());
+      onChange(preferences);
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function PreferencesProvider({
+  initialPreferences,
+  children,
+}: PreferencesProviderProps): ReactElement {
   const { preferenceStorage } = useServices();
   const { showToast } = useToast();
-  const [preferences, setPreferences] = useState(props.initialPreferences);
-
-  const value = useMemo(() => {
-    function updatePreferences(changes: Partial<Preferences>): void {
-      const nextPreferences = { ...preferences, ...changes };
-      setPreferences(nextPreferences);
-      savePreferences(preferenceStorage, nextPreferences).catch(() =>
-        showToast({
-          tone: 'error',
-          title: 'Couldn’t save this setting',
-          detail: 'It applies until you close Unsnag.',
-        }),
-      );
-    }
-    return { preferences, updatePreferences };
-  }, [preferences, preferenceStorage, showToast]);
-
-  return <Context value={value}>{props.children}</Context>;
+  const [store] = useState(() =>
+    createStore(initialPreferences, (preferences) =>
+      savePreferences(preferenceStorage, preferences).catch(() => showToast(SAVE_FAILURE_TOAST)),
+    ),
+  );
+  return <Context value={store}>{children}</Context>;
 }
 
-export function usePreferences(): PreferencesValue {
-  return useRequiredContext(Context, 'PreferencesProvider');
+export function usePreference<Key extends keyof Preferences>(key: Key): Preferences[Key] {
+  const { subscribe, getPreferences } = useRequiredContext(Context, 'PreferencesProvider');
+  return useSyncExternalStore(subscribe, () => getPreferences()[key]);
+}
+
+export function useUpdatePreferences(): PreferencesStore['updatePreferences'] {
+  return useRequiredContext(Context, 'PreferencesProvider').updatePreferences;
 }

@@ -7,7 +7,7 @@ import { Platform, useColorScheme } from 'react-native';
 
 import { THEMES, type Theme } from '../theme/colors';
 import { GLUESTACK_CONFIG } from '../theme/gluestackConfig';
-import { usePreferences } from './PreferencesProvider';
+import { usePreference } from './PreferencesProvider';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -15,7 +15,7 @@ const Context = createContext<Theme | null>(null);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const { applyNativeTheme } = useServices();
-  const preference = usePreferences().preferences.theme;
+  const preference = usePreference('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[preference === 'system' ? systemScheme : preference];
   const barStyle = theme.scheme === 'dark' ? 'light' : 'dark';

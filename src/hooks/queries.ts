@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -23,6 +22,7 @@ import type { Category, Occurrence, RecordCounts } from '../types/model';
 import type { AnalyticsPeriod } from '../types/preferences';
 import type { OccurrenceCursor } from '../types/repository';
 import type { WindowDays } from '../utils/comparison';
+import { useFocusedRefetch } from './useFocusedRefetch';
 import { useRepositoryQuery } from './useRepositoryQuery';
 
 const OCCURRENCE_PAGE_SIZE = 50;
@@ -76,7 +76,7 @@ export function useProblemOccurrences(problemId: string): UseInfiniteQueryResult
       ),
     getNextPageParam: (page) => page[OCCURRENCE_PAGE_SIZE - 1],
     select: ({ pages }) => pages.flat(),
-    subscribed: useIsFocused(),
+    enabled: useFocusedRefetch(),
   });
 }
 

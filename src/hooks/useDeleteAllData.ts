@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useDataContext } from '../contexts/DataProvider';
-import { usePreferences } from '../contexts/PreferencesProvider';
+import { useUpdatePreferences } from '../contexts/PreferencesProvider';
 import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastProvider';
 import { deleteAllData } from '../services/dataset';
@@ -12,7 +12,7 @@ import { useWrite } from './useWrite';
 export function useDeleteAllData(): () => Promise<boolean> {
   const { repository } = useDataContext();
   const { backupFiles } = useServices();
-  const { updatePreferences } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
   const performWrite = useWrite();
@@ -20,7 +20,7 @@ export function useDeleteAllData(): () => Promise<boolean> {
   return async () => {
     if (!(await performWrite(deleteAllData, 'Couldn’t delete'))) return false;
     // Cached results would show the deleted data on each tab until its refetch completes.
-    queryClient.removeQueries({ type: 'inactive' });
+    void queryClient.resetQueries();
     updatePreferences(DEFAULT_PREFERENCES);
     try {
       backupFiles.deleteCachedFiles();

@@ -4,7 +4,7 @@ import { mergeProblems } from '../services/problems';
 import type { ProblemSummary } from '../types/aggregates';
 import { formatCount, formatDuration } from '../utils/formatNumber';
 import { sumTotals } from '../utils/totals';
-import { useFormLifecycle } from './forms/useFormLifecycle';
+import { useFormAction } from './forms/useFormAction';
 import { useRootNavigation } from './useRootNavigation';
 import { useWrite } from './useWrite';
 
@@ -22,7 +22,7 @@ export function useMergeAction(source: ProblemSummary): (target: ProblemSummary)
   const { showDialog } = useOverlays();
   const { showToast } = useToast();
   const performWrite = useWrite();
-  const runAction = useFormLifecycle(false);
+  const { runAction } = useFormAction();
 
   return (target) =>
     runAction(async () => {

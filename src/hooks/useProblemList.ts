@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { usePreferences } from '../contexts/PreferencesProvider';
+import { usePreference } from '../contexts/PreferencesProvider';
 import type { Category } from '../types/model';
 import type { TabParamList } from '../types/navigation';
 import { selectProblems, type ProblemSelection } from '../utils/problemSelection';
@@ -22,7 +22,8 @@ interface ProblemList {
 }
 
 export function useProblemList(params: TabParamList['Problems']): ProblemList {
-  const { problemsSort, showSolved } = usePreferences().preferences;
+  const problemsSort = usePreference('problemsSort');
+  const showSolved = usePreference('showSolved');
   // Each tap on an Analytics bar delivers new params, which discards the text typed before it.
   const [search, setSearch] = useState({ params, text: '' });
   const searchText = params?.categoryId && params !== search.params ? '' : search.text;

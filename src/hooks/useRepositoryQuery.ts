@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   useQuery,
   type QueryKey,
@@ -9,6 +8,7 @@ import { useId } from 'react';
 
 import { useDataContext } from '../contexts/DataProvider';
 import type { Reader } from '../types/repository';
+import { useFocusedRefetch } from './useFocusedRefetch';
 
 /** The part of a query's result that decides between its loading, error and data states. */
 export interface QueryState<Data> {
@@ -18,10 +18,7 @@ export interface QueryState<Data> {
 }
 
 type LoadData<Data> = (reader: Reader, now: Date) => Promise<Data>;
-type QueryOptions<Data> = Pick<
-  UseQueryOptions<Data>,
-  'enabled' | 'placeholderData' | 'staleTime' | 'gcTime'
->;
+type QueryOptions<Data> = Pick<UseQueryOptions<Data>, 'placeholderData' | 'staleTime' | 'gcTime'>;
 
 /** Refetches after any write while its screen has focus, and otherwise when it regains focus. */
 export function useRepositoryQuery<Data>(
@@ -33,7 +30,7 @@ export function useRepositoryQuery<Data>(
   return useQuery({
     queryKey,
     queryFn: () => repository.read((reader) => loadData(reader, getNow())),
-    subscribed: useIsFocused(),
+    enabled: useFocusedRefetch(),
     ...options,
   });
 }

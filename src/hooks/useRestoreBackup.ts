@@ -73,7 +73,7 @@ export function useRestoreBackup(): RestoreBackup {
     await performWrite(async (context) => {
       await replaceDataset(context, step.backup.dataset, showProgress);
       // Cached results would show the replaced data on each tab until its refetch completes.
-      queryClient.removeQueries({ type: 'inactive' });
+      void queryClient.resetQueries();
       showToast({ title: 'Backup restored' });
     }, 'Couldn’t restore the backup');
     setStep(null);

@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/common/AppText';
@@ -14,6 +14,9 @@ import { ProblemsScreen } from '../screens/ProblemsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { sizes } from '../theme/metrics';
 import type { TabParamList } from '../types/navigation';
+
+/** The other tabs mount this long after Home, so that they delay neither start-up nor their first visit. */
+const PRELOAD_DELAY_MS = 600;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -45,10 +48,18 @@ function createTabOptions(
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isLazy, setIsLazy] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsLazy(false)), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        lazy: isLazy,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: sizes.tabBar + insets.bottom, borderTopColor: colors.border },
       }}

@@ -10,7 +10,7 @@ import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl, type Segment } from '../components/common/SegmentedControl';
-import { usePreferences } from '../contexts/PreferencesProvider';
+import { usePreference, useUpdatePreferences } from '../contexts/PreferencesProvider';
 import { useAnalytics } from '../hooks/queries';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import type { Analytics } from '../services/queries/analytics';
@@ -32,7 +32,7 @@ function describePeriod(period: AnalyticsPeriod): string {
 
 function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElement {
   const navigation = useRootNavigation();
-  const { updatePreferences } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
   return (
     <EmptyState
       drawing={hasHistory ? 'straightened' : 'loop'}
@@ -74,16 +74,17 @@ function AnalyticsResult({ analytics }: { analytics: Analytics }): ReactElement 
 }
 
 export function AnalyticsScreen(): ReactElement {
-  const { preferences, updatePreferences } = usePreferences();
-  const query = useAnalytics(preferences.analyticsPeriod);
+  const analyticsPeriod = usePreference('analyticsPeriod');
+  const updatePreferences = useUpdatePreferences();
+  const query = useAnalytics(analyticsPeriod);
   return (
     <Screen kind="tab" title="Analytics">
       <ScrollContent>
         <SegmentedControl
           label="Period"
           segments={PERIOD_SEGMENTS}
-          value={preferences.analyticsPeriod}
-          onChange={(analyticsPeriod) => updatePreferences({ analyticsPeriod })}
+          value={analyticsPeriod}
+          onChange={(value) => updatePreferences({ analyticsPeriod: value })}
         />
         <QueryContent query={query} isInline>
           {(analytics) => <AnalyticsResult analytics={analytics} />}

@@ -19,13 +19,14 @@ const SCHEMA = z.object({
 
 export function DeleteAllDataScreen(): ReactElement {
   const deleteEverything = useDeleteAllData();
-  const { control, formState, submit } = useValidatedForm(SCHEMA, { confirmation: '' });
+  const form = useValidatedForm(SCHEMA, { confirmation: '' });
+  const { control, submit } = form;
   return (
     <Sheet title="Delete all data">
       <SheetForm
         submitLabel="Delete everything"
         submitVariant="danger"
-        submitCount={formState.submitCount}
+        form={form}
         onSubmit={() => submit(deleteEverything)}
       >
         <Notice icon="warning-outline" tone="negative">

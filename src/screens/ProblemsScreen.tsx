@@ -7,7 +7,7 @@ import { VirtualCardList } from '../components/common/VirtualCardList';
 import { ProblemFilters } from '../components/problems/ProblemFilters';
 import { ProblemRow } from '../components/problems/ProblemRow';
 import { ProblemsEmptyState } from '../components/problems/ProblemsEmptyState';
-import { usePreferences } from '../contexts/PreferencesProvider';
+import { usePreference } from '../contexts/PreferencesProvider';
 import { useProblemList, type ProblemListData } from '../hooks/useProblemList';
 import type { TabParamList } from '../types/navigation';
 import { getSortMetric } from '../utils/ranking';
@@ -16,7 +16,7 @@ export function ProblemsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Problems'>): ReactElement {
-  const sort = usePreferences().preferences.problemsSort;
+  const sort = usePreference('problemsSort');
   const { query, category, searchText, setSearchText } = useProblemList(route.params);
 
   function clearCategory(): void {

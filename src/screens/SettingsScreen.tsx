@@ -13,7 +13,7 @@ import { RestoreBackupRow } from '../components/settings/RestoreBackupRow';
 import { SaveBackupRow } from '../components/settings/SaveBackupRow';
 import { SettingsRow } from '../components/settings/SettingsRow';
 import { APP_VERSION } from '../constants/version';
-import { usePreferences } from '../contexts/PreferencesProvider';
+import { usePreference, useUpdatePreferences } from '../contexts/PreferencesProvider';
 import { useStorageCounts } from '../hooks/queries';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import type { ThemePreference } from '../types/preferences';
@@ -36,7 +36,8 @@ function SkippedRowsNotice({ rowCount }: { rowCount: number }): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useRootNavigation();
-  const { preferences, updatePreferences } = usePreferences();
+  const theme = usePreference('theme');
+  const updatePreferences = useUpdatePreferences();
   const query = useStorageCounts();
   const counts = query.data;
 
@@ -47,8 +48,8 @@ export function SettingsScreen(): ReactElement {
           <SegmentedControl
             label="Appearance"
             segments={THEME_SEGMENTS}
-            value={preferences.theme}
-            onChange={(theme) => updatePreferences({ theme })}
+            value={theme}
+            onChange={(value) => updatePreferences({ theme: value })}
           />
         </Section>
         <Section title="Logging">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
@@ -53,7 +53,11 @@ function CategoryBar({ category, maxMinutes }: CategoryBarProps): ReactElement {
   );
 }
 
-export function CategoryBars({ categories }: { categories: CategoryTotals[] }): ReactElement {
+export const CategoryBars = memo(function CategoryBars({
+  categories,
+}: {
+  categories: CategoryTotals[];
+}): ReactElement {
   const maxMinutes = Math.max(...categories.map((category) => category.minutes));
   return (
     <Card role="region" aria-label="By category" style={styles.card}>
@@ -63,7 +67,7 @@ export function CategoryBars({ categories }: { categories: CategoryTotals[] }): 
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -36,7 +36,10 @@ function formatTick(minutes: number, maxTick: number): string {
   return maxTick <= 90 ? `${minutes} min` : formatDuration(minutes);
 }
 
-export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
+export const TrendChart = memo(function TrendChart({
+  buckets,
+  unit,
+}: TrendChartProps): ReactElement {
   const { now } = useClock();
   const { isStacked } = useLayoutMode();
   const entryAnimation = useEntryAnimation(spacing.xs);
@@ -104,7 +107,7 @@ export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
       </Column>
     </Animated.View>
   );
-}
+});
 
 const TIME_AXIS_HEIGHT = 22;
 

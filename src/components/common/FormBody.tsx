@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,21 +9,29 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { sizes, spacing } from '../../theme/metrics';
 import { Button } from './Button';
 
-interface FormBodyProps {
-  submitCount: number;
+interface FormBodyProps<Values extends FieldValues> {
+  form: ValidatedForm<Values>;
   onSave: () => void;
   children: ReactNode;
 }
 
 /** The content of a full-screen form: scrolling fields over a Save button that follows the keyboard. */
-export function FormBody({ submitCount, onSave, children }: FormBodyProps): ReactElement {
+export function FormBody<Values extends FieldValues>({
+  form,
+  onSave,
+  children,
+}: FormBodyProps<Values>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(sizes.control);
+  const { isDirty, submitCount } = useFormState({ control: form.control });
+  useDiscardGuard(isDirty, form.getStatus);
   const { scrollRef, contentRef, invalidFields } =
     useErrorScroll<KeyboardAwareScrollViewRef>(submitCount);
 

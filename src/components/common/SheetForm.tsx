@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
 import {
   Platform,
   ScrollView,
@@ -8,23 +9,27 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 
-interface SheetFormProps {
+interface SheetFormProps<Values extends FieldValues> {
   description?: string;
   submitLabel: string;
   submitVariant?: ButtonVariant;
-  submitCount: number;
+  form: ValidatedForm<Values>;
   onSubmit: () => void;
   children?: ReactNode;
 }
 
 /** The content of a `Sheet`: fields that scroll when space is short, over a fixed button. */
-export function SheetForm(props: SheetFormProps): ReactElement {
-  const { description, submitLabel, submitVariant, submitCount, onSubmit, children } = props;
+export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Values>): ReactElement {
+  const { description, submitLabel, submitVariant, form, onSubmit, children } = props;
+  const { isDirty, submitCount } = useFormState({ control: form.control });
+  useDiscardGuard(isDirty, form.getStatus);
   const { scrollRef, contentRef, invalidFields } = useErrorScroll<ScrollView>(submitCount);
 
   /** The keyboard shrinks the sheet. Android then keeps the focused input in view, and iOS does not. */

@@ -15,6 +15,8 @@ interface VirtualCardListProps<Item> extends Pick<
 }
 
 const INITIAL_ROW_COUNT = 8;
+/** Small batches leave the JavaScript thread free for a tap between them. */
+const BATCH_ROW_COUNT = 4;
 /** In viewport heights, including the visible one. */
 const RENDER_WINDOW_SIZE = 5;
 
@@ -39,6 +41,7 @@ export function VirtualCardList<Item extends { id: string }>({
       )}
       renderScrollComponent={renderScrollComponent}
       initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       contentContainerStyle={useContentPadding()}
       ListHeaderComponentStyle={styles.header}

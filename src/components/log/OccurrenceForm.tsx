@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useOccurrenceForm } from '../../hooks/forms/useOccurrenceForm';
 
 import type { EntryOptions } from '../../utils/forms/entryFields';
+import { AfterFirstPaint } from '../common/AfterFirstPaint';
 import { Button } from '../common/Button';
 import { ControlledTextField } from '../common/ControlledTextField';
 import { FormBody } from '../common/FormBody';
@@ -18,38 +19,40 @@ export function OccurrenceForm({ options }: { options: EntryOptions }): ReactEle
   const { control } = form;
   const { occurrence, categories } = options;
   return (
-    <FormBody submitCount={form.formState.submitCount} onSave={handleSave}>
+    <FormBody form={form} onSave={handleSave}>
       <ProblemField entry={entry} />
-      <MinutesField entry={entry} />
-      <SeverityField entry={entry} />
-      <CategoryField
-        control={control}
-        name="category"
-        categories={categories}
-        fallback={entry.defaults.category}
-      />
-      <TimeField
-        control={control}
-        name="time"
-        title="When"
-        shortcuts={['now', 'hourAgo', 'yesterday']}
-      />
-      <ContextField entry={entry} />
-      <ControlledTextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="Optional"
-        multiline
-      />
-      {occurrence && (
-        <Button
-          label="Delete event"
-          icon="trash-outline"
-          variant="dangerSubtle"
-          onPress={() => handleDelete(occurrence.id)}
+      <AfterFirstPaint>
+        <MinutesField entry={entry} />
+        <SeverityField entry={entry} />
+        <CategoryField
+          control={control}
+          name="category"
+          categories={categories}
+          fallback={entry.defaults.category}
         />
-      )}
+        <TimeField
+          control={control}
+          name="time"
+          title="When"
+          shortcuts={['now', 'hourAgo', 'yesterday']}
+        />
+        <ContextField entry={entry} />
+        <ControlledTextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="Optional"
+          multiline
+        />
+        {occurrence && (
+          <Button
+            label="Delete event"
+            icon="trash-outline"
+            variant="dangerSubtle"
+            onPress={() => handleDelete(occurrence.id)}
+          />
+        )}
+      </AfterFirstPaint>
     </FormBody>
   );
 }

@@ -39,7 +39,7 @@ export function PresetForm(source: PresetFormSource): ReactElement {
   const { form, entry, handleSave, handleDelete } = usePresetForm(source);
   const { options, preset } = source;
   return (
-    <FormBody submitCount={form.formState.submitCount} onSave={handleSave}>
+    <FormBody form={form} onSave={handleSave}>
       <ProblemField entry={entry} />
       {!entry.problem && (
         <CategoryField

@@ -25,10 +25,11 @@ const SCHEMA = z.object({
 export function ChangeCategoryForm({ problem, categories }: ChangeCategoryFormProps): ReactElement {
   const { showToast } = useToast();
   const performWrite = useWrite();
-  const { control, formState, submit } = useValidatedForm(SCHEMA, {
+  const form = useValidatedForm(SCHEMA, {
     category: { id: problem.categoryId },
     includePastOccurrences: false,
   });
+  const { control, submit } = form;
 
   function saveChange(change: CategoryChange): Promise<boolean> {
     return performWrite(async (context) => {
@@ -41,7 +42,7 @@ export function ChangeCategoryForm({ problem, categories }: ChangeCategoryFormPr
     <SheetForm
       description="Events you log from now on go to this category."
       submitLabel="Save"
-      submitCount={formState.submitCount}
+      form={form}
       onSubmit={() => submit(saveChange)}
     >
       <CategoryField control={control} name="category" categories={categories} />

@@ -4,6 +4,7 @@ import { useProblemActions } from '../../hooks/useProblemActions';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { ProblemDetail } from '../../services/queries/problemDetail';
 import { formatNumber } from '../../utils/formatNumber';
+import { AfterFirstPaint } from '../common/AfterFirstPaint';
 import { Caption } from '../common/AppText';
 import type { ButtonProps } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -44,28 +45,30 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
     <>
       <ProblemOverview detail={detail} />
       <ButtonRow buttons={[logButton, statusButton]} />
-      <Section
-        title="Events"
-        action={problem.count > latestOccurrences.length ? showAllAction : undefined}
-      >
-        {latestOccurrences.length === 0 ? (
-          <Card>
-            <Caption isCentered>No events yet. Log one the next time it happens.</Caption>
-          </Card>
-        ) : (
-          <CardList>
-            {latestOccurrences.map((occurrence) => (
-              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
-            ))}
-          </CardList>
+      <AfterFirstPaint>
+        <Section
+          title="Events"
+          action={problem.count > latestOccurrences.length ? showAllAction : undefined}
+        >
+          {latestOccurrences.length === 0 ? (
+            <Card>
+              <Caption isCentered>No events yet. Log one the next time it happens.</Caption>
+            </Card>
+          ) : (
+            <CardList>
+              {latestOccurrences.map((occurrence) => (
+                <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
+              ))}
+            </CardList>
+          )}
+        </Section>
+        {solutions[0] && (
+          <>
+            <SolutionHistory solutions={solutions} />
+            <CompareCard key={solutions[0].id} problemId={problem.id} />
+          </>
         )}
-      </Section>
-      {solutions[0] && (
-        <>
-          <SolutionHistory solutions={solutions} />
-          <CompareCard key={solutions[0].id} problemId={problem.id} />
-        </>
-      )}
+      </AfterFirstPaint>
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RECENT_DAYS } from '../../constants/time';
-import { usePreferences } from '../../contexts/PreferencesProvider';
+import { usePreference, useUpdatePreferences } from '../../contexts/PreferencesProvider';
 import { spacing } from '../../theme/metrics';
 import type { ProblemSummary } from '../../types/aggregates';
 import type { Category } from '../../types/model';
@@ -32,7 +32,9 @@ const SORT_SEGMENTS: Segment<ProblemSort>[] = [
 
 export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
   const { visibleProblems, searchText, onSearch, category, onClearCategory } = props;
-  const { preferences, updatePreferences } = usePreferences();
+  const problemsSort = usePreference('problemsSort');
+  const showSolved = usePreference('showSolved');
+  const updatePreferences = useUpdatePreferences();
   const summary = joinCaption(
     formatCount(visibleProblems.length, 'problem'),
     visibleProblems.length > 0 && formatDuration(sumTotals(visibleProblems).minutes),
@@ -53,8 +55,8 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
         <SegmentedControl
           label="Sort by"
           segments={SORT_SEGMENTS}
-          value={preferences.problemsSort}
-          onChange={(problemsSort) => updatePreferences({ problemsSort })}
+          value={problemsSort}
+          onChange={(value) => updatePreferences({ problemsSort: value })}
         />
       </Column>
       <Row wrap style={styles.summary}>
@@ -72,8 +74,8 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
         ) : (
           <Toggle
             label="Show solved"
-            value={preferences.showSolved}
-            onChange={(showSolved) => updatePreferences({ showSolved })}
+            value={showSolved}
+            onChange={(value) => updatePreferences({ showSolved: value })}
           />
         )}
       </Row>

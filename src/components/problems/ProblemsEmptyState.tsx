@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePreferences } from '../../contexts/PreferencesProvider';
+import { useUpdatePreferences } from '../../contexts/PreferencesProvider';
 import type { ProblemListData } from '../../hooks/useProblemList';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { formatCount } from '../../utils/formatNumber';
@@ -14,7 +14,7 @@ interface ProblemsEmptyStateProps {
 
 export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): ReactElement {
   const navigation = useRootNavigation();
-  const { updatePreferences } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
   const { hasProblems, isFiltered, hiddenSolvedCount } = data;
   const showSolvedButton = (
     <Button label="Show solved problems" onPress={() => updatePreferences({ showSolved: true })} />

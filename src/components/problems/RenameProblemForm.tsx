@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { useToast } from '../../contexts/ToastProvider';
-import type { FormOutcome } from '../../hooks/forms/useFormLifecycle';
+import type { FormOutcome } from '../../hooks/forms/useFormAction';
 import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { useProblemPrompts } from '../../hooks/useProblemPrompts';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -20,7 +20,8 @@ export function RenameProblemForm({ problem }: { problem: Problem }): ReactEleme
   const { showToast } = useToast();
   const { writeWithMergeOffer } = useProblemPrompts();
   const performWrite = useWrite();
-  const { control, formState, submit } = useValidatedForm(SCHEMA, { title: problem.title });
+  const form = useValidatedForm(SCHEMA, { title: problem.title });
+  const { control, submit } = form;
 
   async function saveTitle({ title }: z.infer<typeof SCHEMA>): Promise<FormOutcome> {
     let problemId = problem.id;
@@ -35,11 +36,7 @@ export function RenameProblemForm({ problem }: { problem: Problem }): ReactEleme
   }
 
   return (
-    <SheetForm
-      submitLabel="Save"
-      submitCount={formState.submitCount}
-      onSubmit={() => submit(saveTitle)}
-    >
+    <SheetForm submitLabel="Save" form={form} onSubmit={() => submit(saveTitle)}>
       <ControlledTextField
         control={control}
         name="title"

@@ -27,11 +27,12 @@ export function SolutionForm({ problemId, history, solution }: SolutionFormProps
     now: new Date(),
     uses24HourClock,
   }));
-  const { control, formState, submit } = useValidatedForm(schema, {
+  const form = useValidatedForm(schema, {
     intervention: solution?.intervention ?? '',
     time: createInitialTimeChoice(solution?.solvedAt),
     note: solution?.note ?? '',
   });
+  const { control, submit } = form;
 
   function saveSolution({ intervention, note, time }: SolutionFormValues): Promise<boolean> {
     return performWrite(async (context) => {
@@ -53,7 +54,7 @@ export function SolutionForm({ problemId, history, solution }: SolutionFormProps
     <SheetForm
       description="We’ll compare the time before and after your fix."
       submitLabel={solution ? 'Save' : 'Mark solved'}
-      submitCount={formState.submitCount}
+      form={form}
       onSubmit={() => submit(saveSolution)}
     >
       <ControlledTextField

@@ -36,10 +36,11 @@ function createSchema(otherCategories: Category[]): z.ZodType<CategoryInput, Cat
 export function CategoryForm({ category, otherCategories }: CategoryFormProps): ReactElement {
   const { showToast } = useToast();
   const performWrite = useWrite();
-  const { control, formState, submit } = useValidatedForm(createSchema(otherCategories), {
+  const form = useValidatedForm(createSchema(otherCategories), {
     name: category?.name ?? '',
     color: category?.color ?? getNextCategoryColor(otherCategories),
   });
+  const { control, submit } = form;
 
   function saveCategory(input: CategoryInput): Promise<boolean> {
     return performWrite(async (context) => {
@@ -49,11 +50,7 @@ export function CategoryForm({ category, otherCategories }: CategoryFormProps): 
   }
 
   return (
-    <SheetForm
-      submitLabel="Save"
-      submitCount={formState.submitCount}
-      onSubmit={() => submit(saveCategory)}
-    >
+    <SheetForm submitLabel="Save" form={form} onSubmit={() => submit(saveCategory)}>
       <ControlledTextField
         control={control}
         name="name"

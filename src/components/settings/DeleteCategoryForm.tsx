@@ -47,9 +47,10 @@ export function DeleteCategoryForm({
       findReplacementError(value, category),
     ),
   });
-  const { control, formState, submit } = useValidatedForm<FormValues>(schema, {
+  const form = useValidatedForm<FormValues>(schema, {
     replacement: isInUse ? getDefaultCategory(otherCategories) : null,
   });
+  const { control, submit } = form;
 
   function saveDeletion({ replacement }: FormValues): Promise<boolean> {
     return performWrite(async (context) => {
@@ -67,7 +68,7 @@ export function DeleteCategoryForm({
       }
       submitLabel={isInUse ? 'Move and delete' : 'Delete'}
       submitVariant="danger"
-      submitCount={formState.submitCount}
+      form={form}
       onSubmit={() => submit(saveDeletion)}
     >
       {isInUse && (

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useOverlays } from '../../contexts/OverlayContext';
@@ -27,6 +27,8 @@ export interface EntryFields {
   confirmTitle: () => Promise<boolean>;
 }
 
+const NO_PROBLEMS: ProblemSummary[] = [];
+
 /** The state behind the fields that the occurrence form and the preset form share. */
 export function useEntryFields<Values extends EntryValues>(
   fullForm: UseFormReturn<Values>,
@@ -36,7 +38,9 @@ export function useEntryFields<Values extends EntryValues>(
   const { control, getValues, setValue } = fullForm as unknown as UseFormReturn<EntryValues>;
   const { showDialog } = useOverlays();
   const problems = useMemo(() => sortByRecency(options.problems), [options.problems]);
-  const titleIndex = useMemo(() => createTitleIndex(problems), [problems]);
+  // Indexed after the first paint, which needs only the recent problems.
+  const indexedProblems = useDeferredValue(problems, NO_PROBLEMS);
+  const titleIndex = useMemo(() => createTitleIndex(indexedProblems), [indexedProblems]);
   // Watching the resolved problem instead of the text keeps a keystroke from re-rendering the form.
   const problem =
     useWatch({

@@ -8,13 +8,12 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { useFormLifecycle, type FormAction, type FormOutcome } from './useFormLifecycle';
+import { useFormAction, type FormAction, type FormOutcome } from './useFormAction';
 
 type SaveValues<Values> = (values: Values) => Promise<FormOutcome>;
 
-export interface ValidatedForm<Values extends FieldValues> extends UseFormReturn<Values> {
-  /** Runs an action other than Save, such as Delete, and closes the form when it succeeds. */
-  runAction: (action: FormAction) => Promise<void>;
+export interface ValidatedForm<Values extends FieldValues>
+  extends UseFormReturn<Values>, FormAction {
   /** Validates, calls `save` and closes the form when it succeeds. */
   submit: (save: SaveValues<Values>, prepare?: () => Promise<boolean>) => Promise<void>;
 }
@@ -41,7 +40,7 @@ export function useValidatedForm<Values extends FieldValues>(
     defaultValues: defaultValues as DefaultValues<Values>,
     shouldFocusError: false,
   });
-  const runAction = useFormLifecycle(form.formState.isDirty);
+  const { runAction, getStatus } = useFormAction();
 
   function submit(save: SaveValues<Values>, prepare?: () => Promise<boolean>): Promise<void> {
     return runAction(async () => {
@@ -54,5 +53,5 @@ export function useValidatedForm<Values extends FieldValues>(
     });
   }
 
-  return { ...form, runAction, submit };
+  return { ...form, runAction, getStatus, submit };
 }

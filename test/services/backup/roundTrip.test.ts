@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { TEXT_LENGTHS } from '../../../src/constants/limits';
 import { createBackup } from '../../../src/services/backup/createBackup';

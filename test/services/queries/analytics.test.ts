@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { loadAnalytics } from '../../../src/services/queries/analytics';
 import { addExactDays } from '../../../src/utils/timeRanges';
