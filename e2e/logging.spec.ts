@@ -80,6 +80,14 @@ test('a similar title is steered to the existing problem, and survives a reload'
   await expect(getProblemRows(page)).toHaveAccessibleName(/Printer jam, Office, 17 min, 2 times/);
 });
 
+test('a similar title is asked about before a category is required', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await getButton(page, 'Log event').click();
+  await getField(page, 'Problem').fill('printer jammed');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Same as “Printer jam”?')).toBeVisible();
+});
+
 test('twenty rapid taps across two presets store twenty events', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await expect(getText(page, '3 events')).toBeVisible();

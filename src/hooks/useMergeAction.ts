@@ -4,6 +4,7 @@ import { mergeProblems } from '../services/problems';
 import type { ProblemSummary } from '../types/aggregates';
 import { formatCount, formatDuration } from '../utils/formatNumber';
 import { sumTotals } from '../utils/totals';
+import { abbreviateText } from '../utils/text';
 import { useFormAction } from './forms/useFormAction';
 import { useRootNavigation } from './useRootNavigation';
 import { useWrite } from './useWrite';
@@ -12,7 +13,7 @@ function describeMerge(source: ProblemSummary, target: ProblemSummary): string {
   const { count, minutes } = sumTotals([source, target]);
   return (
     `It will have ${formatCount(count, 'event')} and ${formatDuration(minutes)} in total, and stay ` +
-    `${target.status}. “${source.title}” goes away. This can’t be undone.`
+    `${target.status}. “${abbreviateText(source.title)}” goes away. This can’t be undone.`
   );
 }
 
@@ -27,14 +28,14 @@ export function useMergeAction(source: ProblemSummary): (target: ProblemSummary)
   return (target) =>
     runAction(async () => {
       const isConfirmed = await showDialog({
-        title: `Merge into “${target.title}”?`,
+        title: `Merge into “${abbreviateText(target.title)}”?`,
         message: describeMerge(source, target),
         choices: [{ value: true, label: 'Merge', variant: 'primary' }],
       });
       if (!isConfirmed) return false;
       const isMerged = await performWrite(async (context) => {
         await mergeProblems(context, source.id, target.id);
-        showToast({ title: 'Problems merged', detail: target.title });
+        showToast({ title: 'Problems merged', detail: abbreviateText(target.title) });
       }, 'Couldn’t merge');
       return isMerged && (() => navigation.popTo('ProblemDetail', { problemId: target.id }));
     });

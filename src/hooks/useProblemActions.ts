@@ -2,6 +2,7 @@ import { useToast } from '../contexts/ToastProvider';
 import { deleteProblem, reopenProblem } from '../services/problems';
 import type { ProblemDetail } from '../services/queries/problemDetail';
 import { formatCount } from '../utils/formatNumber';
+import { abbreviateText } from '../utils/text';
 import { useConfirmedDelete } from './useConfirmedDelete';
 import { useProblemPrompts } from './useProblemPrompts';
 import { useQuickLog } from './useQuickLog';
@@ -51,7 +52,7 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
         const target = await writeWithMergeOffer(context, () => reopenProblem(context, problem.id));
         showToast({
           title: target ? 'Problems merged' : 'Problem reopened',
-          detail: problem.title,
+          detail: abbreviateText(problem.title),
         });
         if (target) showProblem(target.id);
       }),
@@ -59,7 +60,7 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
     async handleDelete() {
       const isDeleted = await confirmDelete({
         noun: 'Problem',
-        title: `Delete “${problem.title}”?`,
+        title: `Delete “${abbreviateText(problem.title)}”?`,
         message: describeDeletion(detail),
         deleteRecord: (context) => deleteProblem(context, problem.id),
       });

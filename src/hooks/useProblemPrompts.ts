@@ -7,6 +7,7 @@ import { mergeProblems } from '../services/problems';
 import type { Problem } from '../types/model';
 import type { DataContext } from '../types/repository';
 import { formatDate } from '../utils/formatDate';
+import { abbreviateText } from '../utils/text';
 import { CancelledError } from './useWrite';
 
 type ShowDialog = OverlayActions['showDialog'];
@@ -31,7 +32,7 @@ async function askToReopen(
   const action = await showDialog({
     title: 'This problem is marked solved. Reopen it?',
     message: solution
-      ? `${problem.title} was solved on ${formatDate(solution.solvedAt, new Date())} with “${solution.intervention}”.`
+      ? `${abbreviateText(problem.title)} was solved on ${formatDate(solution.solvedAt, new Date())} with “${abbreviateText(solution.intervention)}”.`
       : problem.title,
     choices: [
       { value: 'reopen', label: 'Reopen and log', variant: 'primary' },
@@ -46,7 +47,7 @@ async function askToReopen(
 async function confirmMerge(showDialog: ShowDialog, error: unknown): Promise<TitleConflictError> {
   if (!(error instanceof TitleConflictError)) throw error;
   const isConfirmed = await showDialog({
-    title: `“${error.openProblem.title}” is already open`,
+    title: `“${abbreviateText(error.openProblem.title)}” is already open`,
     message:
       'Two open problems can’t share a title. Merging keeps all their events together, and can’t be undone.',
     choices: [{ value: true, label: 'Merge them', variant: 'primary' }],

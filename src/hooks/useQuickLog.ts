@@ -4,6 +4,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useToast } from '../contexts/ToastProvider';
 import { logOccurrence, undoLog, type LogResult } from '../services/occurrences';
 import type { OccurrenceTemplate } from '../types/navigation';
+import { abbreviateText } from '../utils/text';
 import { createLogToast } from './createLogToast';
 import { useProblemPrompts } from './useProblemPrompts';
 import { useWrite } from './useWrite';
@@ -27,7 +28,7 @@ export function useQuickLog(): QuickLog {
           await undoLog(context, result);
           playTapHaptic();
           // A toast stays in place, so the second tap of a double tap cannot reach the row below.
-          showToast({ title: 'Event removed', detail: result.problem.title });
+          showToast({ title: 'Event removed', detail: abbreviateText(result.problem.title) });
         }, 'Couldn’t undo');
       }
       showToast({ ...createLogToast(result), action: { label: 'Undo', onPress: handleUndo } });

@@ -11,6 +11,7 @@ import { NoPresets } from '../components/home/NoPresets';
 import { PresetGrid } from '../components/home/PresetGrid';
 import { useClock } from '../contexts/ClockProvider';
 import { useHome } from '../hooks/queries';
+import { useLayoutMode } from '../hooks/useLayoutMode';
 import { useQuickLog } from '../hooks/useQuickLog';
 import { FLOATING_BUTTON_CLEARANCE } from '../theme/metrics';
 import { formatDayHeading } from '../utils/formatDate';
@@ -20,6 +21,9 @@ export function HomeScreen(): ReactElement {
   const { now } = useClock();
   const query = useHome();
   const logQuickly = useQuickLog();
+  const { isNarrow } = useLayoutMode();
+  // On a small screen the floating button would cover the empty state, which has the same action.
+  const isFirstRun = query.data?.presets.length === 0 && query.data.latestOccurrences.length === 0;
 
   return (
     <Screen kind="tab" title={formatDayHeading(now)}>
@@ -44,7 +48,7 @@ export function HomeScreen(): ReactElement {
           </ScrollContent>
         )}
       </QueryContent>
-      <LogButton />
+      {!(isFirstRun && isNarrow) && <LogButton />}
     </Screen>
   );
 }

@@ -49,3 +49,8 @@ export function getMaxFontScale(variant: TextVariant): number | undefined {
   const scales: Partial<Record<TextVariant, number>> = MAX_FONT_SCALES;
   return scales[variant];
 }
+
+/** The regular and strong variants for labels that have to fit side by side. */
+export function getLabelVariants(isNarrow: boolean): [TextVariant, TextVariant] {
+  return isNarrow ? ['caption', 'captionStrong'] : ['label', 'labelStrong'];
+}

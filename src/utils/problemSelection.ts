@@ -1,6 +1,6 @@
 import type { ProblemSummary } from '../types/aggregates';
 import type { ProblemSort } from '../types/preferences';
-import type { TitleIndex } from './matching/titleIndex';
+import { getTitleIndex } from './matching/titleIndex';
 import { searchTitles } from './matching/titleSearch';
 import { rankProblems } from './ranking';
 
@@ -31,9 +31,11 @@ export function selectProblems(
 /** Returns `candidates` with those most similar to `title` first, and the rest in their order. */
 export function sortBySimilarity(
   candidates: ProblemSummary[],
-  index: TitleIndex<ProblemSummary>,
+
   title: string,
 ): ProblemSummary[] {
-  const similar = searchTitles(index, title, SIMILAR_TARGET_COUNT).map((match) => match.item);
+  const similar = searchTitles(getTitleIndex(candidates), title, SIMILAR_TARGET_COUNT).map(
+    (match) => match.item,
+  );
   return [...new Set([...similar, ...candidates])];
 }

@@ -21,6 +21,13 @@ export function truncateText(text: string, maxLength: number): string {
   return `${prefix.trimEnd()}…`;
 }
 
+const MAX_QUOTED_LENGTH = 40;
+
+/** Shortens a user's text for a toast or a dialog, which must leave room for its own words. */
+export function abbreviateText(text: string): string {
+  return truncateText(text, MAX_QUOTED_LENGTH);
+}
+
 /** Compares by code unit, independent of the device locale. */
 export function compareText(left: string, right: string): number {
   if (left === right) return 0;

@@ -5,6 +5,7 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useLayoutMode } from '../../hooks/useLayoutMode';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
+import { getLabelVariants } from '../../theme/typography';
 import { AppText, Caption } from './AppText';
 
 export interface TableColumn {
@@ -32,7 +33,8 @@ function describeRow(row: TableRow, columns: TableColumn[]): string {
 /** With very large text, each cell gets a line of its own. */
 export function DataTable({ columns, rows }: DataTableProps): ReactElement {
   const styles = useStyles();
-  const { isStacked } = useLayoutMode();
+  const { isNarrow, isStacked } = useLayoutMode();
+  const [regularText, strongText] = getLabelVariants(isNarrow);
   const getCellStyle = (index: number): StyleProp<TextStyle> =>
     !isStacked && [styles.cell, { flex: columns[index]?.weight }];
 
@@ -56,13 +58,16 @@ export function DataTable({ columns, rows }: DataTableProps): ReactElement {
           aria-label={describeRow(row, columns)}
           style={[styles.body, !isStacked && styles.row]}
         >
-          <AppText variant={isStacked ? 'labelStrong' : 'label'} style={!isStacked && styles.label}>
+          <AppText
+            variant={isStacked ? strongText : regularText}
+            style={!isStacked && styles.label}
+          >
             {row.label}
           </AppText>
           {row.cells.map(({ text, color }, index) => (
             <AppText
               key={columns[index]?.heading}
-              variant={color ? 'labelStrong' : 'label'}
+              variant={color ? strongText : regularText}
               color={color}
               style={getCellStyle(index)}
             >
@@ -76,7 +81,7 @@ export function DataTable({ columns, rows }: DataTableProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
   heading: { paddingBottom: spacing.sm },
   body: {
     paddingVertical: spacing.md - spacing.xxs,

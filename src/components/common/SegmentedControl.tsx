@@ -6,6 +6,7 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 import { useLayoutMode } from '../../hooks/useLayoutMode';
 import { useMotionDuration } from '../../hooks/useMotion';
 import { radius, spacing } from '../../theme/metrics';
+import { getLabelVariants } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -35,9 +36,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
   const transitionDuration = useMotionDuration();
   const selectedIndex = segments.findIndex((segment) => segment.value === value);
   const percentPerWeight = 100 / sumWeights(segments);
-  const [regularText, selectedText] = isNarrow
-    ? (['caption', 'captionStrong'] as const)
-    : (['label', 'labelStrong'] as const);
+  const [regularText, selectedText] = getLabelVariants(isNarrow);
 
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isStacked && styles.wrapped]}>

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { useCurrentToast, type Toast } from '../../contexts/ToastProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
+import { useLayoutMode } from '../../hooks/useLayoutMode';
 import { useEntryAnimation } from '../../hooks/useMotion';
 import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { radius, sizes, spacing } from '../../theme/metrics';
@@ -24,19 +25,28 @@ function ToastCard({ toast, position }: ToastCardProps): ReactElement {
   const entryAnimation = useEntryAnimation('top' in position ? -spacing.sm : spacing.sm);
   // A toast can appear over the preset being tapped. Further taps pass through it instead of undoing.
   const isPassThrough = useRepeatTapGuard(toast) && toast.action !== undefined;
+  const { isStacked } = useLayoutMode();
   const isError = toast.tone === 'error';
   return (
     <Animated.View
       role="status"
-      style={[styles.toast, isPassThrough && styles.passThrough, position, entryAnimation]}
+      style={[
+        styles.toast,
+        isStacked && styles.stacked,
+        isPassThrough && styles.passThrough,
+        position,
+        entryAnimation,
+      ]}
     >
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        size="lg"
-        color={isError ? 'toastDanger' : 'onToast'}
-      />
-      <Column fill>
-        <AppText variant="labelStrong" color="onToast" numberOfLines={3}>
+      {!isStacked && (
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          size="lg"
+          color={isError ? 'toastDanger' : 'onToast'}
+        />
+      )}
+      <Column fill={!isStacked}>
+        <AppText variant="labelStrong" color="onToast">
           {toast.title}
         </AppText>
         {toast.detail ? <Caption color="onToastSecondary">{toast.detail}</Caption> : null}
@@ -70,5 +80,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   passThrough: { pointerEvents: 'none' },
 }));

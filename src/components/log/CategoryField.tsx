@@ -70,7 +70,7 @@ export function CategoryField<Values extends FieldValues>(
         />
       )}
       {categories.length === 0 && !fieldState.invalid && (
-        <Caption>Name a new category. Categories show where your time goes.</Caption>
+        <Caption>Name a new category to group events under.</Caption>
       )}
     </FormField>
   );

@@ -97,8 +97,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.surface,
   },
   invalid: { borderColor: colors.danger },
-  stepper: { justifyContent: 'space-evenly' },
-  value: { flexBasis: '50%', alignItems: 'baseline', justifyContent: 'center' },
+  stepper: { justifyContent: 'space-evenly', gap: 0 },
+  value: { flexBasis: '56%', alignItems: 'baseline', justifyContent: 'center' },
   input: {
     minWidth: sizes.touchTarget,
     padding: 0,

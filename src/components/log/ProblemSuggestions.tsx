@@ -4,6 +4,7 @@ import { RECENT_PROBLEM_COUNT, SUGGESTION_COUNT } from '../../constants/logging'
 import type { EntryFields } from '../../hooks/forms/useEntryFields';
 import type { ProblemSummary } from '../../types/aggregates';
 import { findTitleError } from '../../utils/forms/fieldSchemas';
+import { getTitleIndex } from '../../utils/matching/titleIndex';
 import { searchTitles } from '../../utils/matching/titleSearch';
 import { CardList } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -37,7 +38,7 @@ function RecentProblems({ entry, onSelect }: ProblemSuggestionsProps): ReactElem
 function MatchingProblems(props: ProblemSuggestionsProps): ReactElement | null {
   const { entry, text, onSelect, onSelectNew } = props;
   if (findTitleError(text)) return null;
-  const matches = searchTitles(entry.titleIndex, text, SUGGESTION_COUNT);
+  const matches = searchTitles(getTitleIndex(entry.problems), text, SUGGESTION_COUNT);
   // The problem that the text joins is offered even when the title has no words, such as "???".
   const joinedProblem = entry.problem;
   const isJoinedListed = matches.some(({ item }) => item.id === joinedProblem?.id);

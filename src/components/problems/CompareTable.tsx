@@ -13,9 +13,9 @@ export const VERDICT_COLORS: Record<Verdict, ColorName> = {
 };
 
 const COLUMNS = [
-  { heading: 'Before', weight: 1.2 },
-  { heading: 'After', weight: 1.2 },
-  { heading: 'Change', weight: 0.9 },
+  { heading: 'Before', weight: 1.15 },
+  { heading: 'After', weight: 1.15 },
+  { heading: 'Change', weight: 0.85 },
 ];
 
 function formatAverage(minutes: number | null): string {

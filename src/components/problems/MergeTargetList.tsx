@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useMergeAction } from '../../hooks/useMergeAction';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { ProblemSummary } from '../../types/aggregates';
-import { createTitleIndex } from '../../utils/matching/titleIndex';
+
 import { sortBySimilarity } from '../../utils/problemSelection';
 import { createTextKey } from '../../utils/text';
 import { AppText } from '../common/AppText';
@@ -26,7 +26,7 @@ export function MergeTargetList({ source, candidates }: MergeTargetListProps): R
   const mergeInto = useMergeAction(source);
   const [searchText, setSearchText] = useState('');
   const sortedCandidates = useMemo(
-    () => sortBySimilarity(candidates, createTitleIndex(candidates), source.title),
+    () => sortBySimilarity(candidates, source.title),
     [candidates, source.title],
   );
   const searchKey = createTextKey(searchText);

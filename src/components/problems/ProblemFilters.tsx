@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RECENT_DAYS } from '../../constants/time';
 import { usePreference, useUpdatePreferences } from '../../contexts/PreferencesProvider';
+import { useLayoutMode } from '../../hooks/useLayoutMode';
 import { spacing } from '../../theme/metrics';
 import type { ProblemSummary } from '../../types/aggregates';
 import type { Category } from '../../types/model';
@@ -11,7 +12,7 @@ import { formatCount, formatDuration, joinCaption } from '../../utils/formatNumb
 import { sumTotals } from '../../utils/totals';
 import { Caption } from '../common/AppText';
 import { Chip } from '../common/Chip';
-import { Column, Row } from '../common/Layout';
+import { Column, SplitRow } from '../common/Layout';
 import { SegmentedControl, type Segment } from '../common/SegmentedControl';
 import { TextField } from '../common/TextField';
 import { Toggle } from '../common/Toggle';
@@ -34,6 +35,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
   const { visibleProblems, searchText, onSearch, category, onClearCategory } = props;
   const problemsSort = usePreference('problemsSort');
   const showSolved = usePreference('showSolved');
+  const { isStacked } = useLayoutMode();
   const updatePreferences = useUpdatePreferences();
   const summary = joinCaption(
     formatCount(visibleProblems.length, 'problem'),
@@ -45,7 +47,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
       <Column gap="md">
         <TextField
           label="Search problems"
-          placeholder="Search problems and context"
+          placeholder={isStacked ? 'Search' : 'Search problems and context'}
           isSearch
           autoCapitalize="none"
           autoCorrect={false}
@@ -59,7 +61,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
           onChange={(value) => updatePreferences({ problemsSort: value })}
         />
       </Column>
-      <Row wrap style={styles.summary}>
+      <SplitRow style={styles.summary}>
         <Caption>{summary}</Caption>
         {category ? (
           <Chip
@@ -78,11 +80,11 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
             onChange={(value) => updatePreferences({ showSolved: value })}
           />
         )}
-      </Row>
+      </SplitRow>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { justifyContent: 'space-between', rowGap: 0, marginBottom: -spacing.sm },
+  summary: { marginBottom: -spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useOverlays } from '../../contexts/OverlayContext';
@@ -11,7 +11,7 @@ import {
   type EntryOptions,
   type EntryValues,
 } from '../../utils/forms/entryFields';
-import { createTitleIndex, type TitleIndex } from '../../utils/matching/titleIndex';
+import { getTitleIndex } from '../../utils/matching/titleIndex';
 import { findNearDuplicate } from '../../utils/matching/titleSearch';
 import { sortByRecency } from '../../utils/ranking';
 
@@ -19,15 +19,12 @@ export interface EntryFields {
   control: UseFormReturn<EntryValues>['control'];
   /** Most recently logged first. */
   problems: ProblemSummary[];
-  titleIndex: TitleIndex<ProblemSummary>;
   /** The stored problem that the form would save to. */
   problem: ProblemSummary | undefined;
   defaults: EntryDefaults;
   /** Asks whether a typed title repeats a similar problem. Resolves false when the user backs out. */
   confirmTitle: () => Promise<boolean>;
 }
-
-const NO_PROBLEMS: ProblemSummary[] = [];
 
 /** The state behind the fields that the occurrence form and the preset form share. */
 export function useEntryFields<Values extends EntryValues>(
@@ -38,9 +35,6 @@ export function useEntryFields<Values extends EntryValues>(
   const { control, getValues, setValue } = fullForm as unknown as UseFormReturn<EntryValues>;
   const { showDialog } = useOverlays();
   const problems = useMemo(() => sortByRecency(options.problems), [options.problems]);
-  // Indexed after the first paint, which needs only the recent problems.
-  const indexedProblems = useDeferredValue(problems, NO_PROBLEMS);
-  const titleIndex = useMemo(() => createTitleIndex(indexedProblems), [indexedProblems]);
   // Watching the resolved problem instead of the text keeps a keystroke from re-rendering the form.
   const problem =
     useWatch({
@@ -53,7 +47,7 @@ export function useEntryFields<Values extends EntryValues>(
   async function confirmTitle(): Promise<boolean> {
     const { problem: choice, minutes, severity } = getValues();
     if (choice.kind !== 'typed' || findChosenProblem(choice, problems)) return true;
-    const similar = findNearDuplicate(titleIndex, choice.title);
+    const similar = findNearDuplicate(getTitleIndex(problems), choice.title);
     if (!similar) return true;
 
     const answer = await showDialog({
@@ -75,5 +69,5 @@ export function useEntryFields<Values extends EntryValues>(
     return answer !== null;
   }
 
-  return { control, problems, titleIndex, problem, defaults, confirmTitle };
+  return { control, problems, problem, defaults, confirmTitle };
 }

@@ -50,6 +50,14 @@ export function createTitleIndex<Item extends { title: string }>(items: Item[]):
   return index;
 }
 
+const indexesByItems = new WeakMap<object, unknown>();
+
+/** Builds the index of `items` on first use, so that a form that is never typed in builds none. */
+export function getTitleIndex<Item extends { title: string }>(items: Item[]): TitleIndex<Item> {
+  if (!indexesByItems.has(items)) indexesByItems.set(items, createTitleIndex(items));
+  return indexesByItems.get(items) as TitleIndex<Item>;
+}
+
 /** Finds title words with the same stem as `term` and, for a single word, similar ones. */
 export function findTermHits<Item>(index: TitleIndex<Item>, term: Term): TermHit<Item>[] {
   const hits = [{ postings: index.postingsByStem.get(stemWord(term.text)) ?? [], similarity: 1 }];
