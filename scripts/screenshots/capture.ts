@@ -14,7 +14,7 @@ const MAX_EXTRA_HEIGHT = 2000;
 
 function measureOverflow(page: Page): Promise<number> {
   return page.evaluate(() => {
-    const scrollers = [...document.querySelectorAll('div')].filter(
+    const scrollers = Array.from(document.querySelectorAll('div')).filter(
       (element) =>
         getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden="true"]'),
     );

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
 import { useTheme } from '../contexts/ThemeProvider';
+import { useMotionDuration } from '../hooks/useMotion';
 import { CategoriesScreen } from '../screens/CategoriesScreen';
 import { CategoryFormScreen } from '../screens/CategoryFormScreen';
 import { ChangeCategoryScreen } from '../screens/ChangeCategoryScreen';
@@ -21,7 +22,6 @@ import { ProblemOccurrencesScreen } from '../screens/ProblemOccurrencesScreen';
 import { RenameProblemScreen } from '../screens/RenameProblemScreen';
 import { SolveScreen } from '../screens/SolveScreen';
 import type { Theme } from '../theme/colors';
-import { MOTION_DURATION_MS } from '../theme/metrics';
 import type { RootStackParamList } from '../types/navigation';
 import { RouteLayout } from './RouteLayout';
 import { TabNavigator } from './TabNavigator';
@@ -45,6 +45,7 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
+  const animationDuration = useMotionDuration();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   return (
@@ -66,8 +67,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Group
           screenOptions={{
             presentation: 'transparentModal',
-            animation: 'fade',
-            animationDuration: MOTION_DURATION_MS,
+            animation: animationDuration > 0 ? 'fade' : 'none',
+            animationDuration,
           }}
         >
           <Stack.Screen name="Solve" component={SolveScreen} />

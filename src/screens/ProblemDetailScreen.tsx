@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
+import { GoBackButton } from '../components/common/GoBackButton';
 import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
@@ -14,10 +14,7 @@ import type { RootScreenProps } from '../types/navigation';
 const TITLE_SCROLL_OFFSET = 40;
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
-export function ProblemDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'ProblemDetail'>): ReactElement {
+export function ProblemDetailScreen({ route }: RootScreenProps<'ProblemDetail'>): ReactElement {
   const query = useProblemDetail(route.params.problemId);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
 
@@ -43,7 +40,7 @@ export function ProblemDetailScreen({
                 title="This problem is gone"
                 message="It was merged into another problem, or deleted."
               >
-                <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+                <GoBackButton />
               </EmptyState>
             )
           }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Caption } from '../components/common/AppText';
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
+import { GoBackButton } from '../components/common/GoBackButton';
 import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { VirtualCardList } from '../components/common/VirtualCardList';
@@ -13,7 +13,6 @@ import { formatTotals } from '../utils/formatNumber';
 
 export function ProblemOccurrencesScreen({
   route,
-  navigation,
 }: RootScreenProps<'ProblemOccurrences'>): ReactElement {
   const { problemId } = route.params;
   const problem = useProblemDetail(problemId).data?.problem;
@@ -36,7 +35,7 @@ export function ProblemOccurrencesScreen({
                 title="No events"
                 message="This problem has no events left."
               >
-                <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+                <GoBackButton />
               </EmptyState>
             }
           />

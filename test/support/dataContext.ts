@@ -11,7 +11,7 @@ export function createIdSequence() {
 }
 
 /** Tests move the clock by assigning `context.now`. */
-export function createContext(repository) {
+function createContext(repository) {
   const context = { repository, now: NOW, getNow: () => context.now, createId: createIdSequence() };
   return context;
 }

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useToast } from '../../contexts/ToastProvider';
 import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { changeProblemCategory, type CategoryChange } from '../../services/problems';
+import { useChangeProblemCategory } from '../../hooks/mutations';
 import type { Category, CategoryReference, Problem } from '../../types/model';
 import { createFieldSchema, findCategoryError } from '../../utils/forms/fieldSchemas';
 import { SheetForm } from '../common/SheetForm';
@@ -23,20 +21,12 @@ const SCHEMA = z.object({
 });
 
 export function ChangeCategoryForm({ problem, categories }: ChangeCategoryFormProps): ReactElement {
-  const { showToast } = useToast();
-  const performWrite = useWrite();
+  const saveChange = useChangeProblemCategory(problem.id);
   const form = useValidatedForm(SCHEMA, {
     category: { id: problem.categoryId },
     includePastOccurrences: false,
   });
   const { control, submit } = form;
-
-  function saveChange(change: CategoryChange): Promise<boolean> {
-    return performWrite(async (context) => {
-      await changeProblemCategory(context, problem.id, change);
-      showToast({ title: 'Category changed' });
-    });
-  }
 
   return (
     <SheetForm

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useMergeAction } from '../../hooks/useMergeAction';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { ProblemSummary } from '../../types/aggregates';
 
 import { sortBySimilarity } from '../../utils/problemSelection';
@@ -9,6 +8,7 @@ import { createTextKey } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { GoBackButton } from '../common/GoBackButton';
 import { Column } from '../common/Layout';
 import { ScrollContent } from '../common/ScrollContent';
 import { TextField } from '../common/TextField';
@@ -22,7 +22,6 @@ interface MergeTargetListProps {
 }
 
 export function MergeTargetList({ source, candidates }: MergeTargetListProps): ReactElement {
-  const navigation = useRootNavigation();
   const mergeInto = useMergeAction(source);
   const [searchText, setSearchText] = useState('');
   const sortedCandidates = useMemo(
@@ -39,7 +38,7 @@ export function MergeTargetList({ source, candidates }: MergeTargetListProps): R
           title="Nothing to merge with"
           message="Merging joins two problems that turn out to be the same. This is your only one."
         >
-          <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+          <GoBackButton />
         </EmptyState>
       </ScrollContent>
     );

@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useClock } from '../../contexts/ClockProvider';
-import { useToast } from '../../contexts/ToastProvider';
 import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { editSolution, solveProblem } from '../../services/solutions';
-import {
-  createSolutionFormSchema,
-  type SolutionFormOptions,
-  type SolutionFormValues,
-} from '../../utils/forms/solutionForm';
-import { createInitialTimeChoice, resolveTimeChoice } from '../../utils/forms/timeChoice';
+import { useSaveSolution } from '../../hooks/mutations';
+import { createSolutionFormSchema, type SolutionFormOptions } from '../../utils/forms/solutionForm';
+import { createInitialTimeChoice } from '../../utils/forms/timeChoice';
 import { ControlledTextField } from '../common/ControlledTextField';
 import { SheetForm } from '../common/SheetForm';
 import { TimeField } from '../log/TimeField';
@@ -21,8 +15,7 @@ interface SolutionFormProps extends SolutionFormOptions {
 
 export function SolutionForm({ problemId, history, solution }: SolutionFormProps): ReactElement {
   const { uses24HourClock } = useClock();
-  const { showToast } = useToast();
-  const performWrite = useWrite();
+  const saveSolution = useSaveSolution(problemId, solution);
   const schema = createSolutionFormSchema({ history, solution }, () => ({
     now: new Date(),
     uses24HourClock,
@@ -33,22 +26,6 @@ export function SolutionForm({ problemId, history, solution }: SolutionFormProps
     note: solution?.note ?? '',
   });
   const { control, submit } = form;
-
-  function saveSolution({ intervention, note, time }: SolutionFormValues): Promise<boolean> {
-    return performWrite(async (context) => {
-      const input = { intervention, note, solvedAt: resolveTimeChoice(time, context.getNow()) };
-      if (solution) {
-        await editSolution(context, solution, input);
-        showToast({ title: 'Solution updated' });
-      } else {
-        await solveProblem(context, problemId, input);
-        showToast({
-          title: 'Marked solved',
-          detail: 'Keep logging it, and Compare will show the effect.',
-        });
-      }
-    });
-  }
 
   return (
     <SheetForm

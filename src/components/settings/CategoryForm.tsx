@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useToast } from '../../contexts/ToastProvider';
 import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { addCategory, editCategory, type CategoryInput } from '../../services/categories';
+import { useSaveCategory } from '../../hooks/mutations';
+import type { CategoryInput } from '../../services/categories';
 import type { Category } from '../../types/model';
 import { getNextCategoryColor } from '../../utils/categoryColor';
 import { createFieldSchema, findCategoryNameError } from '../../utils/forms/fieldSchemas';
@@ -34,20 +33,12 @@ function createSchema(otherCategories: Category[]): z.ZodType<CategoryInput, Cat
 }
 
 export function CategoryForm({ category, otherCategories }: CategoryFormProps): ReactElement {
-  const { showToast } = useToast();
-  const performWrite = useWrite();
+  const saveCategory = useSaveCategory(category?.id);
   const form = useValidatedForm(createSchema(otherCategories), {
     name: category?.name ?? '',
     color: category?.color ?? getNextCategoryColor(otherCategories),
   });
   const { control, submit } = form;
-
-  function saveCategory(input: CategoryInput): Promise<boolean> {
-    return performWrite(async (context) => {
-      await (category ? editCategory(context, category.id, input) : addCategory(context, input));
-      showToast({ title: 'Category saved' });
-    });
-  }
 
   return (
     <SheetForm submitLabel="Save" form={form} onSubmit={() => submit(saveCategory)}>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { useToast } from '../../contexts/ToastProvider';
 import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { deleteCategory } from '../../services/categories';
+import { useDeleteCategory } from '../../hooks/mutations';
 import type { CategoryUsage } from '../../types/aggregates';
 import type { Category, CategoryReference } from '../../types/model';
 import { formatCategoryUsage, isCategoryInUse } from '../../utils/categoryUsage';
@@ -39,8 +37,7 @@ export function DeleteCategoryForm({
   category,
   otherCategories,
 }: DeleteCategoryFormProps): ReactElement {
-  const { showToast } = useToast();
-  const performWrite = useWrite();
+  const saveDeletion = useDeleteCategory(category.id);
   const isInUse = isCategoryInUse(category);
   const schema = z.object({
     replacement: createFieldSchema((value: FormValues['replacement']) =>
@@ -51,13 +48,6 @@ export function DeleteCategoryForm({
     replacement: isInUse ? getDefaultCategory(otherCategories) : null,
   });
   const { control, submit } = form;
-
-  function saveDeletion({ replacement }: FormValues): Promise<boolean> {
-    return performWrite(async (context) => {
-      await deleteCategory(context, category.id, replacement ?? undefined);
-      showToast({ title: 'Category deleted' });
-    }, 'Couldn’t delete');
-  }
 
   return (
     <SheetForm

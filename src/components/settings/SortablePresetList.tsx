@@ -3,9 +3,8 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import { useReorderPresets } from '../../hooks/mutations';
 import { useContentPadding } from '../../hooks/useContentPadding';
-import { useWrite } from '../../hooks/useWrite';
-import { reorderPresets } from '../../services/presets';
 import { spacing } from '../../theme/metrics';
 import type { LabeledPreset } from '../../types/aggregates';
 import { Caption } from '../common/AppText';
@@ -16,13 +15,13 @@ const DRAGGED_SCALE = 1.03;
 export function SortablePresetList({ presets }: { presets: LabeledPreset[] }): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const padding = useContentPadding();
-  const performWrite = useWrite();
+  const savePresetOrder = useReorderPresets();
   // The grid keeps a dropped order by itself, so a failed write remounts it with the stored one.
   const [failureCount, setFailureCount] = useState(0);
 
   async function saveOrder(orderedPresets: LabeledPreset[]): Promise<boolean> {
     const orderedIds = orderedPresets.map((preset) => preset.id);
-    const isSaved = await performWrite((context) => reorderPresets(context, orderedIds));
+    const isSaved = await savePresetOrder(orderedIds);
     if (!isSaved) setFailureCount((count) => count + 1);
     return isSaved;
   }
