@@ -6,7 +6,7 @@ const INSERT_BATCH_SIZE = 1000;
 /** Call `repository.compact()` afterwards to remove the deleted text from the database's log. */
 export function deleteAllData(context: Pick<DataContext, 'repository'>): Promise<void> {
   return context.repository.write(async (transaction) => {
-    await transaction.deleteDataset();
+    await transaction.runBulkChange(transaction.deleteDataset);
     await transaction.deleteQuarantinedRows();
   });
 }
@@ -18,16 +18,18 @@ export function replaceDataset(
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const { categories, problems, occurrences, solutions, presets } = dataset;
-  return context.repository.write(async (transaction) => {
-    await transaction.deleteDataset();
-    await transaction.insertCategories(categories);
-    await transaction.insertProblems(problems);
-    await transaction.insertSolutions(solutions);
-    await transaction.insertPresets(presets);
-    for (let start = 0; start < occurrences.length; start += INSERT_BATCH_SIZE) {
-      const end = Math.min(start + INSERT_BATCH_SIZE, occurrences.length);
-      await transaction.insertOccurrences(occurrences.slice(start, end));
-      onProgress?.(end / occurrences.length);
-    }
-  });
+  return context.repository.write((transaction) =>
+    transaction.runBulkChange(async () => {
+      await transaction.deleteDataset();
+      await transaction.insertCategories(categories);
+      await transaction.insertProblems(problems);
+      await transaction.insertSolutions(solutions);
+      await transaction.insertPresets(presets);
+      for (let start = 0; start < occurrences.length; start += INSERT_BATCH_SIZE) {
+        const end = Math.min(start + INSERT_BATCH_SIZE, occurrences.length);
+        await transaction.insertOccurrences(occurrences.slice(start, end));
+        onProgress?.(end / occurrences.length);
+      }
+    }),
+  );
 }

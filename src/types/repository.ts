@@ -49,8 +49,11 @@ export interface RecordReader {
   searchProblemIds(key: string): Promise<string[]>;
   /** IDs, in ascending order, of problems that have the category or an occurrence in it. */
   listProblemIdsInCategory(categoryId: string): Promise<string[]>;
-  /** Every table, each in insertion order. */
-  exportDataset(): Promise<Dataset>;
+  /** Every record of one table in insertion order, a batch at a time. No batch is empty. */
+  exportTable<Table extends keyof Dataset>(
+    table: Table,
+    onBatch: (records: Dataset[Table]) => void,
+  ): Promise<void>;
 }
 
 export interface AggregateReader {
@@ -98,6 +101,8 @@ export interface Writer {
   /** Points the problems and occurrences of one category to another. */
   reassignCategory(sourceId: string, targetId: string): Promise<void>;
   setOccurrenceCategories(problemId: string, categoryId: string): Promise<void>;
+  /** Runs a task that deletes or inserts most occurrences, faster than row by row. It must not read. */
+  runBulkChange(task: () => Promise<void>): Promise<void>;
   deleteDataset(): Promise<void>;
   deleteQuarantinedRows(): Promise<void>;
 }

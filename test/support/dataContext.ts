@@ -1,3 +1,4 @@
+import { TABLE_NAMES } from '../../src/constants/tables';
 import { replaceDataset } from '../../src/services/dataset';
 import { openSqliteRepository } from '../../src/services/sqlite/openSqliteRepository';
 import { createDataset, NOW } from './factories';
@@ -40,11 +41,16 @@ export const REPOSITORIES = [
 ];
 
 /** Returns every table in ascending ID order. */
-export async function readDataset(context) {
-  const dataset = await context.repository.read((reader) => reader.exportDataset());
-  return Object.fromEntries(
-    Object.entries(dataset).map(([table, records]) => [table, sortById(records)]),
-  );
+export function readDataset(context) {
+  return context.repository.read(async (reader) => {
+    const dataset = {};
+    for (const table of TABLE_NAMES) {
+      const records = [];
+      await reader.exportTable(table, (batch) => records.push(...batch));
+      dataset[table] = sortById(records);
+    }
+    return dataset;
+  });
 }
 
 /** Runs a query that takes `(reader, now, ...parameters)`. */

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import { MAX_BACKUP_BYTES } from '../../constants/limits';
+import { TABLE_NAMES } from '../../constants/tables';
 import type { DataContext } from '../../types/repository';
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './backupFormat';
 
@@ -9,12 +10,50 @@ export interface BackupFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-/** Rejects rather than produce a file that is too large to be restored. */
+function concatenateBytes(chunks: Uint8Array[], byteCount: number): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(byteCount);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/**
+ * Encodes one batch at a time, so that years of records never sit in memory as objects or as one
+ * string. Rejects rather than produce a file that is too large to be restored.
+ */
 export async function createBackup({ repository, getNow }: DataContext): Promise<BackupFile> {
   const now = getNow();
-  const dataset = await repository.read((reader) => reader.exportDataset());
-  const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt: now.toISOString() };
-  const bytes = new TextEncoder().encode(JSON.stringify({ ...header, ...dataset }));
-  if (bytes.length > MAX_BACKUP_BYTES) throw new BackupError({ kind: 'tooLarge' });
-  return { fileName: `${BACKUP_FORMAT}-${moment(now).format('YYYY-MM-DD')}.json`, bytes };
+  const encoder = new TextEncoder();
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+
+  function appendText(text: string): void {
+    const chunk = encoder.encode(text);
+    chunks.push(chunk);
+    byteCount += chunk.length;
+    if (byteCount > MAX_BACKUP_BYTES) throw new BackupError({ kind: 'tooLarge' });
+  }
+
+  appendText(
+    `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${now.toISOString()}"`,
+  );
+  await repository.read(async (reader) => {
+    for (const table of TABLE_NAMES) {
+      let separator = '';
+      appendText(`,"${table}":[`);
+      await reader.exportTable(table, (records) => {
+        const elementsWithoutBrackets = JSON.stringify(records).slice(1, -1);
+        appendText(separator + elementsWithoutBrackets);
+        separator = ',';
+      });
+      appendText(']');
+    }
+  });
+  appendText('}');
+
+  const fileName = `${BACKUP_FORMAT}-${moment(now).format('YYYY-MM-DD')}.json`;
+  return { fileName, bytes: concatenateBytes(chunks, byteCount) };
 }

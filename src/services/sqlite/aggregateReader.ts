@@ -1,3 +1,4 @@
+import { TABLE_NAMES } from '../../constants/tables';
 import { DAY_MS } from '../../constants/time';
 import type { OccurrenceBounds } from '../../types/aggregates';
 import type { AggregateReader } from '../../types/repository';
@@ -6,7 +7,6 @@ import {
   CATEGORY_LABEL_COLUMNS,
   NEWEST_FIRST,
   PROBLEM_COLUMNS,
-  TABLE_NAMES,
   TOTALS_COLUMNS,
 } from './columns';
 import type { SqlConnection } from './connection';
@@ -77,12 +77,9 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
 
     sumByCategory: ({ start, end }) =>
       connection.selectRows(
-        `SELECT categories.id AS categoryId, ${CATEGORY_LABEL_COLUMNS}, count, minutes
-         FROM (
-           SELECT category_id, ${TOTALS_COLUMNS} FROM occurrences
-           WHERE ${IN_RANGE} GROUP BY category_id
-         ) CROSS JOIN categories ON categories.id = category_id
-         ORDER BY categories.id`,
+        `SELECT categories.id AS categoryId, ${CATEGORY_LABEL_COLUMNS}, ${TOTALS_COLUMNS}
+         FROM categories CROSS JOIN occurrences ON category_id = categories.id
+         WHERE ${IN_RANGE} GROUP BY categories.id ORDER BY categories.id`,
         [start, end],
       ),
 
@@ -103,11 +100,8 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
       connection.selectRows(
         `SELECT ${CATEGORY_COLUMNS},
            (SELECT count(*) FROM problems WHERE category_id = categories.id) AS problemCount,
-           coalesce(usage.count, 0) AS occurrenceCount
-         FROM categories
-         LEFT JOIN (SELECT category_id, count(*) AS count FROM occurrences GROUP BY category_id)
-           AS usage ON usage.category_id = categories.id
-         ORDER BY categories.created_at, categories.id`,
+           (SELECT count(*) FROM occurrences WHERE category_id = categories.id) AS occurrenceCount
+         FROM categories ORDER BY categories.created_at, categories.id`,
       ),
 
     countRecords() {

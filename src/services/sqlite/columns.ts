@@ -1,16 +1,5 @@
 import { FALLBACK_CATEGORY_COLOR } from '../../constants/categoryColors';
 
-/** Parents before children: the order for inserting and validating, reversed for deleting. */
-export const TABLE_NAMES = [
-  'categories',
-  'problems',
-  'occurrences',
-  'solutions',
-  'presets',
-] as const;
-
-export type TableName = (typeof TABLE_NAMES)[number];
-
 // Select lists that map rows to the model's field names.
 
 export const CATEGORY_COLOR = `iif(

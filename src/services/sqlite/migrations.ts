@@ -36,7 +36,8 @@ const MIGRATIONS = [
     created_at TEXT NOT NULL
   );
   CREATE INDEX occurrences_by_problem ON occurrences (problem_id, occurred_at, minutes);
-  CREATE INDEX occurrences_by_time ON occurrences (occurred_at, category_id, minutes);
+  CREATE INDEX occurrences_by_time ON occurrences (occurred_at, minutes);
+  CREATE INDEX occurrences_by_category ON occurrences (category_id, occurred_at, minutes);
   CREATE INDEX occurrences_by_context ON occurrences (context_key, problem_id)
     WHERE context_key <> '';
 

@@ -7,7 +7,7 @@ import { quarantineInvalidRows } from './quarantine';
 import { createRecordReader } from './recordReader';
 import { createWriter } from './writer';
 
-/** An upper limit that holds the indexes of 100,000 occurrences, which a restore writes at random. */
+/** An upper limit that holds the indexes of 100,000 occurrences. Pages are allocated on use. */
 const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 
 async function prepareDatabase(connection: SqlConnection): Promise<void> {

@@ -1,3 +1,5 @@
+import type { TableName } from '../../constants/tables';
+import type { Dataset } from '../../types/model';
 import type { RecordReader } from '../../types/repository';
 import {
   CATEGORY_COLOR,
@@ -7,12 +9,21 @@ import {
   PRESET_COLUMNS,
   PROBLEM_COLUMNS,
   SOLUTION_COLUMNS,
-  type TableName,
 } from './columns';
 import type { SqlConnection, SqlValue } from './connection';
 
 /** With a bare parameter as its limit, SQLite recompiles a statement each time it is bound. */
 const LIMIT = 'LIMIT CAST(? AS INTEGER)';
+
+const EXPORT_BATCH_SIZE = 1000;
+
+const TABLE_COLUMNS: Record<TableName, string> = {
+  categories: CATEGORY_COLUMNS,
+  problems: PROBLEM_COLUMNS,
+  occurrences: OCCURRENCE_COLUMNS,
+  solutions: SOLUTION_COLUMNS,
+  presets: PRESET_COLUMNS,
+};
 
 const LABEL_COLUMNS = `problems.title AS problemTitle, ${CATEGORY_COLOR} AS categoryColor`;
 
@@ -21,10 +32,6 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
     const sql = `SELECT id FROM problems WHERE ${condition} ORDER BY id`;
     const rows = await connection.selectRows<{ id: string }>(sql, parameters);
     return rows.map((row) => row.id);
-  }
-
-  function selectTable<Row>(table: TableName, columns: string): Promise<Row[]> {
-    return connection.selectRows(`SELECT ${columns} FROM ${table} ORDER BY rowid`);
   }
 
   return {
@@ -104,12 +111,20 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
         [categoryId, categoryId],
       ),
 
-    exportDataset: async () => ({
-      categories: await selectTable('categories', CATEGORY_COLUMNS),
-      problems: await selectTable('problems', PROBLEM_COLUMNS),
-      occurrences: await selectTable('occurrences', OCCURRENCE_COLUMNS),
-      solutions: await selectTable('solutions', SOLUTION_COLUMNS),
-      presets: await selectTable('presets', PRESET_COLUMNS),
-    }),
+    async exportTable(table, onBatch) {
+      const nextRows = `FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${EXPORT_BATCH_SIZE}`;
+      for (let afterRowId = 0; ;) {
+        const { lastRowId } = await connection.selectRow<{ lastRowId: number | null }>(
+          `SELECT max(id) AS lastRowId FROM (SELECT rowid AS id ${nextRows})`,
+          [afterRowId],
+        );
+        if (lastRowId === null) return;
+        const records = await connection.selectRows(`SELECT ${TABLE_COLUMNS[table]} ${nextRows}`, [
+          afterRowId,
+        ]);
+        onBatch(records as Dataset[typeof table]);
+        afterRowId = lastRowId;
+      }
+    },
   };
 }

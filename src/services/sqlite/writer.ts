@@ -1,5 +1,5 @@
+import { TABLE_NAMES, type TableName } from '../../constants/tables';
 import type { Writer } from '../../types/repository';
-import { TABLE_NAMES, type TableName } from './columns';
 import type { SqlConnection } from './connection';
 import {
   createCategoryRow,
@@ -74,6 +74,16 @@ export function createWriter(connection: SqlConnection): Writer {
         categoryId,
         problemId,
       ]),
+
+    // Building an index once is a sort. Maintaining it per row is a random write, and slows as it grows.
+    async runBulkChange(task) {
+      const indexes = await connection.selectRows<{ name: string; sql: string }>(
+        "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'occurrences' AND sql NOTNULL",
+      );
+      for (const { name } of indexes) await connection.runScript(`DROP INDEX "${name}"`);
+      await task();
+      for (const { sql } of indexes) await connection.runScript(sql);
+    },
 
     async deleteDataset() {
       for (const table of [...TABLE_NAMES].reverse()) await runStatement(`DELETE FROM ${table}`);

@@ -73,6 +73,14 @@ it('writes the documented format', async () => {
   );
 });
 
+it('writes every record of a table that spans several batches', async () => {
+  const dataset = createDataset({
+    occurrences: Array.from({ length: 2001 }, () => createOccurrence()),
+  });
+  const { bytes } = await createBackup(await openSqliteContext(dataset));
+  expect((await readBackup(createPickedFile(bytes))).dataset).toEqual(dataset);
+});
+
 it('names the file after the local date', async () => {
   setTimeZone('Pacific/Kiritimati');
   expect((await createBackup(await openSqliteContext())).fileName).toBe(

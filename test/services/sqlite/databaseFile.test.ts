@@ -48,6 +48,16 @@ it('keeps records across a restart', async () => {
   expect(await readDataset(await openDatabaseFile(path))).toEqual(createPopulatedDataset());
 });
 
+it('has the same schema after a bulk change', async () => {
+  const context = await openDatabaseFile(':memory:');
+  const selectSchema = context.connection.database.prepare(
+    'SELECT name, sql FROM sqlite_schema ORDER BY name',
+  );
+  const originalSchema = selectSchema.all();
+  await deleteAllData(context);
+  expect(selectSchema.all()).toEqual(originalSchema);
+});
+
 it('opens the version 1 fixture whole', async () => {
   const path = createDatabasePath();
   copyFileSync(join(__dirname, '../../fixtures/databaseV1.sqlite'), path);

@@ -72,6 +72,8 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
         data.occurrences.filter((occurrence) => occurrence.categoryId === categoryId),
       ),
 
-    exportDataset: async () => ({ ...data }),
+    async exportTable(table, onBatch) {
+      if (data[table].length > 0) onBatch(data[table]);
+    },
   };
 }

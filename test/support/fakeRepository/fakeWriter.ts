@@ -77,6 +77,7 @@ export function createFakeWriter(data: Dataset): Writer {
     setOccurrenceCategories: (problemId, categoryId) =>
       updateRecords('occurrences', 'problemId', problemId, { categoryId }),
 
+    runBulkChange: (task) => task(),
     async deleteDataset() {
       Object.assign(data, createEmptyDataset());
     },
