@@ -5,7 +5,24 @@ import { REPEAT_TAP_MS } from '../../src/constants/time';
 import { createIdSequence, openFakeContext, readDataset } from './dataContext';
 import { createDataset, NOW } from './factories';
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
+// Frames are run by hand. As timers they would move the clock, and tests assert exact times.
+const frameCallbacks = new Set();
+
+function runFrame() {
+  const callbacks = [...frameCallbacks];
+  frameCallbacks.clear();
+  callbacks.forEach((callback) => callback(performance.now()));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  frameCallbacks.clear();
+  global.requestAnimationFrame = (callback) => {
+    frameCallbacks.add(callback);
+    return callback;
+  };
+  global.cancelAnimationFrame = (callback) => frameCallbacks.delete(callback);
+});
 afterEach(() => jest.useRealTimers());
 
 export function createTestServices(repository, overrides = {}) {
@@ -29,7 +46,10 @@ export function createTestServices(repository, overrides = {}) {
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   // A result can mount a component that starts another read.
-  for (let round = 0; round < 3; round += 1) await act(() => jest.advanceTimersByTimeAsync(0));
+  for (let round = 0; round < 3; round += 1) {
+    act(runFrame);
+    await act(() => jest.advanceTimersByTimeAsync(0));
+  }
 }
 
 export async function renderServices(services) {

@@ -1,6 +1,14 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-/** Mounts its children in a second, interruptible render, so that the top of a screen shows sooner. */
+/**
+ * Mounts its children one frame late, so that the top of a screen shows sooner. Not
+ * `useDeferredValue`, whose low-priority render can be postponed for as long as the user types.
+ */
 export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
+  const [isPainted, setIsPainted] = useState(false);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsPainted(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
+  return isPainted ? children : null;
 }

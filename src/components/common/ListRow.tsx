@@ -43,7 +43,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     ...accessibilityProps
   } = props;
   const { isStacked } = useLayoutMode();
-  const numberOfLines = isStacked ? undefined : MAX_LINE_COUNT;
+  const numberOfLines = isStacked ? 2 * MAX_LINE_COUNT : MAX_LINE_COUNT;
   return (
     <Row gap="xs">
       <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.content}>

@@ -35,12 +35,11 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
   const { visibleProblems, searchText, onSearch, category, onClearCategory } = props;
   const problemsSort = usePreference('problemsSort');
   const showSolved = usePreference('showSolved');
-  const { isStacked } = useLayoutMode();
+  const { isNarrow, isStacked } = useLayoutMode();
   const updatePreferences = useUpdatePreferences();
-  const summary = joinCaption(
-    formatCount(visibleProblems.length, 'problem'),
-    visibleProblems.length > 0 && formatDuration(sumTotals(visibleProblems).minutes),
-  );
+  const summaryParts = [formatCount(visibleProblems.length, 'problem')];
+  if (visibleProblems.length > 0)
+    summaryParts.push(formatDuration(sumTotals(visibleProblems).minutes));
 
   return (
     <Column gap="xs">
@@ -62,7 +61,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
         />
       </Column>
       <SplitRow style={styles.summary}>
-        <Caption>{summary}</Caption>
+        <Caption>{isNarrow ? summaryParts.join('\n') : joinCaption(...summaryParts)}</Caption>
         {category ? (
           <Chip
             role="button"

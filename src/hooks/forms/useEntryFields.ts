@@ -52,7 +52,7 @@ export function useEntryFields<Values extends EntryValues>(
 
     const answer = await showDialog({
       title: `Same as “${similar.title}”?`,
-      message: `You’ve logged it ${formatCount(similar.count, 'time')}, for ${formatDuration(similar.minutes)} in total. Keeping repeats together shows what they really cost.`,
+      message: `You’ve logged it ${formatCount(similar.count, 'time')}, for ${formatDuration(similar.minutes)} in total.`,
       choices: [
         { value: 'join', label: `Add to ${similar.title}`, variant: 'primary' },
         { value: 'keep', label: 'Keep as new', variant: 'secondary' },
