@@ -59,7 +59,8 @@ test('deleting the only category creates its replacement inline', async ({ page 
 test('dragging a preset reorders Home', async ({ page }) => {
   await openApp(page, 'scenario=sample');
   await getButton(page, 'Edit presets').click();
-  await page.getByTestId('drag-handle').first().hover();
+  // The grid accepts a drag once it has measured its rows and positioned them absolutely.
+  await page.locator('[style*="position: absolute"] [data-testid="drag-handle"]').first().hover();
   const { x, y } = await page.getByTestId('drag-handle').nth(1).boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + 22, y + 45, { steps: 40 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { REPEAT_TAP_MS } from '../../src/constants/time';
@@ -23,7 +23,11 @@ beforeEach(() => {
   };
   global.cancelAnimationFrame = (callback) => frameCallbacks.delete(callback);
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // Unmounting starts the query cache's 5-minute timers, which must not be real ones.
+  cleanup();
+  jest.useRealTimers();
+});
 
 export function createTestServices(repository, overrides = {}) {
   const storedValues = new Map();

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { useReorderPresets } from '../../hooks/mutations';
 import { useContentPadding } from '../../hooks/useContentPadding';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import type { LabeledPreset } from '../../types/aggregates';
 import { Caption } from '../common/AppText';
 import { PresetRow } from './PresetRow';
@@ -48,6 +48,8 @@ export function SortablePresetList({ presets }: { presets: LabeledPreset[] }): R
         rowGap={spacing.sm}
         customHandle
         dragActivationDelay={0}
+        // By default a finger that moves 5 points within the first frame cancels the drag.
+        dragActivationFailOffset={sizes.touchTarget}
         activeItemScale={DRAGGED_SCALE}
         inactiveItemOpacity={1}
         overDrag="vertical"
