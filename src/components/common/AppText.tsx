@@ -42,6 +42,6 @@ export function Caption(props: AppTextProps): ReactElement {
 const variantStyles = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });
