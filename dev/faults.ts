@@ -2,6 +2,13 @@ import { UnsupportedSchemaError } from '../src/services/errors';
 import { SCHEMA_VERSION } from '../src/services/sqlite/migrations';
 import type { Repository } from '../src/types/repository';
 
+const SLOW_DELAY_MS = 1000;
+
+async function runDelayed<Result>(task: () => Promise<Result>): Promise<Result> {
+  await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+  return task();
+}
+
 /** Simulates the fault named by the `fault` URL parameter, so that its screen can be seen. */
 export async function openWithFault(
   fault: string | null,
@@ -18,6 +25,12 @@ export async function openWithFault(
       return { ...repository, read: () => Promise.reject(new Error('disk I/O error')) };
     case 'loading':
       return { ...repository, read: () => new Promise(() => undefined) };
+    case 'slow':
+      return {
+        ...repository,
+        read: (task) => runDelayed(() => repository.read(task)),
+        write: (task) => runDelayed(() => repository.write(task)),
+      };
     case 'write':
       return {
         ...repository,
@@ -28,6 +41,6 @@ export async function openWithFault(
           }),
       };
     default:
-      throw new Error(`fault must be open, newer, read, loading or write, received ${fault}`);
+      throw new Error(`fault must be open, newer, read, loading, slow or write, received ${fault}`);
   }
 }

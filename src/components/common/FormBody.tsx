@@ -30,10 +30,10 @@ export function FormBody<Values extends FieldValues>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(sizes.control);
-  const { isDirty, submitCount } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   useDiscardGuard(isDirty, form.getStatus);
-  const { scrollRef, contentRef, invalidFields } =
-    useErrorScroll<KeyboardAwareScrollViewRef>(submitCount);
+  const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleScrollBeginDrag } =
+    useErrorScroll<KeyboardAwareScrollViewRef, Values>(form);
 
   return (
     <>
@@ -41,6 +41,8 @@ export function FormBody<Values extends FieldValues>({
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={handleContentSizeChange}
+        onScrollBeginDrag={handleScrollBeginDrag}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>

@@ -28,9 +28,10 @@ interface SheetFormProps<Values extends FieldValues> {
 /** The content of a `Sheet`: fields that scroll when space is short, over a fixed button. */
 export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Values>): ReactElement {
   const { description, submitLabel, submitVariant, form, onSubmit, children } = props;
-  const { isDirty, submitCount } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   useDiscardGuard(isDirty, form.getStatus);
-  const { scrollRef, contentRef, invalidFields } = useErrorScroll<ScrollView>(submitCount);
+  const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleScrollBeginDrag } =
+    useErrorScroll<ScrollView, Values>(form);
 
   /** The keyboard shrinks the sheet. Android then keeps the focused input in view, and iOS does not. */
   function scrollToFocusedInput({ nativeEvent }: LayoutChangeEvent): void {
@@ -47,6 +48,8 @@ export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Valu
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={handleContentSizeChange}
+        onScrollBeginDrag={handleScrollBeginDrag}
         onLayout={Platform.OS === 'ios' ? scrollToFocusedInput : undefined}
         style={styles.scroll}
       >
