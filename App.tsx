@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ClockProvider } from './src/contexts/ClockProvider';
 import { DataProvider } from './src/contexts/DataProvider';
+import { LayoutModeProvider } from './src/contexts/LayoutModeProvider';
 import { PreferencesProvider } from './src/contexts/PreferencesProvider';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { ThemeProvider } from './src/contexts/ThemeProvider';
@@ -43,7 +44,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
             <ToastProvider>
               <PreferencesProvider initialPreferences={preferences}>
                 <ThemeProvider>
-                  <ErrorBoundary>{content}</ErrorBoundary>
+                  <LayoutModeProvider>
+                    <ErrorBoundary>{content}</ErrorBoundary>
+                  </LayoutModeProvider>
                 </ThemeProvider>
               </PreferencesProvider>
             </ToastProvider>

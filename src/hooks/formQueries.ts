@@ -1,5 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
 import { requireById, requireProblem } from '../services/guards';
 import { loadEntryOptions } from '../services/queries/formData';
 import { loadProblemSummaries } from '../services/queries/problemList';
@@ -10,85 +8,112 @@ import type { EntryOptions } from '../utils/forms/entryFields';
 import type { SolutionFormOptions } from '../utils/forms/solutionForm';
 import { sortByRecency } from '../utils/ranking';
 import type { PresetFormSource } from './forms/usePresetForm';
-import { useSnapshotQuery } from './useRepositoryQuery';
+import { useSnapshotQuery, type QueryState, type RepositoryQuery } from './useRepositoryQuery';
 
-export function useOccurrenceFormData({
+type LogEventParams = RootStackParamList['LogEvent'];
+
+export function createOccurrenceFormQuery({
   occurrenceId,
   template,
-}: RootStackParamList['LogEvent'] = {}): UseQueryResult<EntryOptions> {
-  return useSnapshotQuery(async (reader, now) => ({
-    ...(await loadEntryOptions(reader, now, occurrenceId)),
-    template,
-  }));
+}: LogEventParams = {}): RepositoryQuery<EntryOptions> {
+  return {
+    queryKey: ['occurrenceForm', occurrenceId, template],
+    loadData: async (reader, now) => ({
+      ...(await loadEntryOptions(reader, now, occurrenceId)),
+      template,
+    }),
+  };
+}
+
+export function useOccurrenceFormData(params: LogEventParams): QueryState<EntryOptions> {
+  return useSnapshotQuery(createOccurrenceFormQuery(params));
 }
 
 export function usePresetFormData({
   presetId,
   problemId,
-}: RootStackParamList['PresetForm'] = {}): UseQueryResult<PresetFormSource> {
-  return useSnapshotQuery(async (reader, now) => {
-    const preset = presetId
-      ? requireById(await reader.listPresets(), 'preset', presetId)
-      : undefined;
-    const template = preset ?? { problemId };
-    return { preset, options: { ...(await loadEntryOptions(reader, now)), template } };
+}: RootStackParamList['PresetForm'] = {}): QueryState<PresetFormSource> {
+  return useSnapshotQuery({
+    queryKey: ['presetForm', presetId, problemId],
+    async loadData(reader, now) {
+      const preset = presetId
+        ? requireById(await reader.listPresets(), 'preset', presetId)
+        : undefined;
+      const template = preset ?? { problemId };
+      return { preset, options: { ...(await loadEntryOptions(reader, now)), template } };
+    },
   });
 }
 
 export function useSolutionFormData({
   problemId,
   solutionId,
-}: RootStackParamList['Solve']): UseQueryResult<SolutionFormOptions> {
-  return useSnapshotQuery(async (reader) => {
-    const history = await reader.listSolutions(problemId);
-    return {
-      history,
-      solution: solutionId ? requireById(history, 'solution', solutionId) : undefined,
-    };
+}: RootStackParamList['Solve']): QueryState<SolutionFormOptions> {
+  return useSnapshotQuery({
+    queryKey: ['solutionForm', problemId, solutionId],
+    async loadData(reader) {
+      const history = await reader.listSolutions(problemId);
+      return {
+        history,
+        solution: solutionId ? requireById(history, 'solution', solutionId) : undefined,
+      };
+    },
   });
 }
 
 export function useProblemFormData(
   problemId: string,
-): UseQueryResult<{ problem: Problem; categories: Category[] }> {
-  return useSnapshotQuery(async (reader) => ({
-    problem: await requireProblem(reader, problemId),
-    categories: await reader.listCategories(),
-  }));
+): QueryState<{ problem: Problem; categories: Category[] }> {
+  return useSnapshotQuery({
+    queryKey: ['problemForm', problemId],
+    loadData: async (reader) => ({
+      problem: await requireProblem(reader, problemId),
+      categories: await reader.listCategories(),
+    }),
+  });
 }
 
 export function useMergeData(
   problemId: string,
-): UseQueryResult<{ source: ProblemSummary; candidates: ProblemSummary[] }> {
-  return useSnapshotQuery(async (reader, now) => {
-    const problems = await loadProblemSummaries(reader, now);
-    return {
-      source: requireById(problems, 'problem', problemId),
-      candidates: sortByRecency(problems.filter(({ id }) => id !== problemId)),
-    };
+): QueryState<{ source: ProblemSummary; candidates: ProblemSummary[] }> {
+  return useSnapshotQuery({
+    queryKey: ['mergeForm', problemId],
+    async loadData(reader, now) {
+      const problems = await loadProblemSummaries(reader, now);
+      return {
+        source: requireById(problems, 'problem', problemId),
+        candidates: sortByRecency(problems.filter(({ id }) => id !== problemId)),
+      };
+    },
   });
 }
 
 export function useCategoryFormData(
   categoryId: string | undefined,
-): UseQueryResult<{ category: Category | undefined; otherCategories: Category[] }> {
-  return useSnapshotQuery(async (reader) => {
-    const categories = await reader.listCategories();
-    return {
-      category: categoryId ? requireById(categories, 'category', categoryId) : undefined,
-      otherCategories: categories.filter(({ id }) => id !== categoryId),
-    };
+): QueryState<{ category: Category | undefined; otherCategories: Category[] }> {
+  return useSnapshotQuery({
+    queryKey: ['categoryForm', categoryId],
+    async loadData(reader) {
+      const categories = await reader.listCategories();
+      return {
+        category: categoryId ? requireById(categories, 'category', categoryId) : undefined,
+        otherCategories: categories.filter(({ id }) => id !== categoryId),
+      };
+    },
   });
 }
 
 export function useCategoryDeletionData(
   categoryId: string,
-): UseQueryResult<{ category: CategoryUsage; otherCategories: Category[] }> {
-  return useSnapshotQuery(async (reader) => {
-    const categories = await reader.listCategoryUsage();
-    return {
-      category: requireById(categories, 'category', categoryId),
-      otherCategories: categories.filter(({ id }) => id !== categoryId),
-    };
+): QueryState<{ category: CategoryUsage; otherCategories: Category[] }> {
+  return useSnapshotQuery({
+    queryKey: ['categoryDeletionForm', categoryId],
+    async loadData(reader) {
+      const categories = await reader.listCategoryUsage();
+      return {
+        category: requireById(categories, 'category', categoryId),
+        otherCategories: categories.filter(({ id }) => id !== categoryId),
+      };
+    },
   });
 }

@@ -23,46 +23,54 @@ import type { AnalyticsPeriod } from '../types/preferences';
 import type { OccurrenceCursor } from '../types/repository';
 import type { WindowDays } from '../utils/comparison';
 import { useFocusedRefetch } from './useFocusedRefetch';
-import { useRepositoryQuery } from './useRepositoryQuery';
+import { useRepositoryQuery, type RepositoryQuery } from './useRepositoryQuery';
 
 const OCCURRENCE_PAGE_SIZE = 50;
 
 export function useHome(): UseQueryResult<HomeData> {
-  return useRepositoryQuery(['home'], loadHome);
+  return useRepositoryQuery({ queryKey: ['home'], loadData: loadHome });
 }
 
 export function useProblemSummaries(): UseQueryResult<ProblemSummary[]> {
-  return useRepositoryQuery(['problemSummaries'], loadProblemSummaries);
+  return useRepositoryQuery({ queryKey: ['problemSummaries'], loadData: loadProblemSummaries });
 }
 
 export function useFilteredProblemIds(filter: ProblemFilter): UseQueryResult<string[] | null> {
-  return useRepositoryQuery(['problemIds', filter], (reader) => filterProblemIds(reader, filter), {
+  return useRepositoryQuery({
+    queryKey: ['problemIds', filter],
+    loadData: (reader) => filterProblemIds(reader, filter),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
 }
 
-export function useRecentContexts(problemId: string | undefined): UseQueryResult<string[]> {
-  return useRepositoryQuery(['recentContexts', problemId], async (reader) =>
-    problemId ? loadRecentContexts(reader, problemId) : [],
-  );
+export function useRecentContexts(problemId: string): UseQueryResult<string[]> {
+  return useRepositoryQuery({
+    queryKey: ['recentContexts', problemId],
+    loadData: (reader) => loadRecentContexts(reader, problemId),
+  });
+}
+
+export function createProblemDetailQuery(problemId: string): RepositoryQuery<ProblemDetail | null> {
+  return {
+    queryKey: ['problemDetail', problemId],
+    loadData: (reader, now) => loadProblemDetail(reader, now, problemId),
+  };
 }
 
 export function useProblemDetail(problemId: string): UseQueryResult<ProblemDetail | null> {
-  return useRepositoryQuery(['problemDetail', problemId], (reader, now) =>
-    loadProblemDetail(reader, now, problemId),
-  );
+  return useRepositoryQuery(createProblemDetailQuery(problemId));
 }
 
 export function useComparison(
   problemId: string,
   windowDays: WindowDays | undefined,
 ): UseQueryResult<ProblemComparison | null> {
-  return useRepositoryQuery(
-    ['comparison', problemId, windowDays],
-    (reader, now) => loadComparison(reader, now, problemId, windowDays),
-    { placeholderData: keepPreviousData },
-  );
+  return useRepositoryQuery({
+    queryKey: ['comparison', problemId, windowDays],
+    loadData: (reader, now) => loadComparison(reader, now, problemId, windowDays),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useProblemOccurrences(problemId: string): UseInfiniteQueryResult<Occurrence[]> {
@@ -80,30 +88,45 @@ export function useProblemOccurrences(problemId: string): UseInfiniteQueryResult
   });
 }
 
+export function createAnalyticsQuery(
+  period: AnalyticsPeriod,
+  firstWeekday: number,
+): RepositoryQuery<Analytics> {
+  return {
+    queryKey: ['analytics', period, firstWeekday],
+    loadData: (reader, now) => loadAnalytics(reader, now, period, firstWeekday),
+    placeholderData: keepPreviousData,
+  };
+}
+
 export function useAnalytics(period: AnalyticsPeriod): UseQueryResult<Analytics> {
-  const { firstWeekday } = useClock();
-  return useRepositoryQuery(
-    ['analytics', period, firstWeekday],
-    (reader, now) => loadAnalytics(reader, now, period, firstWeekday),
-    { placeholderData: keepPreviousData },
-  );
+  return useRepositoryQuery(createAnalyticsQuery(period, useClock().firstWeekday));
 }
 
 export function usePresets(): UseQueryResult<LabeledPreset[]> {
-  return useRepositoryQuery(['presets'], (reader) => reader.listPresets());
+  return useRepositoryQuery({ queryKey: ['presets'], loadData: (reader) => reader.listPresets() });
 }
 
 export function useCategories(): UseQueryResult<Category[]> {
-  return useRepositoryQuery(['categories'], (reader) => reader.listCategories());
+  return useRepositoryQuery({
+    queryKey: ['categories'],
+    loadData: (reader) => reader.listCategories(),
+  });
 }
 
 export function useCategoryUsage(): UseQueryResult<CategoryUsage[]> {
-  return useRepositoryQuery(['categoryUsage'], (reader) => reader.listCategoryUsage());
+  return useRepositoryQuery({
+    queryKey: ['categoryUsage'],
+    loadData: (reader) => reader.listCategoryUsage(),
+  });
 }
 
 export function useStorageCounts(): UseQueryResult<RecordCounts & { quarantinedRows: number }> {
-  return useRepositoryQuery(['storageCounts'], async (reader) => ({
-    ...(await reader.countRecords()),
-    quarantinedRows: await reader.countQuarantinedRows(),
-  }));
+  return useRepositoryQuery({
+    queryKey: ['storageCounts'],
+    loadData: async (reader) => ({
+      ...(await reader.countRecords()),
+      quarantinedRows: await reader.countQuarantinedRows(),
+    }),
+  });
 }

@@ -1,13 +1,14 @@
 import {
   useQuery,
+  useQueryClient,
   type QueryKey,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useDataContext } from '../contexts/DataProvider';
-import type { Reader } from '../types/repository';
+import type { DataContext, Reader } from '../types/repository';
 import { useFocusedRefetch } from './useFocusedRefetch';
 
 /** The part of a query's result that decides between its loading, error and data states. */
@@ -17,25 +18,44 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-type LoadData<Data> = (reader: Reader, now: Date) => Promise<Data>;
-type QueryOptions<Data> = Pick<UseQueryOptions<Data>, 'placeholderData' | 'staleTime' | 'gcTime'>;
-
-/** Refetches after any write while its screen has focus, and otherwise when it regains focus. */
-export function useRepositoryQuery<Data>(
-  queryKey: QueryKey,
-  loadData: LoadData<Data>,
-  options?: QueryOptions<Data>,
-): UseQueryResult<Data> {
-  const { repository, getNow } = useDataContext();
-  return useQuery({
-    queryKey,
-    queryFn: () => repository.read((reader) => loadData(reader, getNow())),
-    enabled: useFocusedRefetch(),
-    ...options,
-  });
+export interface RepositoryQuery<Data> extends Pick<
+  UseQueryOptions<Data>,
+  'placeholderData' | 'gcTime'
+> {
+  queryKey: QueryKey;
+  loadData: (reader: Reader, now: Date) => Promise<Data>;
 }
 
-/** Reads once per mount, for a form: its data is never cached and never changes under the user. */
-export function useSnapshotQuery<Data>(loadData: LoadData<Data>): UseQueryResult<Data> {
-  return useRepositoryQuery(['snapshot', useId()], loadData, { staleTime: 'static', gcTime: 0 });
+function createQueryOptions<Data>(
+  { loadData, ...options }: RepositoryQuery<Data>,
+  { repository, getNow }: DataContext,
+): UseQueryOptions<Data> {
+  return { ...options, queryFn: () => repository.read((reader) => loadData(reader, getNow())) };
+}
+
+/** Refetches after any write while its screen has focus, and otherwise when it regains focus. */
+export function useRepositoryQuery<Data>(query: RepositoryQuery<Data>): UseQueryResult<Data> {
+  return useQuery({ ...createQueryOptions(query, useDataContext()), enabled: useFocusedRefetch() });
+}
+
+/** For a form: keeps the first result that no write has outdated, so it never changes under the user. */
+export function useSnapshotQuery<Data>(query: RepositoryQuery<Data>): QueryState<Data> {
+  const [snapshot, setSnapshot] = useState<Data>();
+  const isPending = snapshot === undefined;
+  const { data, isStale, isError, refetch } = useQuery({
+    ...createQueryOptions(query, useDataContext()),
+    subscribed: isPending,
+  });
+  if (isPending && data !== undefined && !isStale) setSnapshot(data);
+  return { data: snapshot, isError: isPending && isError, refetch };
+}
+
+/** Returns a function for `onPressIn`: a read started then is usually done when the finger lifts. */
+export function usePrefetch(): <Data>(query: RepositoryQuery<Data>) => void {
+  const context = useDataContext();
+  const queryClient = useQueryClient();
+  return useCallback(
+    (query) => void queryClient.prefetchQuery(createQueryOptions(query, context)),
+    [context, queryClient],
+  );
 }

@@ -14,6 +14,7 @@ import { ProblemsScreen } from '../screens/ProblemsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { sizes } from '../theme/metrics';
 import type { TabParamList } from '../types/navigation';
+import { TabButton } from './TabButton';
 
 /** The other tabs mount this long after Home, so that they delay neither start-up nor their first visit. */
 const PRELOAD_DELAY_MS = 600;
@@ -60,6 +61,7 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         lazy: isLazy,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: sizes.tabBar + insets.bottom, borderTopColor: colors.border },
       }}

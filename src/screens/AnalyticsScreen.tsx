@@ -10,8 +10,10 @@ import { QueryContent } from '../components/common/QueryContent';
 import { Screen } from '../components/common/Screen';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl, type Segment } from '../components/common/SegmentedControl';
+import { useClock } from '../contexts/ClockProvider';
 import { usePreference, useUpdatePreferences } from '../contexts/PreferencesProvider';
-import { useAnalytics } from '../hooks/queries';
+import { createAnalyticsQuery, useAnalytics } from '../hooks/queries';
+import { usePrefetch } from '../hooks/useRepositoryQuery';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import type { Analytics } from '../services/queries/analytics';
 import type { AnalyticsPeriod } from '../types/preferences';
@@ -76,6 +78,8 @@ function AnalyticsResult({ analytics }: { analytics: Analytics }): ReactElement 
 export function AnalyticsScreen(): ReactElement {
   const analyticsPeriod = usePreference('analyticsPeriod');
   const updatePreferences = useUpdatePreferences();
+  const { firstWeekday } = useClock();
+  const prefetch = usePrefetch();
   const query = useAnalytics(analyticsPeriod);
   return (
     <Screen kind="tab" title="Analytics">
@@ -84,6 +88,7 @@ export function AnalyticsScreen(): ReactElement {
           label="Period"
           segments={PERIOD_SEGMENTS}
           value={analyticsPeriod}
+          onPressIn={(value) => prefetch(createAnalyticsQuery(value, firstWeekday))}
           onChange={(value) => updatePreferences({ analyticsPeriod: value })}
         />
         <QueryContent query={query} isInline>

@@ -11,7 +11,7 @@ import { NoPresets } from '../components/home/NoPresets';
 import { PresetGrid } from '../components/home/PresetGrid';
 import { useClock } from '../contexts/ClockProvider';
 import { useHome } from '../hooks/queries';
-import { useLayoutMode } from '../hooks/useLayoutMode';
+import { useLayoutMode } from '../contexts/LayoutModeProvider';
 import { useQuickLog } from '../hooks/useQuickLog';
 import { FLOATING_BUTTON_CLEARANCE } from '../theme/metrics';
 import { formatDayHeading } from '../utils/formatDate';

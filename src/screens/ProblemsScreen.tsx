@@ -10,6 +10,7 @@ import { ProblemsEmptyState } from '../components/problems/ProblemsEmptyState';
 import { usePreference } from '../contexts/PreferencesProvider';
 import { useProblemList, type ProblemListData } from '../hooks/useProblemList';
 import type { TabParamList } from '../types/navigation';
+import { computeBarPercent } from '../utils/chartScale';
 import { getSortMetric } from '../utils/ranking';
 
 export function ProblemsScreen({
@@ -27,7 +28,7 @@ export function ProblemsScreen({
 
   function renderList(data: ProblemListData): ReactElement {
     const [topProblem] = data.rankedProblems;
-    const maxMetric = Math.max(1, topProblem ? getSortMetric(topProblem, sort) : 0);
+    const maxMetric = topProblem ? getSortMetric(topProblem, sort) : 0;
     const filters = (
       <ProblemFilters
         visibleProblems={data.rankedProblems}
@@ -44,7 +45,7 @@ export function ProblemsScreen({
           <ProblemRow
             problem={problem}
             rank={index + 1}
-            fraction={getSortMetric(problem, sort) / maxMetric}
+            percent={computeBarPercent(getSortMetric(problem, sort), maxMetric)}
           />
         )}
         ListHeaderComponent={data.hasProblems ? filters : null}

@@ -37,3 +37,8 @@ export function getBucketPosition(index: number, bucketCount: number): number {
 export function findNearestBucketIndex(position: number, bucketCount: number): number {
   return Math.round(Math.min(1, Math.max(0, position)) * (bucketCount - 1));
 }
+
+/** Whole percent, so that a small change of `maxValue` re-renders few bars. Only 0 gives 0. */
+export function computeBarPercent(value: number, maxValue: number): number {
+  return value === 0 ? 0 : Math.ceil((100 * value) / maxValue);
+}

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { MINUTE_MS } from '../constants/time';
+import { DAY_MS, MINUTE_MS } from '../constants/time';
 import type { Timestamp } from '../types/model';
 
 export interface DisplayClock {
@@ -10,21 +10,28 @@ export interface DisplayClock {
 
 const YEARLESS_DAYS = 120;
 
-function getRelativeDayName(timestamp: Timestamp, now: Date): string | null {
-  const day = moment(timestamp);
-  if (day.isSame(now, 'day')) return 'Today';
-  return day.isSame(moment(now).hour(12).subtract(1, 'day'), 'day') ? 'Yesterday' : null;
+/** Goes through `Date`, which parses an ISO string many times faster than moment does. */
+function formatTimestamp(timestamp: Timestamp, pattern: string): string {
+  return moment(new Date(timestamp)).format(pattern);
+}
+
+function getRelativeDayName(timestamp: Timestamp, now: Date): 'Today' | 'Yesterday' | null {
+  const day = new Date(timestamp).toDateString();
+  if (day === now.toDateString()) return 'Today';
+  const yesterdayNoon = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1, 12);
+  return day === yesterdayNoon.toDateString() ? 'Yesterday' : null;
 }
 
 function formatTime(timestamp: Timestamp, { uses24HourClock }: DisplayClock): string {
-  return moment(timestamp).format(uses24HourClock ? 'H:mm' : 'h:mm A');
+  return formatTimestamp(timestamp, uses24HourClock ? 'H:mm' : 'h:mm A');
 }
 
 /** "26 Dec", with the year when it is neither in the current year nor in the last few months. */
 export function formatDate(timestamp: Timestamp, now: Date): string {
-  const day = moment(timestamp);
-  const isRecent = Math.abs(day.diff(now, 'days')) <= YEARLESS_DAYS;
-  return day.format(isRecent || day.year() === now.getFullYear() ? 'D MMM' : 'D MMM YYYY');
+  const date = new Date(timestamp);
+  const isRecent = Math.abs(date.getTime() - now.getTime()) <= YEARLESS_DAYS * DAY_MS;
+  const isYearless = isRecent || date.getFullYear() === now.getFullYear();
+  return formatTimestamp(timestamp, isYearless ? 'D MMM' : 'D MMM YYYY');
 }
 
 /** "today", "yesterday" or a date, for the middle of a sentence. */
@@ -36,14 +43,14 @@ export function formatRelativeDate(timestamp: Timestamp, now: Date): string {
 export function formatDateTime(timestamp: Timestamp, clock: DisplayClock): string {
   const day =
     getRelativeDayName(timestamp, clock.now) ??
-    `${moment(timestamp).format('ddd')} ${formatDate(timestamp, clock.now)}`;
+    `${formatTimestamp(timestamp, 'ddd')} ${formatDate(timestamp, clock.now)}`;
   return `${day}, ${formatTime(timestamp, clock)}`;
 }
 
 /** Like `formatDateTime`, but "Just now" or the time alone for today. */
 export function formatRecentTime(timestamp: Timestamp, clock: DisplayClock): string {
   if (Math.abs(clock.now.getTime() - Date.parse(timestamp)) < MINUTE_MS) return 'Just now';
-  if (moment(timestamp).isSame(clock.now, 'day')) return formatTime(timestamp, clock);
+  if (getRelativeDayName(timestamp, clock.now) === 'Today') return formatTime(timestamp, clock);
   return formatDateTime(timestamp, clock);
 }
 

@@ -6,6 +6,7 @@ import { useTheme } from '../../contexts/ThemeProvider';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { spacing } from '../../theme/metrics';
 import type { CategoryTotals } from '../../types/aggregates';
+import { computeBarPercent } from '../../utils/chartScale';
 import { formatCount, formatDuration } from '../../utils/formatNumber';
 import { AppText, Caption } from '../common/AppText';
 import { Card, CardHeading } from '../common/Card';
@@ -13,20 +14,18 @@ import { Icon } from '../common/Icon';
 import { Row, SplitRow } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
-interface CategoryBarProps {
-  category: CategoryTotals;
-  maxMinutes: number;
+interface CategoryBarProps extends CategoryTotals {
+  percent: number;
 }
 
 const BAR_HEIGHT = 10;
 /** Keeps the smallest bar a visible dot beside an outlier. */
 const MIN_BAR_PERCENT = 3;
 
-function CategoryBar({ category, maxMinutes }: CategoryBarProps): ReactElement {
+const CategoryBar = memo(function CategoryBar(props: CategoryBarProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useRootNavigation();
-  const { categoryId, categoryName, categoryColor, count, minutes } = category;
-  const percent = Math.max(MIN_BAR_PERCENT, (100 * minutes) / maxMinutes);
+  const { categoryId, categoryName, categoryColor, count, minutes, percent } = props;
   const duration = formatDuration(minutes);
   const countLabel = formatCount(count, 'event');
 
@@ -51,7 +50,7 @@ function CategoryBar({ category, maxMinutes }: CategoryBarProps): ReactElement {
       </Svg>
     </Touchable>
   );
-}
+});
 
 export const CategoryBars = memo(function CategoryBars({
   categories,
@@ -63,7 +62,11 @@ export const CategoryBars = memo(function CategoryBars({
     <Card role="region" aria-label="By category" style={styles.card}>
       <CardHeading icon="pricetags-outline" label="By category" />
       {categories.map((category) => (
-        <CategoryBar key={category.categoryId} category={category} maxMinutes={maxMinutes} />
+        <CategoryBar
+          key={category.categoryId}
+          {...category}
+          percent={Math.max(MIN_BAR_PERCENT, computeBarPercent(category.minutes, maxMinutes))}
+        />
       ))}
     </Card>
   );

@@ -3,7 +3,8 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useClock } from '../../contexts/ClockProvider';
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useEntryAnimation } from '../../hooks/useMotion';
 import type { TrendBucket } from '../../services/queries/analytics';
 import { spacing } from '../../theme/metrics';
@@ -43,7 +44,7 @@ export const TrendChart = memo(function TrendChart({
   const { now } = useClock();
   const { isStacked } = useLayoutMode();
   const entryAnimation = useEntryAnimation(spacing.xs);
-  const [width, setWidth] = useState(0);
+  const { width, handleLayout } = useMeasuredWidth();
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
 
   const values = buckets.map((bucket) => bucket.minutes);
@@ -88,7 +89,7 @@ export const TrendChart = memo(function TrendChart({
         <View
           testID="trend-plot"
           style={styles.plot}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onLayout={handleLayout}
           onStartShouldSetResponder={() => true}
           onResponderGrant={selectTouchedBucket}
           onResponderMove={selectTouchedBucket}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeProvider';
+import { createStylesHook } from '../../hooks/createStylesHook';
 import type { ColorName } from '../../theme/colors';
 import { getMaxFontScale, textStyles, type TextVariant } from '../../theme/typography';
+import { mapValues } from '../../utils/mapValues';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,7 +19,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
@@ -27,7 +28,7 @@ export function AppText({
         variantStyles[variant],
         styles.text,
         isCentered && styles.centered,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
@@ -38,6 +39,8 @@ export function AppText({
 export function Caption(props: AppTextProps): ReactElement {
   return <AppText variant="caption" color="textSecondary" {...props} />;
 }
+
+const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
 
 const variantStyles = StyleSheet.create(textStyles);
 

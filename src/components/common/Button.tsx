@@ -1,10 +1,10 @@
 import { Button as GluestackButton } from '@gluestack-ui/themed';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeProvider';
 import type { ColorName } from '../../theme/colors';
-import { PRESSED_OPACITY, radius, sizes, spacing } from '../../theme/metrics';
+import { radius, sizes, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -21,6 +21,7 @@ export type ButtonVariant = keyof typeof VARIANTS;
 export interface ButtonProps {
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
   accessibilityLabel?: string;
@@ -28,22 +29,16 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon, accessibilityLabel, style } = props;
+  const { label, onPress, onPressIn, variant = 'primary', icon, accessibilityLabel, style } = props;
   const { colors } = useTheme();
-  const [isPressed, setIsPressed] = useState(false);
+
   const { fill, text } = VARIANTS[variant];
   return (
     <GluestackButton
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
-      style={[
-        styles.button,
-        fill && { backgroundColor: colors[fill] },
-        isPressed && styles.pressed,
-        style,
-      ]}
+      onPressIn={onPressIn}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
     >
       {icon && <Icon name={icon} color={text} />}
       <AppText variant={fill ? 'bodyStrong' : 'body'} color={text} isCentered>
@@ -64,5 +59,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type TextStyle } from 'react-native';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { getLabelVariants } from '../../theme/typography';

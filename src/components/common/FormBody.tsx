@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,17 +9,20 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+
 import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { sizes, spacing } from '../../theme/metrics';
 import { Button } from './Button';
+import { DiscardGuard } from './DiscardGuard';
 
 interface FormBodyProps<Values extends FieldValues> {
   form: ValidatedForm<Values>;
   onSave: () => void;
   children: ReactNode;
 }
+
+const DEFAULT_FOOTER_HEIGHT = sizes.control + 2 * spacing.md;
 
 /** The content of a full-screen form: scrolling fields over a Save button that follows the keyboard. */
 export function FormBody<Values extends FieldValues>({
@@ -29,14 +32,14 @@ export function FormBody<Values extends FieldValues>({
 }: FormBodyProps<Values>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(sizes.control);
-  const { isDirty } = useFormState({ control: form.control });
-  useDiscardGuard(isDirty, form.getStatus);
+  const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
+
   const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleScrollBeginDrag } =
     useErrorScroll<KeyboardAwareScrollViewRef, Values>(form);
 
   return (
     <>
+      <DiscardGuard form={form} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}

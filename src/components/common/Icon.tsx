@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useTheme } from '../../contexts/ThemeProvider';
 import type { ColorName } from '../../theme/colors';
@@ -13,7 +13,8 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 'md', color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon(props: IconProps): ReactElement {
+  const { name, size = 'md', color = 'textSecondary' } = props;
   const { colors } = useTheme();
   return <Ionicons name={name} size={iconSizes[size]} color={colors[color]} aria-hidden />;
-}
+});

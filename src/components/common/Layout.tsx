@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { spacing } from '../../theme/metrics';
+import { mapValues } from '../../utils/mapValues';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
+}
+
+interface ColumnProps extends StackProps {
   /** Takes the remaining width of a row. */
   fill?: boolean;
 }
@@ -14,12 +18,12 @@ interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
-export function Column({ gap, fill, style, ...viewProps }: StackProps): ReactElement {
-  return <View {...viewProps} style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} />;
+export function Column({ gap, fill, style, ...viewProps }: ColumnProps): ReactElement {
+  return <View {...viewProps} style={[gap && gapStyles[gap], fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 'sm', wrap, style, ...stackProps }: RowProps): ReactElement {
-  return <Column {...stackProps} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({ gap = 'sm', wrap, style, ...viewProps }: RowProps): ReactElement {
+  return <View {...viewProps} style={[styles.row, gapStyles[gap], wrap && styles.wrap, style]} />;
 }
 
 /** Places its children at opposite ends of a row, or stacks them when text is very large. */
@@ -28,6 +32,8 @@ export function SplitRow({ style, ...stackProps }: StackProps): ReactElement {
   if (isStacked) return <Column {...stackProps} style={[styles.stacked, style]} />;
   return <Row {...stackProps} style={[styles.split, style]} />;
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import type { TextVariant } from '../../theme/typography';
@@ -44,28 +44,36 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const { isStacked } = useLayoutMode();
   const numberOfLines = isStacked ? 2 * MAX_LINE_COUNT : MAX_LINE_COUNT;
+  const content = (
+    <Touchable
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      style={[styles.content, action !== undefined && styles.fill]}
+    >
+      {leading}
+      <Column fill>
+        <AppText variant={titleVariant} color={titleColor}>
+          {title}
+        </AppText>
+        {caption ? <Caption numberOfLines={numberOfLines}>{caption}</Caption> : null}
+        {isStacked && value ? <Row>{value}</Row> : null}
+      </Column>
+      {!isStacked && value}
+      {hasChevron && <Icon name="chevron-forward" />}
+    </Touchable>
+  );
+  if (action === undefined) return content;
   return (
     <Row gap="xs">
-      <Touchable {...accessibilityProps} onPress={() => onPress()} style={styles.content}>
-        {leading}
-        <Column fill>
-          <AppText variant={titleVariant} color={titleColor}>
-            {title}
-          </AppText>
-          {caption ? <Caption numberOfLines={numberOfLines}>{caption}</Caption> : null}
-          {isStacked && value ? <Row>{value}</Row> : null}
-        </Column>
-        {!isStacked && value}
-        {hasChevron && <Icon name="chevron-forward" />}
-      </Touchable>
+      {content}
       {action}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: {
-    flex: 1,
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',

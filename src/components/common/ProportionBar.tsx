@@ -5,19 +5,18 @@ import { useTheme } from '../../contexts/ThemeProvider';
 import { radius } from '../../theme/metrics';
 
 interface ProportionBarProps {
-  /** From 0 to 1. */
-  fraction: number;
+  percent: number;
   color: string;
 }
 
 const BAR_HEIGHT = 5;
 
-export function ProportionBar({ fraction, color }: ProportionBarProps): ReactElement {
+export function ProportionBar({ percent, color }: ProportionBarProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
-      {fraction > 0 && (
-        <View style={[styles.bar, { width: `${100 * fraction}%`, backgroundColor: color }]} />
+      {percent > 0 && (
+        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: color }]} />
       )}
     </View>
   );

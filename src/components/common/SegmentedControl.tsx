@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { useMotionDuration } from '../../hooks/useMotion';
 import { radius, spacing } from '../../theme/metrics';
 import { getLabelVariants } from '../../theme/typography';
@@ -23,6 +23,7 @@ interface SegmentedControlProps<Value> {
   segments: Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  onPressIn?: (value: Value) => void;
 }
 
 function sumWeights<Value>(segments: Segment<Value>[]): number {
@@ -30,7 +31,7 @@ function sumWeights<Value>(segments: Segment<Value>[]): number {
 }
 
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactElement {
-  const { label, segments, value, onChange } = props;
+  const { label, segments, value, onChange, onPressIn } = props;
   const styles = useStyles();
   const { isNarrow, isStacked } = useLayoutMode();
   const transitionDuration = useMotionDuration();
@@ -61,6 +62,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
           role="radio"
           aria-checked={index === selectedIndex}
           aria-label={segment.accessibilityLabel ?? segment.label}
+          onPressIn={() => onPressIn?.(segment.value)}
           onPress={() => onChange(segment.value)}
           style={isStacked ? styles.wrappedSegment : { flex: segment.weight ?? 1 }}
         >

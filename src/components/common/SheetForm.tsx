@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import {
   Platform,
   ScrollView,
@@ -9,12 +9,12 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
-import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
+import { DiscardGuard } from './DiscardGuard';
 
 interface SheetFormProps<Values extends FieldValues> {
   description?: string;
@@ -28,8 +28,7 @@ interface SheetFormProps<Values extends FieldValues> {
 /** The content of a `Sheet`: fields that scroll when space is short, over a fixed button. */
 export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Values>): ReactElement {
   const { description, submitLabel, submitVariant, form, onSubmit, children } = props;
-  const { isDirty } = useFormState({ control: form.control });
-  useDiscardGuard(isDirty, form.getStatus);
+
   const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleScrollBeginDrag } =
     useErrorScroll<ScrollView, Values>(form);
 
@@ -45,6 +44,7 @@ export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Valu
 
   return (
     <>
+      <DiscardGuard form={form} />
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"

@@ -18,6 +18,7 @@ export interface TextFieldProps extends Pick<
   label: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
   isInvalid?: boolean;
   /** Adds a search icon and a button that clears the text. */
   isSearch?: boolean;
@@ -26,7 +27,7 @@ export interface TextFieldProps extends Pick<
 const TEXTAREA_MIN_HEIGHT = 88;
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, value, onChange, isInvalid, isSearch, multiline, ...inputProps } = props;
+  const { label, value, onChange, onFocus, isInvalid, isSearch, multiline, ...inputProps } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -36,7 +37,10 @@ export function TextField(props: TextFieldProps): ReactElement {
     'aria-label': label,
     value,
     onChangeText: onChange,
-    onFocus: () => setIsFocused(true),
+    onFocus() {
+      setIsFocused(true);
+      onFocus?.();
+    },
     onBlur: () => setIsFocused(false),
     ...getInputColors(colors),
   };

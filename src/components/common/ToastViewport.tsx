@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { useCurrentToast, type Toast } from '../../contexts/ToastProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { useEntryAnimation } from '../../hooks/useMotion';
 import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { radius, sizes, spacing } from '../../theme/metrics';

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useClock } from '../../contexts/ClockProvider';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -10,14 +10,14 @@ import { ColorDot } from '../common/ColorDot';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 
-interface LatestOccurrenceRowProps {
-  occurrence: LabeledOccurrence;
+/** The fields are separate props, so that a row is not re-rendered when a new one moves it down. */
+interface LatestOccurrenceRowProps extends LabeledOccurrence {
   onLogAgain: (occurrence: LabeledOccurrence) => void;
 }
 
-export function LatestOccurrenceRow({
-  occurrence,
+export const LatestOccurrenceRow = memo(function LatestOccurrenceRow({
   onLogAgain,
+  ...occurrence
 }: LatestOccurrenceRowProps): ReactElement {
   const navigation = useRootNavigation();
   const clock = useClock();
@@ -41,4 +41,4 @@ export function LatestOccurrenceRow({
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import type { LabeledOccurrence } from '../../types/aggregates';
@@ -16,24 +16,24 @@ export function LatestOccurrences({
   onLogAgain,
 }: LatestOccurrencesProps): ReactElement {
   // The rows hold still after a tap. Otherwise they shift, and a second tap logs another problem.
-  const [lastTap, setLastTap] = useState<{ rows: LabeledOccurrence[] } | null>(null);
-  const isGuarded = useRepeatTapGuard(lastTap);
-  const rows = isGuarded && lastTap ? lastTap.rows : occurrences;
+  const [tapCount, setTapCount] = useState(0);
+  const isHeld = useRepeatTapGuard(tapCount) && tapCount > 0;
+  const [rows, setRows] = useState(occurrences);
+  if (!isHeld && rows !== occurrences) setRows(occurrences);
 
-  function handleLogAgain(occurrence: LabeledOccurrence): void {
-    setLastTap({ rows });
-    onLogAgain(occurrence);
-  }
+  const handleLogAgain = useCallback(
+    (occurrence: LabeledOccurrence) => {
+      setTapCount((count) => count + 1);
+      onLogAgain(occurrence);
+    },
+    [onLogAgain],
+  );
 
   return (
     <Section title="Latest">
       <CardList>
         {rows.map((occurrence) => (
-          <LatestOccurrenceRow
-            key={occurrence.id}
-            occurrence={occurrence}
-            onLogAgain={handleLogAgain}
-          />
+          <LatestOccurrenceRow key={occurrence.id} {...occurrence} onLogAgain={handleLogAgain} />
         ))}
       </CardList>
     </Section>

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { HomePreset } from '../../services/queries/home';
 import { spacing } from '../../theme/metrics';

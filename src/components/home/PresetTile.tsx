@@ -1,8 +1,7 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useTheme } from '../../contexts/ThemeProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { useMotionDuration } from '../../hooks/useMotion';
 import type { HomePreset } from '../../services/queries/home';
@@ -24,11 +23,25 @@ const PRESSED_SCALE = 0.97;
 export const PresetTile = memo(function PresetTile(props: PresetTileProps): ReactElement {
   const { preset, onLog, onPrefill } = props;
   const styles = useStyles();
-  const { colors } = useTheme();
+
   const transitionDuration = useMotionDuration();
-  const [isPressed, setIsPressed] = useState(false);
+
   const duration = formatDuration(preset.minutes);
   const todayLabel = preset.todayCount > 0 ? `${formatNumber(preset.todayCount)} today` : null;
+
+  // Created outside the render function below, so that a press re-renders only the surface.
+  const content = (
+    <>
+      <AppText variant="labelStrong">{preset.label}</AppText>
+      <Row wrap gap="xs" style={styles.footer}>
+        <Row style={styles.duration}>
+          <ColorDot color={preset.categoryColor} />
+          <Caption>{duration}</Caption>
+        </Row>
+        {todayLabel && <Badge label={todayLabel} />}
+      </Row>
+    </>
+  );
 
   return (
     <Pressable
@@ -38,35 +51,28 @@ export const PresetTile = memo(function PresetTile(props: PresetTileProps): Reac
       onAccessibilityAction={() => onPrefill(preset)}
       onPress={() => onLog(preset)}
       onLongPress={() => onPrefill(preset)}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
       style={styles.target}
     >
-      <Animated.View
-        style={[
-          styles.tile,
-          {
-            backgroundColor: isPressed ? colors.primarySubtle : colors.surface,
-            transform: [{ scale: isPressed ? PRESSED_SCALE : 1 }],
-            transitionProperty: ['backgroundColor', 'transform'],
-            transitionDuration,
-          },
-        ]}
-      >
-        <AppText variant="labelStrong">{preset.label}</AppText>
-        <Row wrap gap="xs" style={styles.footer}>
-          <Row style={styles.duration}>
-            <ColorDot color={preset.categoryColor} />
-            <Caption>{duration}</Caption>
-          </Row>
-          {todayLabel && <Badge label={todayLabel} />}
-        </Row>
-      </Animated.View>
+      {({ pressed }) => (
+        <Animated.View
+          style={[
+            styles.tile,
+            pressed && styles.pressed,
+            {
+              transform: [{ scale: pressed ? PRESSED_SCALE : 1 }],
+              transitionProperty: 'transform',
+              transitionDuration,
+            },
+          ]}
+        >
+          {content}
+        </Animated.View>
+      )}
     </Pressable>
   );
 });
 
-const useStyles = createStylesHook(({ shadows }) => ({
+const useStyles = createStylesHook(({ colors, shadows }) => ({
   target: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
@@ -76,8 +82,10 @@ const useStyles = createStylesHook(({ shadows }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radius.card,
+    backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  pressed: { backgroundColor: colors.primarySubtle },
   footer: { justifyContent: 'space-between' },
   // As tall as the badge, so that the grid does not shift when the first one appears.
   duration: { paddingVertical: spacing.xxs },

@@ -7,21 +7,33 @@ import { Chip, ChipGroup } from '../common/Chip';
 import { FormField } from '../common/FormField';
 import { TextField } from '../common/TextField';
 
-export function ContextField({ entry }: { entry: EntryFields }): ReactElement {
-  const { field, fieldState } = useController({ control: entry.control, name: 'context' });
-  const { data: recentContexts = [] } = useRecentContexts(entry.problem?.id);
+interface RecentContextsProps {
+  problemId: string;
+  value: string;
+  onChange: (context: string) => void;
+}
 
-  const chips = recentContexts.length > 0 && (
+function RecentContexts({ problemId, value, onChange }: RecentContextsProps): ReactElement | null {
+  const { data: contexts = [] } = useRecentContexts(problemId);
+  if (contexts.length === 0) return null;
+  return (
     <ChipGroup label="Earlier contexts">
-      {recentContexts.map((context) => (
+      {contexts.map((context) => (
         <Chip
           key={context}
           label={context}
-          isSelected={context === field.value}
-          onPress={() => field.onChange(context === field.value ? '' : context)}
+          isSelected={context === value}
+          onPress={() => onChange(context === value ? '' : context)}
         />
       ))}
     </ChipGroup>
+  );
+}
+
+export function ContextField({ entry }: { entry: EntryFields }): ReactElement {
+  const { field, fieldState } = useController({ control: entry.control, name: 'context' });
+  const chips = entry.problem && (
+    <RecentContexts problemId={entry.problem.id} value={field.value} onChange={field.onChange} />
   );
 
   return (

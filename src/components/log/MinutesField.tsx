@@ -7,7 +7,7 @@ import { MINUTE_CHOICES } from '../../constants/logging';
 import { useTheme } from '../../contexts/ThemeProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import type { EntryFields } from '../../hooks/forms/useEntryFields';
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { getInputColors } from '../../theme/inputColors';
 import { sizes, spacing } from '../../theme/metrics';
 import { FIGURE_FONT_SIZE, MAX_FONT_SCALES, textStyles } from '../../theme/typography';

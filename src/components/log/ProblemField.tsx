@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import type { EntryFields } from '../../hooks/forms/useEntryFields';
 import type { ProblemSummary } from '../../types/aggregates';
 import { formatTotals, joinCaption } from '../../utils/formatNumber';
+import { getTitleIndex } from '../../utils/matching/titleIndex';
 import { AppText } from '../common/AppText';
 import { CardList } from '../common/Card';
 import { ColorDot } from '../common/ColorDot';
@@ -90,6 +91,8 @@ export function ProblemField({ entry }: { entry: EntryFields }): ReactElement {
           autoFocus={shouldFocus}
           value={text}
           isInvalid={fieldState.invalid}
+          // The index is built while the keyboard opens, ahead of the first keystroke.
+          onFocus={() => getTitleIndex(entry.problems)}
           onChange={(title) => onChange({ kind: 'typed', title })}
         />
       </FormField>

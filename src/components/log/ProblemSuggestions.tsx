@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RECENT_PROBLEM_COUNT, SUGGESTION_COUNT } from '../../constants/logging';
 import type { EntryFields } from '../../hooks/forms/useEntryFields';
 import type { ProblemSummary } from '../../types/aggregates';
 import { findTitleError } from '../../utils/forms/fieldSchemas';
-import { getTitleIndex } from '../../utils/matching/titleIndex';
-import { searchTitles } from '../../utils/matching/titleSearch';
+import { suggestProblems } from '../../utils/problemSuggestions';
 import { CardList } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -19,56 +17,34 @@ interface ProblemSuggestionsProps {
   onSelectNew: () => void;
 }
 
-function RecentProblems({ entry, onSelect }: ProblemSuggestionsProps): ReactElement | null {
-  const problems = entry.problems
-    .filter((problem) => problem.status === 'open')
-    .slice(0, RECENT_PROBLEM_COUNT);
-  if (problems.length === 0) return null;
-  return (
-    <Section title="Recent">
-      <CardList>
-        {problems.map((problem) => (
-          <ProblemOption key={problem.id} problem={problem} onSelect={onSelect} />
-        ))}
-      </CardList>
-    </Section>
-  );
-}
-
-function MatchingProblems(props: ProblemSuggestionsProps): ReactElement | null {
+export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement | null {
   const { entry, text, onSelect, onSelectNew } = props;
-  if (findTitleError(text)) return null;
-  const matches = searchTitles(getTitleIndex(entry.problems), text, SUGGESTION_COUNT);
-  // The problem that the text joins is offered even when the title has no words, such as "???".
-  const joinedProblem = entry.problem;
-  const isJoinedListed = matches.some(({ item }) => item.id === joinedProblem?.id);
+  const title = text.trim();
+  const suggestions = suggestProblems(entry.problems, title, entry.problem);
+  const canCreate = !entry.problem && !findTitleError(title);
+  if (suggestions.length === 0 && !canCreate) return null;
 
+  // Keyed by position, so that a keystroke updates the rows instead of mounting new ones.
   const list = (
     <CardList>
-      {joinedProblem && !isJoinedListed && (
-        <ProblemOption problem={joinedProblem} onSelect={onSelect} />
-      )}
-      {matches.map(({ item, matchedWords }) => (
+      {suggestions.map(({ problem, matchedWords }, index) => (
         <ProblemOption
-          key={item.id}
-          problem={item}
+          key={index}
+          problem={problem}
           matchedWords={matchedWords.join(' ')}
           onSelect={onSelect}
         />
       ))}
-      {!joinedProblem && (
+      {canCreate && (
         <ListRow
           leading={<Icon name="add" color="primary" />}
-          title={`New problem “${text.trim()}”`}
+          title={`New problem “${title}”`}
           titleColor="primary"
           onPress={onSelectNew}
         />
       )}
     </CardList>
   );
-  return matches.length > 0 ? <Section title="Happened before?">{list}</Section> : list;
-}
-
-export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement {
-  return props.text.trim() === '' ? <RecentProblems {...props} /> : <MatchingProblems {...props} />;
+  if (suggestions.length === 0) return list;
+  return <Section title={title === '' ? 'Recent' : 'Happened before?'}>{list}</Section>;
 }

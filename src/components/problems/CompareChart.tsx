@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeProvider';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { spacing } from '../../theme/metrics';
 import type { Comparison } from '../../utils/comparison';
 import { formatDuration } from '../../utils/formatNumber';
@@ -24,7 +25,7 @@ const CENTER_GAP = spacing.md;
 
 export function CompareChart({ comparison, afterColor }: CompareChartProps): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const { width, handleLayout } = useMeasuredWidth();
   const { dailyMinutes, windowDays, elapsedDays, isComplete } = comparison;
   const maxMinutes = Math.max(...dailyMinutes);
   const slotWidth = (width - CENTER_GAP) / dailyMinutes.length;
@@ -57,7 +58,7 @@ export function CompareChart({ comparison, afterColor }: CompareChartProps): Rea
 
   return (
     <Column gap="xs" accessible role="img" aria-label={summary}>
-      <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.plot} onLayout={handleLayout}>
         {width > 0 && (
           <Svg width={width} height={CHART_HEIGHT}>
             {/* Days that have not begun are shaded, so that they do not read as days without events. */}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RECENT_DAYS } from '../../constants/time';
 import { usePreference, useUpdatePreferences } from '../../contexts/PreferencesProvider';
-import { useLayoutMode } from '../../hooks/useLayoutMode';
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { spacing } from '../../theme/metrics';
 import type { ProblemSummary } from '../../types/aggregates';
 import type { Category } from '../../types/model';

@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { createProblemDetailQuery } from '../../hooks/queries';
+import { usePrefetch } from '../../hooks/useRepositoryQuery';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { spacing } from '../../theme/metrics';
 import type { ProblemSummary } from '../../types/aggregates';
@@ -16,12 +18,13 @@ interface ProblemRowProps {
   problem: ProblemSummary;
   rank: number;
   /** The sorted metric relative to the first row's. */
-  fraction: number;
+  percent: number;
 }
 
 export const ProblemRow = memo(function ProblemRow(props: ProblemRowProps): ReactElement {
-  const { problem, rank, fraction } = props;
+  const { problem, rank, percent } = props;
   const navigation = useRootNavigation();
+  const prefetch = usePrefetch();
   const isSolved = problem.status === 'solved';
   const duration = formatDuration(problem.minutes);
   const counts = [
@@ -39,6 +42,7 @@ export const ProblemRow = memo(function ProblemRow(props: ProblemRowProps): Reac
   return (
     <Touchable
       aria-label={`${rank}. ${nameParts.filter(Boolean).join(', ')}`}
+      onPressIn={() => prefetch(createProblemDetailQuery(problem.id))}
       onPress={() => navigation.navigate('ProblemDetail', { problemId: problem.id })}
       style={styles.row}
     >
@@ -53,7 +57,7 @@ export const ProblemRow = memo(function ProblemRow(props: ProblemRowProps): Reac
             {duration}
           </AppText>
         </SplitRow>
-        <ProportionBar fraction={fraction} color={problem.categoryColor} />
+        <ProportionBar percent={percent} color={problem.categoryColor} />
         <SplitRow>
           <Row>
             <ColorDot color={problem.categoryColor} />

@@ -40,6 +40,7 @@ export function RestoreDialog({ step, onConfirm, onCancel }: RestoreDialogProps)
 
   if (step.kind !== 'confirming') {
     const title = PROGRESS_TITLES[step.kind];
+    const percent = Math.round(100 * step.progress);
     return (
       <Dialog title={title} message="Keep Unsnag open until this finishes.">
         <View
@@ -48,9 +49,9 @@ export function RestoreDialog({ step, onConfirm, onCancel }: RestoreDialogProps)
           aria-label={title}
           aria-valuemin={0}
           aria-valuemax={100}
-          aria-valuenow={Math.round(100 * step.progress)}
+          aria-valuenow={percent}
         >
-          <ProportionBar fraction={step.progress} color={colors.primary} />
+          <ProportionBar percent={percent} color={colors.primary} />
         </View>
       </Dialog>
     );

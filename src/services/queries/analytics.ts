@@ -26,8 +26,10 @@ export async function loadAnalytics(
 ): Promise<Analytics> {
   const occurrenceBounds = await reader.findOccurrenceBounds();
   const plan = planBuckets(period, { now, firstWeekday, occurrenceBounds });
-  const bucketTotals = await reader.sumByRange(plan.buckets);
-  const categories = await reader.sumByCategory(plan.range);
+  const [bucketTotals, categories] = await Promise.all([
+    reader.sumByRange(plan.buckets),
+    reader.sumByCategory(plan.range),
+  ]);
   return {
     period,
     totals: sumTotals(bucketTotals),

@@ -26,8 +26,10 @@ export async function loadComparison(
   const windowDays = selectedWindowDays ?? selectDefaultWindow(anchor, now);
   const start = addExactDays(anchor, -windowDays);
   const end = addExactDays(anchor, windowDays);
-  const dayTotals = await reader.sumProblemByDay(problemId, { start, end });
-  const bounds = await reader.findOccurrenceBounds(problemId);
+  const [dayTotals, bounds] = await Promise.all([
+    reader.sumProblemByDay(problemId, { start, end }),
+    reader.findOccurrenceBounds(problemId),
+  ]);
   return {
     ...compareWindows({ anchor, now, windowDays, dayTotals }),
     loggingBeganAt: bounds && bounds.first > start ? bounds.first : null,

@@ -8,9 +8,13 @@ export async function loadEntryOptions(
   now: Date,
   occurrenceId?: string,
 ): Promise<EntryOptions> {
+  const [problems, categories] = await Promise.all([
+    loadProblemSummaries(reader, now),
+    reader.listCategories(),
+  ]);
   return {
-    problems: await loadProblemSummaries(reader, now),
-    categories: await reader.listCategories(),
+    problems,
+    categories,
     occurrence: occurrenceId
       ? requireRecord(await reader.findOccurrence(occurrenceId), 'occurrence', occurrenceId)
       : undefined,

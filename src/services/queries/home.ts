@@ -16,15 +16,19 @@ export interface HomeData {
 }
 
 export async function loadHome(reader: Reader, now: Date): Promise<HomeData> {
-  const todayByProblem = await reader.sumByProblem(getLocalDayRange(now));
+  const [todayByProblem, presets, latestOccurrences] = await Promise.all([
+    reader.sumByProblem(getLocalDayRange(now)),
+    reader.listPresets(),
+    reader.listLatestOccurrences(LATEST_OCCURRENCE_COUNT),
+  ]);
   const todayCounts = new Map(todayByProblem.map(({ problemId, count }) => [problemId, count]));
-  const presets = await reader.listPresets();
+
   return {
     today: sumTotals(todayByProblem),
     presets: presets.map((preset) => ({
       ...preset,
       todayCount: todayCounts.get(preset.problemId) ?? 0,
     })),
-    latestOccurrences: await reader.listLatestOccurrences(LATEST_OCCURRENCE_COUNT),
+    latestOccurrences,
   };
 }

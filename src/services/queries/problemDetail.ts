@@ -21,18 +21,23 @@ export async function loadProblemDetail(
   now: Date,
   problemId: string,
 ): Promise<ProblemDetail | null> {
-  const problem = await reader.findProblemSummary(problemId, getRecentSince(now));
+  const [problem, bounds, paceTotals, latestOccurrences, solutions, presets] = await Promise.all([
+    reader.findProblemSummary(problemId, getRecentSince(now)),
+    reader.findOccurrenceBounds(problemId),
+    reader.sumProblem(problemId, addExactDays(now, -PACE_WINDOW_DAYS)),
+    reader.listProblemOccurrences(problemId, LATEST_OCCURRENCE_COUNT),
+    reader.listSolutions(problemId),
+    reader.listPresets(),
+  ]);
   if (!problem) return null;
-  const bounds = await reader.findOccurrenceBounds(problemId);
-  const paceTotals = await reader.sumProblem(problemId, addExactDays(now, -PACE_WINDOW_DAYS));
-  const presets = await reader.listPresets();
+
   const hasPace = bounds !== null && problem.status === 'open';
   return {
     problem,
     firstOccurredAt: bounds?.first ?? null,
     yearlyMinutes: hasPace ? estimateYearlyMinutes(paceTotals, bounds.first, now) : null,
-    latestOccurrences: await reader.listProblemOccurrences(problemId, LATEST_OCCURRENCE_COUNT),
-    solutions: await reader.listSolutions(problemId),
+    latestOccurrences,
+    solutions,
     presetCount: presets.filter((preset) => preset.problemId === problemId).length,
   };
 }

@@ -13,7 +13,7 @@ export interface SqlDatabase {
   closeAsync(): Promise<void>;
 }
 
-/** Not safe for concurrent use: callers go through the repository's queue. */
+/** Only different SELECT statements may run concurrently. Callers go through the repository's queue. */
 export interface SqlConnection {
   /** Runs one or more statements that have no parameters. */
   runScript(sql: string): Promise<void>;

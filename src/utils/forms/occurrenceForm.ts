@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { TEXT_LENGTHS } from '../../constants/limits';
 import {
@@ -19,12 +19,15 @@ export function createOccurrenceFormSchema(
   options: EntryOptions,
   getNow: () => Date,
 ): z.ZodType<OccurrenceFormValues, OccurrenceFormValues> {
-  return entryFieldsSchema
-    .extend({
-      time: createFieldSchema((choice: TimeChoice) =>
-        findFutureTimeError(choice, options.occurrence?.occurredAt, getNow()),
-      ),
-      note: createTextFieldSchema(TEXT_LENGTHS.occurrenceNote),
-    })
-    .superRefine((values, context) => validateEntryCategory(values, options, context));
+  // Lazy, because the form opens sooner without it and needs it only at Save.
+  return z.lazy(() =>
+    entryFieldsSchema
+      .extend({
+        time: createFieldSchema((choice: TimeChoice) =>
+          findFutureTimeError(choice, options.occurrence?.occurredAt, getNow()),
+        ),
+        note: createTextFieldSchema(TEXT_LENGTHS.occurrenceNote),
+      })
+      .superRefine((values, context) => validateEntryCategory(values, options, context)),
+  );
 }

@@ -1,13 +1,22 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { useFormState, type FieldValues } from 'react-hook-form';
 
 import { useOverlays } from '../../contexts/OverlayContext';
-import { useRootNavigation } from '../useRootNavigation';
-import type { FormStatus } from './useFormAction';
+import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 
-/** Asks before a dirty form is closed by button, swipe or Android's back button. */
-export function useDiscardGuard(isDirty: boolean, getStatus: () => FormStatus): void {
+/**
+ * Asks before a dirty form is closed by button, swipe or Android's back button. It is a component
+ * rather than a hook, so that the first edit does not re-render the whole form.
+ */
+export function DiscardGuard<Values extends FieldValues>({
+  form: { control, getStatus },
+}: {
+  form: ValidatedForm<Values>;
+}): null {
   const navigation = useRootNavigation();
   const { showDialog } = useOverlays();
+  const { isDirty } = useFormState({ control });
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (getStatus() === 'running') return;
@@ -21,4 +30,6 @@ export function useDiscardGuard(isDirty: boolean, getStatus: () => FormStatus): 
       }));
     if (isAllowed) navigation.dispatch(data.action);
   });
+
+  return null;
 }

@@ -1,0 +1,35 @@
+import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useRequiredContext } from './useRequiredContext';
+
+interface LayoutMode {
+  fontScale: number;
+  /** A small phone, or moderately enlarged text. */
+  isNarrow: boolean;
+  /** Text is so large that content placed side by side has to be stacked. */
+  isStacked: boolean;
+}
+
+const NARROW_WIDTH = 340;
+const STACKED_WIDTH = 290;
+
+const Context = createContext<LayoutMode | null>(null);
+
+/** Subscribes to the window once, rather than in every list row. */
+export function LayoutModeProvider({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const mode = useMemo(() => {
+    const scaledWidth = width / fontScale;
+    return {
+      fontScale,
+      isNarrow: scaledWidth < NARROW_WIDTH,
+      isStacked: scaledWidth < STACKED_WIDTH,
+    };
+  }, [width, fontScale]);
+  return <Context value={mode}>{children}</Context>;
+}
+
+export function useLayoutMode(): LayoutMode {
+  return useRequiredContext(Context, 'LayoutModeProvider');
+}
