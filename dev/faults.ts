@@ -4,9 +4,12 @@ import type { Repository } from '../src/types/repository';
 
 const SLOW_DELAY_MS = 1000;
 
-async function runDelayed<Result>(task: () => Promise<Result>): Promise<Result> {
-  await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
-  return task();
+function waitForDelay(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
+}
+
+function waitForever(): Promise<never> {
+  return new Promise(() => undefined);
 }
 
 /** Simulates the fault named by the `fault` URL parameter, so that its screen can be seen. */
@@ -24,12 +27,16 @@ export async function openWithFault(
     case 'read':
       return { ...repository, read: () => Promise.reject(new Error('disk I/O error')) };
     case 'loading':
-      return { ...repository, read: () => new Promise(() => undefined) };
+      return { ...repository, read: waitForever };
+    case 'render':
+      // A result of the wrong shape makes Home throw while it renders.
+      return { ...repository, read: async <Result>() => ({}) as Result };
     case 'slow':
+      return { ...repository, read: (task) => waitForDelay().then(() => repository.read(task)) };
+    case 'stalled':
       return {
         ...repository,
-        read: (task) => runDelayed(() => repository.read(task)),
-        write: (task) => runDelayed(() => repository.write(task)),
+        write: (task) => repository.write((transaction) => task(transaction).then(waitForever)),
       };
     case 'write':
       return {
@@ -41,6 +48,8 @@ export async function openWithFault(
           }),
       };
     default:
-      throw new Error(`fault must be open, newer, read, loading, slow or write, received ${fault}`);
+      throw new Error(
+        `fault must be open, newer, read, loading, slow, stalled, render or write, received ${fault}`,
+      );
   }
 }

@@ -45,6 +45,7 @@ const selectAction =
 const SAMPLE = 'scenario=sample';
 const LONGEST = 'scenario=longest';
 const openForm = tapButton('Log event');
+const openFirstForm = tapButton('Log an event');
 const openPresets = tapButton('Edit presets');
 const openCategories = [selectTab('Settings'), tapButton(/^Categories/)];
 const selectPrinter = selectProblem('Printer jam');
@@ -54,23 +55,35 @@ const scrollToCompare: Step = (page) =>
     .getByRole('region', { name: 'Compare' })
     .evaluate((card) => card.scrollIntoView({ block: 'end' }));
 
+const chooseOwnBackup: Step = async (page) => chooseBackupFile(page, await downloadBackup(page));
+
 const LOGGING_STATES: State[] = [
   ['home-empty', ''],
   ['home-single', 'scenario=single'],
   ['home', SAMPLE],
   ['home-toast', SAMPLE, tapButton(/^Log Printer jam/)],
+  ['home-undone', SAMPLE, tapButton(/^Log Printer jam/), tapButton('Undo')],
   ['home-reopen', SAMPLE, tapButton(/^Log VPN drops/)],
   ['home-longest', LONGEST],
   ['home-longest-toast', LONGEST, tapButton(/^Log Waiting/)],
   ['home-longest-reopen', LONGEST, tapButton(/^Log WWW/)],
-  ['log-first', '', openForm],
-  ['log-errors', '', openForm, typeText('Minutes lost', '0'), tapButton('Save')],
+  ['log-first', '', openFirstForm],
+  ['log-errors', '', openFirstForm, typeText('Minutes lost', '0'), tapButton('Save')],
   ['log-recent', SAMPLE, openForm],
   ['log-search', SAMPLE, openForm, typeText('Problem', 'printer jammed')],
   ['log-same-as', SAMPLE, openForm, typeText('Problem', 'printer jammed'), tapButton('Save')],
   ['log-filled', SAMPLE, openForm, tapButton(/^Printer jam/)],
   ['log-discard', SAMPLE, openForm, tapButton(/^Printer jam/), tapButton('Close')],
   ['log-edit', SAMPLE, tapButton(/^Edit event/), tapRadio('Pick a date and time')],
+  ['log-delete', SAMPLE, tapButton(/^Edit event/), tapButton('Delete event')],
+  [
+    'log-new-problem',
+    SAMPLE,
+    openForm,
+    typeText('Problem', 'Cold coffee'),
+    tapButton(/^New problem/),
+    tapRadio('New category'),
+  ],
   ['log-longest', LONGEST, tapButton(/^Edit event/)],
   ['log-longest-search', LONGEST, openForm, typeText('Problem', 'waiting')],
   ['preset-form', '', tapButton('Create preset'), typeText('Problem', 'Printer jam')],
@@ -87,6 +100,15 @@ const PROBLEM_STATES: State[] = [
   ['detail', SAMPLE, selectPrinter],
   ['detail-solved', SAMPLE, showSolvedProblems, selectProblem('VPN')],
   ['detail-longest', LONGEST, selectLongest],
+  [
+    'detail-no-events',
+    'scenario=single',
+    selectPrinter,
+    tapButton(/^Edit event/),
+    tapButton('Delete event'),
+    tapButton('Delete'),
+  ],
+  ['detail-events-longest', LONGEST, selectLongest, tapButton(/^Show all/)],
   ['detail-events', SAMPLE, selectPrinter, tapButton(/^Show all/)],
   ['detail-menu', SAMPLE, selectPrinter, tapButton('More actions')],
   ['detail-delete', SAMPLE, selectPrinter, selectAction('Delete problem')],
@@ -110,6 +132,7 @@ const PROBLEM_STATES: State[] = [
     selectAction('Merge into another problem'),
     tapButton(/^Printer out/),
   ],
+  ['merge-longest', LONGEST, selectLongest, selectAction('Merge into another problem')],
   ['merge-empty', 'scenario=single', selectPrinter, selectAction('Merge into another problem')],
   ['compare', SAMPLE, showSolvedProblems, selectProblem('VPN'), scrollToCompare],
   ...['Better', 'Worse', 'Unchanged', 'Too early', 'Partly elapsed', 'Nothing before'].map(
@@ -147,9 +170,11 @@ const SETTINGS_STATES: State[] = [
   ['categories-longest', LONGEST, ...openCategories],
   ['category-form', SAMPLE, ...openCategories, tapButton(/^Edit category/)],
   ['category-delete', SAMPLE, ...openCategories, tapButton(/^Delete category/)],
+  ['category-delete-longest', LONGEST, ...openCategories, tapButton(/^Delete category/)],
   ['delete-all', SAMPLE, selectTab('Settings'), tapButton('Delete all data')],
   ['backup-damaged', 'scenario=damaged', selectTab('Settings'), tapButton('Save a backup')],
-  ['restore-confirm', SAMPLE, async (page) => chooseBackupFile(page, await downloadBackup(page))],
+  ['restore-confirm', SAMPLE, chooseOwnBackup],
+  ['restore-progress', `${SAMPLE}&fault=stalled`, chooseOwnBackup, tapButton('Replace my data')],
   ['restore-error', '', (page) => chooseBackupFile(page, '{"format": "unsnag-backup", "ver')],
 ];
 
@@ -158,6 +183,7 @@ const FAULT_STATES: State[] = [
   ['fault-read', 'fault=read'],
   ['fault-read-form', 'fault=read', openForm],
   ['fault-write', `${SAMPLE}&fault=write`, openForm, tapButton(/^Printer jam/), tapButton('Save')],
+  ['fault-render', 'fault=render'],
   ['fault-open', 'fault=open'],
   ['fault-newer', 'fault=newer'],
 ];

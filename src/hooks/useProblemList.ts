@@ -35,6 +35,9 @@ export function useProblemList(params: TabParamList['Problems']): ProblemList {
   const queries = [problemsQuery, categoriesQuery, idsQuery];
 
   const problems = problemsQuery.data;
+  // Without problems the search field is hidden, and its text would filter the next ones.
+  if (problems?.length === 0 && search.text !== '') setSearch({ params, text: '' });
+
   const matchingIds = idsQuery.data;
   const includesSolved = showSolved || category !== undefined;
   const data = useMemo(() => {

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { STORAGE_FULL_MESSAGE } from '../constants/messages';
 import { useDataContext } from '../contexts/DataProvider';
 import { useToast } from '../contexts/ToastProvider';
 import { isDiskFullError, RecordNotFoundError } from '../services/errors';
@@ -18,7 +19,7 @@ export type PerformWrite = (
 ) => Promise<boolean>;
 
 function describeFailure(error: unknown): string {
-  if (isDiskFullError(error)) return 'Your phone’s storage is full. Free some space and try again.';
+  if (isDiskFullError(error)) return STORAGE_FULL_MESSAGE;
   if (error instanceof RecordNotFoundError) return 'This item no longer exists.';
   return 'Nothing was changed. Please try again.';
 }

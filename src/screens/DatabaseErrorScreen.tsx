@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FaultScreen } from '../components/common/FaultScreen';
+import { STORAGE_FULL_MESSAGE } from '../constants/messages';
 import { isDiskFullError, UnsupportedSchemaError } from '../services/errors';
 
 interface DatabaseErrorScreenProps {
@@ -18,7 +19,7 @@ function describeError(error: unknown): { title: string; advice: string } {
   return {
     title: 'Couldn’t open your data',
     advice: isDiskFullError(error)
-      ? 'Your phone’s storage is full. Free some space and try again.'
+      ? STORAGE_FULL_MESSAGE
       : 'Unsnag can’t read its database. If this keeps happening, restart your phone.',
   };
 }

@@ -125,3 +125,17 @@ describe('backups', () => {
     expect(await readStored()).toEqual(createPopulatedDataset());
   });
 });
+
+it('clears the search on Problems when all data is deleted', async () => {
+  await renderApp(createPopulatedDataset());
+  await openTab('Problems');
+  await typeText('Search problems', 'train');
+  await openTab('Settings');
+  await deleteAllData('DELETE');
+  await openTab('Problems');
+  await pressButton('Log an event');
+  await typeText('Problem', 'Lost keys');
+  await typeText('New category name', 'Home');
+  await pressButton('Save');
+  expect(getButton(/^1\. Lost keys/)).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import {
   computeAxisTicks,
+  computeBarPercent,
   findNearestBucketIndex,
   selectLabelIndexes,
 } from '../../src/utils/chartScale';
@@ -25,4 +26,13 @@ it.each([
 
 it('maps a touch outside the plot to the nearest end', () => {
   expect([-0.2, 1.2].map((position) => findNearestBucketIndex(position, 30))).toEqual([0, 29]);
+});
+
+it.each([
+  [0, 0, 0],
+  [1, 50_000, 1],
+  [25, 100, 25],
+  [7, 7, 100],
+])('draws %d of %d as a bar of %d percent', (value, maxValue, expected) => {
+  expect(computeBarPercent(value, maxValue)).toBe(expected);
 });

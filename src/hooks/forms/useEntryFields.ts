@@ -14,6 +14,7 @@ import {
 import { getTitleIndex } from '../../utils/matching/titleIndex';
 import { findNearDuplicate } from '../../utils/matching/titleSearch';
 import { sortByRecency } from '../../utils/ranking';
+import { abbreviateText } from '../../utils/text';
 
 export interface EntryFields {
   control: UseFormReturn<EntryValues>['control'];
@@ -50,11 +51,12 @@ export function useEntryFields<Values extends EntryValues>(
     const similar = findNearDuplicate(getTitleIndex(problems), choice.title);
     if (!similar) return true;
 
+    const similarTitle = abbreviateText(similar.title);
     const answer = await showDialog({
-      title: `Same as “${similar.title}”?`,
-      message: `You’ve logged it ${formatCount(similar.count, 'time')}, for ${formatDuration(similar.minutes)} in total.`,
+      title: `Same as “${similarTitle}”?`,
+      message: `Logged ${formatCount(similar.count, 'time')}, ${formatDuration(similar.minutes)} in total.`,
       choices: [
-        { value: 'join', label: `Add to ${similar.title}`, variant: 'primary' },
+        { value: 'join', label: `Add to ${similarTitle}`, variant: 'primary' },
         { value: 'keep', label: 'Keep as new', variant: 'secondary' },
       ],
       cancelLabel: null,
