@@ -20,10 +20,10 @@ import type { AnalyticsPeriod } from '../types/preferences';
 import { formatCount } from '../utils/formatNumber';
 
 const PERIOD_SEGMENTS: Segment<AnalyticsPeriod>[] = [
-  { value: '7d', label: '7 days', weight: 7 },
-  { value: '30d', label: '30 days', weight: 8 },
-  { value: '90d', label: '90 days', weight: 8 },
-  { value: '12m', label: '12 months', weight: 10.5 },
+  { value: '7d', label: '7 days', shortLabel: '7 d', weight: 7 },
+  { value: '30d', label: '30 days', shortLabel: '30 d', weight: 8 },
+  { value: '90d', label: '90 days', shortLabel: '90 d', weight: 8 },
+  { value: '12m', label: '12 months', shortLabel: '12 mo', weight: 10.5 },
   { value: 'all', label: 'All', weight: 6.5 },
 ];
 

@@ -21,12 +21,12 @@ export function HomeScreen(): ReactElement {
   const { now } = useClock();
   const query = useHome();
   const logQuickly = useQuickLog();
-  const { isNarrow } = useLayoutMode();
+  const { isNarrow, isStacked } = useLayoutMode();
   // On a small screen the floating button would cover the empty state, which has the same action.
   const isFirstRun = query.data?.presets.length === 0 && query.data.latestOccurrences.length === 0;
 
   return (
-    <Screen kind="tab" title={formatDayHeading(now)}>
+    <Screen kind="tab" title={formatDayHeading(now, isStacked)}>
       <QueryContent query={query}>
         {({ today, presets, latestOccurrences }) => (
           <ScrollContent extraBottomPadding={FLOATING_BUTTON_CLEARANCE}>

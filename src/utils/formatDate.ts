@@ -54,6 +54,6 @@ export function formatRecentTime(timestamp: Timestamp, clock: DisplayClock): str
   return formatDateTime(timestamp, clock);
 }
 
-export function formatDayHeading(now: Date): string {
-  return moment(now).format('dddd, D MMMM');
+export function formatDayHeading(now: Date, isShort: boolean): string {
+  return moment(now).format(isShort ? 'ddd D MMM' : 'dddd, D MMMM');
 }

@@ -28,7 +28,9 @@ export function CardHeading({ icon, label }: CardHeadingProps): ReactElement {
   return (
     <Row style={styles.heading}>
       <Icon name={icon} size="sm" />
-      <Caption role="heading">{label}</Caption>
+      <Caption role="heading" isCentered>
+        {label}
+      </Caption>
     </Row>
   );
 }

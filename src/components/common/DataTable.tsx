@@ -30,11 +30,15 @@ function describeRow(row: TableRow, columns: TableColumn[]): string {
   return `${row.label}: ${cells.join(', ')}`;
 }
 
-/** With very large text, each cell gets a line of its own. */
+const MAX_NARROW_COLUMN_COUNT = 2;
+
+/** A narrow screen puts a wide row's label on its own line, and very large text each cell too. */
 export function DataTable({ columns, rows }: DataTableProps): ReactElement {
   const styles = useStyles();
   const { isNarrow, isStacked } = useLayoutMode();
   const [regularText, strongText] = getLabelVariants(isNarrow);
+  const isLabelAbove = isNarrow && columns.length > MAX_NARROW_COLUMN_COUNT;
+  const labelStyle = isLabelAbove ? styles.labelAbove : styles.label;
   const getCellStyle = (index: number): StyleProp<TextStyle> =>
     !isStacked && [styles.cell, { flex: columns[index]?.weight }];
 
@@ -42,7 +46,7 @@ export function DataTable({ columns, rows }: DataTableProps): ReactElement {
     <View>
       {!isStacked && (
         <View aria-hidden style={[styles.row, styles.heading]}>
-          <View style={styles.label} />
+          <View style={labelStyle} />
           {columns.map(({ heading }, index) => (
             <Caption key={heading} style={getCellStyle(index)}>
               {heading}
@@ -59,8 +63,8 @@ export function DataTable({ columns, rows }: DataTableProps): ReactElement {
           style={[styles.body, !isStacked && styles.row]}
         >
           <AppText
-            variant={isStacked ? strongText : regularText}
-            style={!isStacked && styles.label}
+            variant={isStacked || isLabelAbove ? strongText : regularText}
+            style={!isStacked && labelStyle}
           >
             {row.label}
           </AppText>
@@ -81,7 +85,7 @@ export function DataTable({ columns, rows }: DataTableProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   heading: { paddingBottom: spacing.sm },
   body: {
     paddingVertical: spacing.md - spacing.xxs,
@@ -89,5 +93,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
   },
   label: { flex: 1 },
-  cell: { textAlign: 'right' },
+  labelAbove: { width: '100%' },
+  cell: { minWidth: spacing.xxl, textAlign: 'right' },
 }));

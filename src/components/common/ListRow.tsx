@@ -18,6 +18,8 @@ interface ListRowProps extends Pick<
   onPress: () => void;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
+  /** Limits the title to a few lines, as the caption always is. */
+  isTitleClamped?: boolean;
   caption?: string;
   leading?: ReactNode;
   /** Beside the text, or under it when text is very large. */
@@ -34,6 +36,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     title,
     titleVariant,
     titleColor,
+    isTitleClamped,
     caption,
     leading,
     value,
@@ -52,7 +55,11 @@ export function ListRow(props: ListRowProps): ReactElement {
     >
       {leading}
       <Column fill>
-        <AppText variant={titleVariant} color={titleColor}>
+        <AppText
+          variant={titleVariant}
+          color={titleColor}
+          numberOfLines={isTitleClamped ? numberOfLines : undefined}
+        >
           {title}
         </AppText>
         {caption ? <Caption numberOfLines={numberOfLines}>{caption}</Caption> : null}

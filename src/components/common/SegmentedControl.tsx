@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 export interface Segment<Value> {
   value: Value;
   label: string;
+  /** Shown instead of `label` on a narrow screen. */
+  shortLabel?: string;
   accessibilityLabel?: string;
   /** Relative width. Defaults to 1. */
   weight?: number;
@@ -72,7 +74,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             color={index === selectedIndex ? 'textPrimary' : 'textSecondary'}
             isCentered
           >
-            {segment.label}
+            {(isNarrow && segment.shortLabel) || segment.label}
           </AppText>
         </Touchable>
       ))}

@@ -98,5 +98,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: sizes.touchTarget + spacing.sm,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 }));

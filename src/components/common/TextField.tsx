@@ -2,6 +2,7 @@ import { Input, InputField, Textarea, TextareaInput } from '@gluestack-ui/themed
 import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
 
+import { useLayoutMode } from '../../contexts/LayoutModeProvider';
 import { useTheme } from '../../contexts/ThemeProvider';
 import { createStylesHook } from '../../hooks/createStylesHook';
 import { getInputColors } from '../../theme/inputColors';
@@ -20,6 +21,8 @@ export interface TextFieldProps extends Pick<
   onChange: (text: string) => void;
   onFocus?: () => void;
   isInvalid?: boolean;
+  /** Replaces `placeholder`, which very large text would clip. Without it, none is shown then. */
+  shortPlaceholder?: string;
   /** Adds a search icon and a button that clears the text. */
   isSearch?: boolean;
 }
@@ -27,14 +30,27 @@ export interface TextFieldProps extends Pick<
 const TEXTAREA_MIN_HEIGHT = 88;
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, value, onChange, onFocus, isInvalid, isSearch, multiline, ...inputProps } = props;
+  const {
+    label,
+    value,
+    onChange,
+    onFocus,
+    isInvalid,
+    isSearch,
+    multiline,
+    placeholder,
+    shortPlaceholder,
+    ...inputProps
+  } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const { isStacked } = useLayoutMode();
   const [isFocused, setIsFocused] = useState(false);
   const frameStyle = [styles.frame, isFocused && styles.focused, isInvalid && styles.invalid];
   const sharedProps = {
     ...inputProps,
     'aria-label': label,
+    placeholder: isStacked && !multiline ? shortPlaceholder : placeholder,
     value,
     onChangeText: onChange,
     onFocus() {

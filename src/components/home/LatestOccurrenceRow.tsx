@@ -28,6 +28,7 @@ export const LatestOccurrenceRow = memo(function LatestOccurrenceRow({
       aria-label={`Edit event: ${occurrence.problemTitle}, ${duration}, ${caption}`}
       leading={<ColorDot color={occurrence.categoryColor} />}
       title={occurrence.problemTitle}
+      isTitleClamped
       caption={caption}
       value={<AppText variant="labelStrong">{duration}</AppText>}
       onPress={() => navigation.navigate('LogEvent', { occurrenceId: occurrence.id })}

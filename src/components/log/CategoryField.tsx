@@ -63,6 +63,7 @@ export function CategoryField<Values extends FieldValues>(
         <TextField
           label="New category name"
           placeholder="Office, Home, Commute…"
+          shortPlaceholder="Office, Home…"
           autoFocus={shouldFocus}
           value={newName}
           isInvalid={fieldState.invalid}

@@ -41,6 +41,7 @@ export function ContextField({ entry }: { entry: EntryFields }): ReactElement {
       <TextField
         label="Context"
         placeholder="Where, or with what?"
+        shortPlaceholder="Where?"
         value={field.value}
         isInvalid={fieldState.invalid}
         onChange={field.onChange}

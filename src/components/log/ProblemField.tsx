@@ -87,6 +87,7 @@ export function ProblemField({ entry }: { entry: EntryFields }): ReactElement {
         <TextField
           label="Problem"
           placeholder="Printer jam, late train…"
+          shortPlaceholder="Printer jam…"
           isSearch
           autoFocus={shouldFocus}
           value={text}

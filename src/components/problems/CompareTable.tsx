@@ -15,7 +15,7 @@ export const VERDICT_COLORS: Record<Verdict, ColorName> = {
 const COLUMNS = [
   { heading: 'Before', weight: 1.15 },
   { heading: 'After', weight: 1.15 },
-  { heading: 'Change', weight: 0.85 },
+  { heading: 'Change', weight: 0.95 },
 ];
 
 function formatAverage(minutes: number | null): string {

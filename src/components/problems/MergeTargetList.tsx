@@ -4,7 +4,7 @@ import { useMergeAction } from '../../hooks/useMergeAction';
 import type { ProblemSummary } from '../../types/aggregates';
 
 import { sortBySimilarity } from '../../utils/problemSelection';
-import { createTextKey } from '../../utils/text';
+import { abbreviateText, createTextKey } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -50,12 +50,13 @@ export function MergeTargetList({ source, candidates }: MergeTargetListProps): R
       ListHeaderComponent={
         <Column gap="md">
           <AppText variant="label" color="textSecondary" isCentered>
-            Choose where the events, solutions and presets of “{source.title}” go. Similar problems
-            come first.
+            Choose where the events, solutions and presets of “{abbreviateText(source.title)}” go.
+            Similar problems come first.
           </AppText>
           <TextField
             label="Search problems"
             placeholder="Search problems"
+            shortPlaceholder="Search"
             isSearch
             value={searchText}
             onChange={setSearchText}

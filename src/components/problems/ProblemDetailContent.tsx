@@ -22,8 +22,9 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
   const params = { problemId: problem.id };
 
   const logButton: ButtonProps = {
-    label: 'Log again',
-    icon: 'repeat',
+    ...(problem.count > 0
+      ? { label: 'Log again', icon: 'repeat' }
+      : { label: 'Log it', icon: 'add' }),
     variant: 'secondary',
     onPress: handleLogAgain,
   };

@@ -35,7 +35,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
   const { visibleProblems, searchText, onSearch, category, onClearCategory } = props;
   const problemsSort = usePreference('problemsSort');
   const showSolved = usePreference('showSolved');
-  const { isNarrow, isStacked } = useLayoutMode();
+  const { isNarrow } = useLayoutMode();
   const updatePreferences = useUpdatePreferences();
   const summaryParts = [formatCount(visibleProblems.length, 'problem')];
   if (visibleProblems.length > 0)
@@ -46,7 +46,8 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
       <Column gap="md">
         <TextField
           label="Search problems"
-          placeholder={isStacked ? 'Search' : 'Search problems and context'}
+          placeholder="Search problems and context"
+          shortPlaceholder="Search"
           isSearch
           autoCapitalize="none"
           autoCorrect={false}

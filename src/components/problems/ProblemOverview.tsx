@@ -48,7 +48,9 @@ export function ProblemOverview({ detail }: { detail: ProblemDetail }): ReactEle
         <Row wrap style={styles.centered}>
           <Row>
             <ColorDot color={problem.categoryColor} />
-            <Caption>{joinCaption(problem.categoryName, describeStatus(detail, now))}</Caption>
+            <Caption isCentered>
+              {joinCaption(problem.categoryName, describeStatus(detail, now))}
+            </Caption>
           </Row>
           {problem.status === 'solved' && <Badge label="Solved" />}
         </Row>

@@ -39,6 +39,7 @@ export function SolutionForm({ problemId, history, solution }: SolutionFormProps
         name="intervention"
         label="What did you try?"
         placeholder="A new cable, an earlier train…"
+        shortPlaceholder="A new cable…"
         autoFocus={!solution}
       />
       <TimeField

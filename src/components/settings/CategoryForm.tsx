@@ -47,6 +47,7 @@ export function CategoryForm({ category, otherCategories }: CategoryFormProps): 
         name="name"
         label="Name"
         placeholder="Office, Home, Commute…"
+        shortPlaceholder="Office, Home…"
         autoFocus={!category}
       />
       <FormField title="Color">
