@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
+import { useEntryFields } from '../../hooks/forms/useEntryFields';
 import { useOccurrenceForm } from '../../hooks/forms/useOccurrenceForm';
+import { useOccurrenceMutations } from '../../hooks/forms/useOccurrenceMutations';
+import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
 
 import type { EntryOptions } from '../../utils/forms/entryFields';
+import type { OccurrenceFormValues } from '../../utils/forms/occurrenceForm';
 import { AfterFirstPaint } from '../common/AfterFirstPaint';
 import { Button } from '../common/Button';
 import { ControlledTextField } from '../common/ControlledTextField';
@@ -14,12 +18,22 @@ import { ProblemField } from './ProblemField';
 import { SeverityField } from './SeverityField';
 import { TimeField } from './TimeField';
 
-export function OccurrenceForm({ options }: { options: EntryOptions }): ReactElement {
-  const { form, entry, handleSave, handleDelete } = useOccurrenceForm(options);
+interface OccurrenceFieldsProps {
+  form: ValidatedForm<OccurrenceFormValues>;
+  options: EntryOptions;
+}
+
+/** Memoized, because react-hook-form re-renders the form's owner right after it mounts. */
+const OccurrenceFields = memo(function OccurrenceFields(
+  props: OccurrenceFieldsProps,
+): ReactElement {
+  const { form, options } = props;
+  const entry = useEntryFields(form, options);
+  const { saveOccurrence, confirmDeletion } = useOccurrenceMutations(options);
   const { control } = form;
   const { occurrence, categories } = options;
   return (
-    <FormBody form={form} onSave={handleSave}>
+    <FormBody form={form} onSave={() => form.submit(saveOccurrence, entry.confirmTitle)}>
       <ProblemField entry={entry} />
       <AfterFirstPaint>
         <MinutesField entry={entry} />
@@ -49,10 +63,14 @@ export function OccurrenceForm({ options }: { options: EntryOptions }): ReactEle
             label="Delete event"
             icon="trash-outline"
             variant="dangerSubtle"
-            onPress={() => handleDelete(occurrence.id)}
+            onPress={() => form.runAction(() => confirmDeletion(occurrence.id))}
           />
         )}
       </AfterFirstPaint>
     </FormBody>
   );
+});
+
+export function OccurrenceForm({ options }: { options: EntryOptions }): ReactElement {
+  return <OccurrenceFields form={useOccurrenceForm(options)} options={options} />;
 }

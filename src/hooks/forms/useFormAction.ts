@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { useRootNavigation } from '../useRootNavigation';
 
@@ -16,18 +16,21 @@ export function useFormAction(): FormAction {
   const navigation = useRootNavigation();
   const statusRef = useRef<FormStatus>('editing');
 
-  return {
-    getStatus: () => statusRef.current,
+  return useMemo(
+    () => ({
+      getStatus: () => statusRef.current,
 
-    async runAction(action) {
-      if (statusRef.current !== 'editing') return;
-      statusRef.current = 'running';
-      const outcome = await action();
-      statusRef.current = outcome ? 'finished' : 'editing';
-      // An unedited form can be closed during its write; navigating again would pop another screen.
-      if (!outcome || !navigation.isFocused()) return;
-      if (outcome === true) navigation.goBack();
-      else outcome();
-    },
-  };
+      async runAction(action) {
+        if (statusRef.current !== 'editing') return;
+        statusRef.current = 'running';
+        const outcome = await action();
+        statusRef.current = outcome ? 'finished' : 'editing';
+        // An unedited form can be closed during its write; navigating again would pop another screen.
+        if (!outcome || !navigation.isFocused()) return;
+        if (outcome === true) navigation.goBack();
+        else outcome();
+      },
+    }),
+    [navigation],
+  );
 }

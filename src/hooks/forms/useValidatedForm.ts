@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -40,18 +41,22 @@ export function useValidatedForm<Values extends FieldValues>(
     defaultValues: defaultValues as DefaultValues<Values>,
     shouldFocusError: false,
   });
-  const { runAction, getStatus } = useFormAction();
+  const action = useFormAction();
 
-  function submit(save: SaveValues<Values>, prepare?: () => Promise<boolean>): Promise<void> {
-    return runAction(async () => {
-      if (prepare && !(await prepare())) return false;
-      let outcome: FormOutcome = false;
-      await form.handleSubmit(async (values) => {
-        outcome = await save(values);
-      })();
-      return outcome;
-    });
-  }
-
-  return { ...form, runAction, getStatus, submit };
+  return useMemo(
+    () => ({
+      ...form,
+      ...action,
+      submit: (save, prepare) =>
+        action.runAction(async () => {
+          if (prepare && !(await prepare())) return false;
+          let outcome: FormOutcome = false;
+          await form.handleSubmit(async (values) => {
+            outcome = await save(values);
+          })();
+          return outcome;
+        }),
+    }),
+    [form, action],
+  );
 }

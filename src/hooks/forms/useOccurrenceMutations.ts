@@ -1,0 +1,50 @@
+import { useToast } from '../../contexts/ToastProvider';
+import { deleteOccurrence, editOccurrence, logOccurrence } from '../../services/occurrences';
+import { buildEntryInput, type EntryOptions } from '../../utils/forms/entryFields';
+import type { OccurrenceFormValues } from '../../utils/forms/occurrenceForm';
+import { createLogToast } from '../createLogToast';
+import { useConfirmedDelete } from '../useConfirmedDelete';
+import { useProblemPrompts } from '../useProblemPrompts';
+import { useWrite } from '../useWrite';
+
+/** Each function resolves to whether the change was saved. */
+interface OccurrenceMutations {
+  saveOccurrence: (values: OccurrenceFormValues) => Promise<boolean>;
+  confirmDeletion: (occurrenceId: string) => Promise<boolean>;
+}
+
+export function useOccurrenceMutations(options: EntryOptions): OccurrenceMutations {
+  const { occurrence } = options;
+  const { showToast } = useToast();
+  const { writeWithReopenPrompt } = useProblemPrompts();
+  const performWrite = useWrite();
+  const confirmDelete = useConfirmedDelete();
+
+  return {
+    saveOccurrence(values) {
+      const input = {
+        ...buildEntryInput(values, options),
+        note: values.note,
+        occurredAt: values.time.timestamp ?? undefined,
+      };
+      return performWrite((context) =>
+        writeWithReopenPrompt(async (solvedAction) => {
+          if (occurrence) {
+            await editOccurrence(context, occurrence.id, { ...input, solvedAction });
+            showToast({ title: 'Event updated' });
+          } else {
+            showToast(createLogToast(await logOccurrence(context, { ...input, solvedAction })));
+          }
+        }),
+      );
+    },
+
+    confirmDeletion: (occurrenceId) =>
+      confirmDelete({
+        noun: 'Event',
+        title: 'Delete this event?',
+        message: 'It will be taken out of your totals. This can’t be undone.',
+        deleteRecord: (context) => deleteOccurrence(context, occurrenceId),
+      }),
+  };
+}
