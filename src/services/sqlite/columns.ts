@@ -26,7 +26,7 @@ export const SOLUTION_COLUMNS = `id, problem_id AS problemId, intervention, note
 export const PRESET_COLUMNS = `presets.id, presets.label, presets.problem_id AS problemId,
   presets.minutes, presets.severity, presets.context, presets.sort_order AS sortOrder`;
 
-export const TOTALS_COLUMNS = `count(occurrences.minutes) AS count,
+export const TOTALS_COLUMNS = `count(*) AS count,
   coalesce(sum(occurrences.minutes), 0) AS minutes`;
 
 export const NEWEST_FIRST = `occurrences.occurred_at DESC, occurrences.created_at DESC,
