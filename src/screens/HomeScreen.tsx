@@ -12,6 +12,7 @@ import { PresetGrid } from '../components/home/PresetGrid';
 import { useClock } from '../contexts/ClockProvider';
 import { useHome } from '../hooks/queries';
 import { useLayoutMode } from '../contexts/LayoutModeProvider';
+import { useLogFormPrefetch } from '../hooks/useLogFormPrefetch';
 import { useQuickLog } from '../hooks/useQuickLog';
 import { FLOATING_BUTTON_CLEARANCE } from '../theme/metrics';
 import { formatDayHeading } from '../utils/formatDate';
@@ -20,6 +21,7 @@ import { formatCount } from '../utils/formatNumber';
 export function HomeScreen(): ReactElement {
   const { now } = useClock();
   const query = useHome();
+  useLogFormPrefetch(query.dataUpdatedAt);
   const logQuickly = useQuickLog();
   const { isNarrow, isStacked } = useLayoutMode();
   // On a small screen the floating button would cover the empty state, which has the same action.

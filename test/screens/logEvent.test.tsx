@@ -225,6 +225,15 @@ it('does not read again what was read while the button was pressed', async () =>
   expect(read).not.toHaveBeenCalled();
 });
 
+it('opens without a read once Home has been idle', async () => {
+  const { repository } = await renderApp(HISTORY);
+  await advanceTime(1000);
+  const read = jest.spyOn(repository, 'read');
+  await pressButton('Log event');
+  expect(getButton(/^1 time · 12 min/)).toBeOnTheScreen();
+  expect(read).not.toHaveBeenCalled();
+});
+
 it('lists the totals after a write, not those read before it', async () => {
   await openForm();
   await pressButton('Close');
