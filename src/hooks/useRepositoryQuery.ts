@@ -30,7 +30,15 @@ function createQueryOptions<Data>(
   { loadData, ...options }: RepositoryQuery<Data>,
   { repository, getNow }: DataContext,
 ): UseQueryOptions<Data> {
-  return { ...options, queryFn: () => repository.read((reader) => loadData(reader, getNow())) };
+  return {
+    ...options,
+    queryFn: ({ signal }) =>
+      repository.read((reader) => {
+        // A burst of taps or keystrokes supersedes reads while they are still queued.
+        if (signal.aborted) throw new Error('query was cancelled before its read started');
+        return loadData(reader, getNow());
+      }),
+  };
 }
 
 /** Refetches after any write while its screen has focus, and otherwise when it regains focus. */
