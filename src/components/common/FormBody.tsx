@@ -34,7 +34,7 @@ export function FormBody<Values extends FieldValues>({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
 
-  const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleScrollBeginDrag } =
+  const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleTouchStart } =
     useErrorScroll<KeyboardAwareScrollViewRef, Values>(form);
 
   return (
@@ -45,7 +45,7 @@ export function FormBody<Values extends FieldValues>({
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={handleContentSizeChange}
-        onScrollBeginDrag={handleScrollBeginDrag}
+        onTouchStart={handleTouchStart}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>

@@ -29,7 +29,7 @@ interface SheetFormProps<Values extends FieldValues> {
 export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Values>): ReactElement {
   const { description, submitLabel, submitVariant, form, onSubmit, children } = props;
 
-  const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleScrollBeginDrag } =
+  const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleTouchStart } =
     useErrorScroll<ScrollView, Values>(form);
 
   /** The keyboard shrinks the sheet. Android then keeps the focused input in view, and iOS does not. */
@@ -49,7 +49,7 @@ export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Valu
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={handleContentSizeChange}
-        onScrollBeginDrag={handleScrollBeginDrag}
+        onTouchStart={handleTouchStart}
         onLayout={Platform.OS === 'ios' ? scrollToFocusedInput : undefined}
         style={styles.scroll}
       >

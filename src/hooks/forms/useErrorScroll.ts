@@ -12,7 +12,7 @@ interface ErrorScroll<Scroller> {
   contentRef: RefObject<View | null>;
   invalidFields: Set<View>;
   handleContentSizeChange: () => void;
-  handleScrollBeginDrag: () => void;
+  handleTouchStart: () => void;
 }
 
 function measureTop(view: View, ancestor: View): Promise<number> {
@@ -21,7 +21,7 @@ function measureTop(view: View, ancestor: View): Promise<number> {
 
 /**
  * Scrolls the topmost invalid field into view after each submission. Content that loads later can
- * displace that field, so it is tracked until the user scrolls or edits.
+ * displace that field, so it is tracked until the user touches or edits the form.
  */
 export function useErrorScroll<
   Scroller extends Pick<ScrollView, 'scrollTo'>,
@@ -58,6 +58,6 @@ export function useErrorScroll<
     contentRef,
     invalidFields,
     handleContentSizeChange: scrollToFirstError,
-    handleScrollBeginDrag: stopTracking,
+    handleTouchStart: stopTracking,
   };
 }
