@@ -12,6 +12,10 @@ export function getRadio(page: Page, name: Name): Locator {
   return page.getByRole('radio', { name, exact: true });
 }
 
+export function getTab(page: Page, name: string): Locator {
+  return page.getByRole('tab', { name, exact: true });
+}
+
 export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
 }
@@ -39,7 +43,7 @@ export async function openApp(page: Page, query = ''): Promise<void> {
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await getTab(page, name).click();
 }
 
 export async function openProblem(page: Page, title: string): Promise<void> {

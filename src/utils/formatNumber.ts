@@ -41,6 +41,11 @@ export function joinCaption(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** "23 times, 2 h 41 min in total". */
+export function describeTotals({ count, minutes }: Totals): string {
+  return `${formatCount(count, 'time')}, ${formatDuration(minutes)} in total`;
+}
+
 /** "23 times · 2 h 41 min". */
 export function formatTotals({ count, minutes }: Totals): string {
   if (count === 0) return 'No events yet';

@@ -31,7 +31,6 @@ export interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, onPressIn, variant = 'primary', icon, accessibilityLabel, style } = props;
   const { colors } = useTheme();
-
   const { fill, text } = VARIANTS[variant];
   return (
     <GluestackButton

@@ -9,7 +9,6 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '../../hooks/createStylesHook';
-
 import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { InvalidFieldsContext, useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { sizes, spacing } from '../../theme/metrics';
@@ -33,7 +32,6 @@ export function FormBody<Values extends FieldValues>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
-
   const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleTouchStart } =
     useErrorScroll<KeyboardAwareScrollViewRef, Values>(form);
 

@@ -28,7 +28,6 @@ interface SheetFormProps<Values extends FieldValues> {
 /** The content of a `Sheet`: fields that scroll when space is short, over a fixed button. */
 export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Values>): ReactElement {
   const { description, submitLabel, submitVariant, form, onSubmit, children } = props;
-
   const { scrollRef, contentRef, invalidFields, handleContentSizeChange, handleTouchStart } =
     useErrorScroll<ScrollView, Values>(form);
 

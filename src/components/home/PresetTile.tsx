@@ -23,9 +23,7 @@ const PRESSED_SCALE = 0.97;
 export const PresetTile = memo(function PresetTile(props: PresetTileProps): ReactElement {
   const { preset, onLog, onPrefill } = props;
   const styles = useStyles();
-
   const transitionDuration = useMotionDuration();
-
   const duration = formatDuration(preset.minutes);
   const todayLabel = preset.todayCount > 0 ? `${formatNumber(preset.todayCount)} today` : null;
 

@@ -4,7 +4,6 @@ import { useEntryFields } from '../../hooks/forms/useEntryFields';
 import { useOccurrenceForm } from '../../hooks/forms/useOccurrenceForm';
 import { useOccurrenceMutations } from '../../hooks/forms/useOccurrenceMutations';
 import type { ValidatedForm } from '../../hooks/forms/useValidatedForm';
-
 import type { EntryOptions } from '../../utils/forms/entryFields';
 import type { OccurrenceFormValues } from '../../utils/forms/occurrenceForm';
 import { AfterFirstPaint } from '../common/AfterFirstPaint';

@@ -3,7 +3,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useOverlays } from '../../contexts/OverlayContext';
 import type { ProblemSummary } from '../../types/aggregates';
-import { formatCount, formatDuration } from '../../utils/formatNumber';
+import { describeTotals } from '../../utils/formatNumber';
 import {
   findChosenProblem,
   getEntryDefaults,
@@ -54,7 +54,7 @@ export function useEntryFields<Values extends EntryValues>(
     const similarTitle = abbreviateText(similar.title);
     const answer = await showDialog({
       title: `Same as “${similarTitle}”?`,
-      message: `Logged ${formatCount(similar.count, 'time')}, ${formatDuration(similar.minutes)} in total.`,
+      message: `Logged ${describeTotals(similar)}.`,
       choices: [
         { value: 'join', label: `Add to ${similarTitle}`, variant: 'primary' },
         { value: 'keep', label: 'Keep as new', variant: 'secondary' },
