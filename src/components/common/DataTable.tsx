@@ -94,5 +94,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   label: { flex: 1 },
   labelAbove: { width: '100%' },
-  cell: { minWidth: spacing.xxl, textAlign: 'right' },
+  cell: { minWidth: spacing.xxl, paddingLeft: spacing.xs, textAlign: 'right' },
 }));
