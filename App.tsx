@@ -4,18 +4,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from './src/components/common/ErrorBoundary';
-import { ClockProvider } from './src/contexts/ClockProvider';
-import { DataProvider } from './src/contexts/DataProvider';
-import { LayoutModeProvider } from './src/contexts/LayoutModeProvider';
-import { PreferencesProvider } from './src/contexts/PreferencesProvider';
-import { ServicesContext } from './src/contexts/ServicesContext';
-import { ThemeProvider } from './src/contexts/ThemeProvider';
-import { ToastProvider } from './src/contexts/ToastProvider';
-import { useStartup } from './src/hooks/useStartup';
-import { RootNavigator } from './src/navigation/RootNavigator';
-import { DatabaseErrorScreen } from './src/screens/DatabaseErrorScreen';
-import type { AppServices } from './src/types/services';
+import { ErrorBoundary } from '@/components/states/ErrorBoundary';
+import { ClockProvider } from '@/contexts/ClockProvider';
+import { DataProvider } from '@/contexts/DataProvider';
+import { LayoutModeProvider } from '@/contexts/LayoutModeProvider';
+import { PreferencesProvider } from '@/contexts/PreferencesProvider';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { ThemeProvider } from '@/contexts/ThemeProvider';
+import { ToastProvider } from '@/contexts/ToastProvider';
+import { useStartup } from '@/hooks/common/useStartup';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { DatabaseErrorScreen } from '@/screens/DatabaseErrorScreen';
+import type { AppServices } from '@/types/services';
 
 // The splash screen stays until the first layout, which already has the fonts and the chosen theme.
 void SplashScreen.preventAutoHideAsync();

@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Each layer may import only from the layers after it. */
@@ -26,11 +26,23 @@ const releaseZone = {
   from: ['./dev', './test', './e2e', './bench', './scripts'],
 };
 
+const IMPORT_ORDER = {
+  groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [{ pattern: '@/**', group: 'internal' }],
+  pathGroupsExcludedImportTypes: [],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  'newlines-between': 'always',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/'] },
   expoConfig,
   {
-    rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }] },
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, releaseZone] }],
+      'import/order': ['error', IMPORT_ORDER],
+    },
   },
   {
     files: ['src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],

@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
+import { phoneServices } from '@/services/platform/phoneServices';
+
 import { App } from './App';
-import { phoneServices } from './src/services/platform/phoneServices';
 
 registerRootComponent(() => createElement(App, { services: phoneServices }));

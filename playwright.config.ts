@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './e2e/support/chromium';
 
-const PREVIEW_URL = 'http://127.0.0.1:8099';
+const PREVIEW_URL = `http://127.0.0.1:${process.env.PREVIEW_PORT ?? 8099}`;
 
 export default defineConfig({
   fullyParallel: true,

@@ -1,6 +1,6 @@
-import { UnsupportedSchemaError } from '../src/services/errors';
-import { SCHEMA_VERSION } from '../src/services/sqlite/migrations';
-import type { Repository } from '../src/types/repository';
+import { UnsupportedSchemaError } from '@/services/errors';
+import { SCHEMA_VERSION } from '@/services/sqlite/migrations';
+import type { Repository } from '@/types/repository';
 
 const SLOW_DELAY_MS = 1000;
 

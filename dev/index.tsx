@@ -1,5 +1,4 @@
-// First, because it scales the text styles before any component reads them.
-import './standIns/fontScale';
+import './browser.css';
 
 import { registerRootComponent } from 'expo';
 

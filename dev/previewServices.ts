@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import type { AppServices } from '../src/types/services';
+import type { AppServices } from '@/types/services';
+
 import { openWithFault } from './faults';
 import { openScenario } from './scenarios';
 import { browserBackupFiles } from './standIns/browserBackupFiles';
@@ -14,6 +15,8 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     preferenceStorage: AsyncStorage,
     backupFiles: browserBackupFiles,
     DateTimePicker: BrowserDateTimePicker,
+    // A browser has no text size setting.
+    textScale: Number(parameters.get('fontScale') ?? 1),
     createId: randomUUID,
     // A browser has no haptic engine.
     playTapHaptic: () => undefined,

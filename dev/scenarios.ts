@@ -1,9 +1,10 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { deleteAllData, replaceDataset } from '../src/services/dataset';
-import { openSqliteRepository } from '../src/services/sqlite/openSqliteRepository';
-import type { Dataset } from '../src/types/model';
-import type { Repository } from '../src/types/repository';
+import { deleteAllData, replaceDataset } from '@/services/dataset';
+import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
+import type { Dataset } from '@/types/model';
+import type { Repository } from '@/types/repository';
+
 import { createCompareDataset } from './data/compareDataset';
 import {
   createAllSolvedDataset,

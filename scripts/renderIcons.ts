@@ -1,8 +1,9 @@
 import { chromium } from '@playwright/test';
 
+import { THEMES } from '@/theme/colors';
+import { MARK } from '@/theme/mark';
+
 import { getLaunchOptions } from '../e2e/support/chromium';
-import { THEMES } from '../src/theme/colors';
-import { MARK } from '../src/theme/mark';
 
 interface IconSpec {
   fileName: string;

@@ -1,13 +1,6 @@
-import { addExactDays } from '../../src/utils/timeRanges';
-import type {
-  Category,
-  Dataset,
-  Occurrence,
-  Preset,
-  Problem,
-  Solution,
-} from '../../src/types/model';
-import { getNextCategoryColor } from '../../src/utils/categoryColor';
+import type { Category, Dataset, Occurrence, Preset, Problem, Solution } from '@/types/model';
+import { getNextCategoryColor } from '@/utils/categories/categoryColor';
+import { addExactDays } from '@/utils/common/timeRanges';
 
 export interface DatasetBuilder {
   dataset: Dataset;

@@ -1,5 +1,6 @@
-import { MINUTES_RANGE, TEXT_LENGTHS, type Bounds } from '../../src/constants/limits';
-import type { Dataset } from '../../src/types/model';
+import { MINUTES_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
+import type { Dataset } from '@/types/model';
+
 import { createDatasetBuilder } from './datasetBuilder';
 
 const PROSE = 'Waiting for the shared workstation while mandatory maintenance windows overrun ';

@@ -1,8 +1,9 @@
 import moment from 'moment';
 
-import { DAY_MS } from '../../src/constants/time';
-import type { Dataset, Problem } from '../../src/types/model';
-import { addExactDays } from '../../src/utils/timeRanges';
+import { DAY_MS } from '@/constants/time';
+import type { Dataset, Problem } from '@/types/model';
+import { addExactDays } from '@/utils/common/timeRanges';
+
 import { createDatasetBuilder, type DatasetBuilder } from './datasetBuilder';
 
 interface Pattern {

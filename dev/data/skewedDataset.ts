@@ -1,4 +1,5 @@
-import type { Dataset } from '../../src/types/model';
+import type { Dataset } from '@/types/model';
+
 import { createDatasetBuilder } from './datasetBuilder';
 import { generateTitles } from './generatedTitles';
 

@@ -1,16 +1,15 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 
-import { THEMES } from '../../src/theme/colors';
-import { radius, sizes, spacing } from '../../src/theme/metrics';
-import { textStyles } from '../../src/theme/typography';
-import type { DateTimePickerProps } from '../../src/types/services';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { radius, sizes, spacing } from '@/theme/metrics';
+import type { DateTimePickerProps } from '@/types/services';
 
 const INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';
 
 export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { value, maximumDate, colorScheme, onChange } = props;
-  const { colors } = THEMES[colorScheme];
+  const { value, maximumDate, onChange } = props;
+  const { colors, textStyles } = useTheme();
   return (
     <input
       type="datetime-local"

@@ -1,4 +1,4 @@
-import type { BackupFiles, PickedFile } from '../../src/types/services';
+import type { BackupFiles, PickedFile } from '@/types/services';
 
 let downloadUrl: string | null = null;
 

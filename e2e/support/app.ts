@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Locator, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 type Name = string | RegExp;
 

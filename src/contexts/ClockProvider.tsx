@@ -1,18 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCalendars } from 'expo-localization';
-import {
-  createContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { MINUTE_MS } from '../constants/time';
-import type { CalendarSettings } from '../types/preferences';
-import { getLocalDayRange } from '../utils/timeRanges';
+import { MINUTE_MS } from '@/constants/time';
+import type { CalendarSettings } from '@/types/preferences';
+import { getLocalDayRange } from '@/utils/common/timeRanges';
+
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Clock extends CalendarSettings {
@@ -53,11 +47,7 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
 
   const uses24HourClock = calendar.uses24hourClock ?? true;
   const firstWeekday = (calendar.firstWeekday ?? LOCALIZATION_MONDAY) - 1;
-  const clock = useMemo(
-    () => ({ now, uses24HourClock, firstWeekday }),
-    [now, uses24HourClock, firstWeekday],
-  );
-  return <Context value={clock}>{children}</Context>;
+  return <Context value={{ now, uses24HourClock, firstWeekday }}>{children}</Context>;
 }
 
 export function useClock(): Clock {

@@ -1,8 +1,10 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 
-import { MINUTE_MS } from '../constants/time';
-import type { DataContext, Repository } from '../types/repository';
+import { MINUTE_MS } from '@/constants/time';
+import { reportError } from '@/services/reportError';
+import type { DataContext, Repository } from '@/types/repository';
+
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -11,26 +13,31 @@ interface DataProviderProps {
   children: ReactNode;
 }
 
-/** Results go stale with time alone, because "recent" and Compare are relative to the clock. */
-export const STALE_TIME_MS = MINUTE_MS;
-
 const Context = createContext<DataContext | null>(null);
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS } },
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => reportError(`query ${queryKey[0]}`, error),
+    }),
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        // Results go stale with time alone, because "recent" and Compare are relative to the clock.
+        staleTime: MINUTE_MS,
+        // A screen without focus has no subscriber, and must keep its content and scroll position.
+        gcTime: Infinity,
+      },
+    },
   });
 }
 
 export function DataProvider({ repository, children }: DataProviderProps): ReactElement {
   const { createId } = useServices();
   const [queryClient] = useState(createQueryClient);
-  const context = useMemo(
-    () => ({ repository, createId, getNow: () => new Date() }),
-    [repository, createId],
-  );
   return (
-    <Context value={context}>
+    <Context value={{ repository, createId, getNow: () => new Date() }}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </Context>
   );

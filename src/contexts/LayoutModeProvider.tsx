@@ -1,6 +1,7 @@
-import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 interface LayoutMode {
@@ -18,15 +19,14 @@ const Context = createContext<LayoutMode | null>(null);
 
 /** Subscribes to the window once, rather than in every list row. */
 export function LayoutModeProvider({ children }: { children: ReactNode }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const mode = useMemo(() => {
-    const scaledWidth = width / fontScale;
-    return {
-      fontScale,
-      isNarrow: scaledWidth < NARROW_WIDTH,
-      isStacked: scaledWidth < STACKED_WIDTH,
-    };
-  }, [width, fontScale]);
+  const window = useWindowDimensions();
+  const fontScale = window.fontScale * useServices().textScale;
+  const scaledWidth = window.width / fontScale;
+  const mode = {
+    fontScale,
+    isNarrow: scaledWidth < NARROW_WIDTH,
+    isStacked: scaledWidth < STACKED_WIDTH,
+  };
   return <Context value={mode}>{children}</Context>;
 }
 

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
-import type { AppServices } from '../types/services';
+import type { AppServices } from '@/types/services';
+
 import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);

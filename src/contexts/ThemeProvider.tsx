@@ -5,19 +5,22 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 
-import { THEMES, type Theme } from '../theme/colors';
-import { GLUESTACK_CONFIG } from '../theme/gluestackConfig';
-import { usePreference } from './PreferencesProvider';
+import { PALETTES, type Theme } from '@/theme/colors';
+import { GLUESTACK_CONFIG } from '@/theme/gluestackConfig';
+import { createTextStyles } from '@/theme/typography';
+
+import { usePreferences } from './PreferencesProvider';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 const Context = createContext<Theme | null>(null);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const { applyNativeTheme } = useServices();
-  const preference = usePreference('theme');
+  const { applyNativeTheme, textScale } = useServices();
+  const { theme: preference } = usePreferences();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = THEMES[preference === 'system' ? systemScheme : preference];
+  const palette = PALETTES[preference === 'system' ? systemScheme : preference];
+  const theme = { ...palette, textStyles: createTextStyles(textScale) };
   const barStyle = theme.scheme === 'dark' ? 'light' : 'dark';
 
   useLayoutEffect(() => {
@@ -25,8 +28,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   }, [applyNativeTheme, preference]);
 
   useLayoutEffect(() => {
-    void setBackgroundColorAsync(theme.colors.background);
-  }, [theme]);
+    void setBackgroundColorAsync(palette.colors.background);
+  }, [palette]);
 
   return (
     <Context value={theme}>

@@ -1,7 +1,7 @@
-import type { Toast } from '../contexts/ToastProvider';
-import type { LogResult } from '../services/occurrences';
-import { describeTotals, formatDuration, joinCaption } from '../utils/formatNumber';
-import { abbreviateText } from '../utils/text';
+import type { Toast } from '@/contexts/ToastProvider';
+import type { LogResult } from '@/services/occurrences';
+import { abbreviateText } from '@/utils/common/text';
+import { describeTotals, formatDuration, joinCaption } from '@/utils/format/formatNumber';
 
 export function createLogToast({ problem, occurrence, problemTotals }: LogResult): Toast {
   return {

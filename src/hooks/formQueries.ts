@@ -1,39 +1,35 @@
-import { requireById, requireProblem } from '../services/guards';
-import { loadEntryOptions } from '../services/queries/formData';
-import { loadProblemSummaries } from '../services/queries/problemList';
-import type { CategoryUsage, ProblemSummary } from '../types/aggregates';
-import type { Category, Problem } from '../types/model';
-import type { RootStackParamList } from '../types/navigation';
-import type { EntryOptions } from '../utils/forms/entryFields';
-import type { SolutionFormOptions } from '../utils/forms/solutionForm';
-import { sortByRecency } from '../utils/ranking';
-import type { PresetFormSource } from './forms/usePresetForm';
-import { useSnapshotQuery, type QueryState, type RepositoryQuery } from './useRepositoryQuery';
+import { useFormQuery, type QueryState } from '@/hooks/common/useRepositoryQuery';
+import type { PresetFormSource } from '@/hooks/presets/usePresetForm';
+import { requireById, requireProblem } from '@/services/guards';
+import { loadEntryOptions } from '@/services/queries/formData';
+import { loadProblemSummaries } from '@/services/queries/problemList';
+import type { CategoryUsage, ProblemSummary } from '@/types/aggregates';
+import type { Category, Problem } from '@/types/model';
+import type { RootStackParamList } from '@/types/navigation';
+import type { EntryOptions } from '@/utils/forms/entryFields';
+import type { SolutionFormOptions } from '@/utils/forms/solutionForm';
+import { sortByRecency } from '@/utils/problems/ranking';
 
 type LogEventParams = RootStackParamList['LogEvent'];
 
-export function createOccurrenceFormQuery({
+export function useOccurrenceFormData({
   occurrenceId,
   template,
-}: LogEventParams = {}): RepositoryQuery<EntryOptions> {
-  return {
+}: LogEventParams = {}): QueryState<EntryOptions> {
+  return useFormQuery({
     queryKey: ['occurrenceForm', occurrenceId, template],
     loadData: async (reader, now) => ({
       ...(await loadEntryOptions(reader, now, occurrenceId)),
       template,
     }),
-  };
-}
-
-export function useOccurrenceFormData(params: LogEventParams): QueryState<EntryOptions> {
-  return useSnapshotQuery(createOccurrenceFormQuery(params));
+  });
 }
 
 export function usePresetFormData({
   presetId,
   problemId,
 }: RootStackParamList['PresetForm'] = {}): QueryState<PresetFormSource> {
-  return useSnapshotQuery({
+  return useFormQuery({
     queryKey: ['presetForm', presetId, problemId],
     async loadData(reader, now) {
       const preset = presetId
@@ -49,7 +45,7 @@ export function useSolutionFormData({
   problemId,
   solutionId,
 }: RootStackParamList['Solve']): QueryState<SolutionFormOptions> {
-  return useSnapshotQuery({
+  return useFormQuery({
     queryKey: ['solutionForm', problemId, solutionId],
     async loadData(reader) {
       const history = await reader.listSolutions(problemId);
@@ -64,7 +60,7 @@ export function useSolutionFormData({
 export function useProblemFormData(
   problemId: string,
 ): QueryState<{ problem: Problem; categories: Category[] }> {
-  return useSnapshotQuery({
+  return useFormQuery({
     queryKey: ['problemForm', problemId],
     loadData: async (reader) => ({
       problem: await requireProblem(reader, problemId),
@@ -76,7 +72,7 @@ export function useProblemFormData(
 export function useMergeData(
   problemId: string,
 ): QueryState<{ source: ProblemSummary; candidates: ProblemSummary[] }> {
-  return useSnapshotQuery({
+  return useFormQuery({
     queryKey: ['mergeForm', problemId],
     async loadData(reader, now) {
       const problems = await loadProblemSummaries(reader, now);
@@ -91,7 +87,7 @@ export function useMergeData(
 export function useCategoryFormData(
   categoryId: string | undefined,
 ): QueryState<{ category: Category | undefined; otherCategories: Category[] }> {
-  return useSnapshotQuery({
+  return useFormQuery({
     queryKey: ['categoryForm', categoryId],
     async loadData(reader) {
       const categories = await reader.listCategories();
@@ -106,7 +102,7 @@ export function useCategoryFormData(
 export function useCategoryDeletionData(
   categoryId: string,
 ): QueryState<{ category: CategoryUsage; otherCategories: Category[] }> {
-  return useSnapshotQuery({
+  return useFormQuery({
     queryKey: ['categoryDeletionForm', categoryId],
     async loadData(reader) {
       const categories = await reader.listCategoryUsage();

@@ -1,20 +1,20 @@
-import { useToast } from '../contexts/ToastProvider';
+import { useToast } from '@/contexts/ToastProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useWrite } from '@/hooks/common/useWrite';
+import type { FormOutcome } from '@/hooks/forms/useFormAction';
+import { useProblemPrompts } from '@/hooks/problems/useProblemPrompts';
 import {
   addCategory,
   deleteCategory,
   editCategory,
   type CategoryInput,
-} from '../services/categories';
-import { reorderPresets } from '../services/presets';
-import { changeProblemCategory, renameProblem, type CategoryChange } from '../services/problems';
-import { editSolution, solveProblem } from '../services/solutions';
-import type { CategoryReference, Solution } from '../types/model';
-import type { SolutionFormValues } from '../utils/forms/solutionForm';
-import { resolveTimeChoice } from '../utils/forms/timeChoice';
-import type { FormOutcome } from './forms/useFormAction';
-import { useProblemPrompts } from './useProblemPrompts';
-import { useRootNavigation } from './useRootNavigation';
-import { useWrite } from './useWrite';
+} from '@/services/categories';
+import { reorderPresets } from '@/services/presets';
+import { changeProblemCategory, renameProblem, type CategoryChange } from '@/services/problems';
+import { editSolution, solveProblem } from '@/services/solutions';
+import type { CategoryReference, Solution } from '@/types/model';
+import type { SolutionFormValues } from '@/utils/forms/solutionForm';
+import { resolveTimeChoice } from '@/utils/forms/timeChoice';
 
 /** Resolves to whether the change was saved. A failure has already been shown as a toast. */
 type Mutation<Values> = (values: Values) => Promise<boolean>;

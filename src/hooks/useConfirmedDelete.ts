@@ -1,7 +1,7 @@
-import { useOverlays } from '../contexts/OverlayContext';
-import { useToast } from '../contexts/ToastProvider';
-import type { DataContext } from '../types/repository';
-import { useWrite } from './useWrite';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useToast } from '@/contexts/ToastProvider';
+import { useWrite } from '@/hooks/common/useWrite';
+import type { DataContext } from '@/types/repository';
 
 interface DeleteRequest {
   /** What users call the record, capitalized: "Event", "Preset". */

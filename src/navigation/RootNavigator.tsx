@@ -4,25 +4,26 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useTheme } from '../contexts/ThemeProvider';
-import { useMotionDuration } from '../hooks/useMotion';
-import { CategoriesScreen } from '../screens/CategoriesScreen';
-import { CategoryFormScreen } from '../screens/CategoryFormScreen';
-import { ChangeCategoryScreen } from '../screens/ChangeCategoryScreen';
-import { DeleteAllDataScreen } from '../screens/DeleteAllDataScreen';
-import { DeleteCategoryScreen } from '../screens/DeleteCategoryScreen';
-import { LogEventScreen } from '../screens/LogEventScreen';
-import { MergeProblemScreen } from '../screens/MergeProblemScreen';
-import { PresetFormScreen } from '../screens/PresetFormScreen';
-import { PresetsScreen } from '../screens/PresetsScreen';
-import { ProblemDetailScreen } from '../screens/ProblemDetailScreen';
-import { ProblemOccurrencesScreen } from '../screens/ProblemOccurrencesScreen';
-import { RenameProblemScreen } from '../screens/RenameProblemScreen';
-import { SolveScreen } from '../screens/SolveScreen';
-import type { Theme } from '../theme/colors';
-import type { RootStackParamList } from '../types/navigation';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { useMotionDuration } from '@/hooks/common/useMotion';
+import { CategoriesScreen } from '@/screens/CategoriesScreen';
+import { CategoryFormScreen } from '@/screens/CategoryFormScreen';
+import { ChangeCategoryScreen } from '@/screens/ChangeCategoryScreen';
+import { DeleteAllDataScreen } from '@/screens/DeleteAllDataScreen';
+import { DeleteCategoryScreen } from '@/screens/DeleteCategoryScreen';
+import { LogEventScreen } from '@/screens/LogEventScreen';
+import { MergeProblemScreen } from '@/screens/MergeProblemScreen';
+import { PresetFormScreen } from '@/screens/PresetFormScreen';
+import { PresetsScreen } from '@/screens/PresetsScreen';
+import { ProblemDetailScreen } from '@/screens/ProblemDetailScreen';
+import { ProblemOccurrencesScreen } from '@/screens/ProblemOccurrencesScreen';
+import { RenameProblemScreen } from '@/screens/RenameProblemScreen';
+import { SolveScreen } from '@/screens/SolveScreen';
+import type { Theme } from '@/theme/colors';
+import type { RootStackParamList } from '@/types/navigation';
+
 import { RouteLayout } from './RouteLayout';
 import { TabNavigator } from './TabNavigator';
 
@@ -46,10 +47,9 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const animationDuration = useMotionDuration();
-  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={(props) => <RouteLayout {...props} />}

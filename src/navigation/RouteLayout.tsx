@@ -4,9 +4,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
-import { OverlayHost } from '../components/common/OverlayHost';
-import { ToastViewport, type ToastPosition } from '../components/common/ToastViewport';
-import { FLOATING_BUTTON_CLEARANCE, sizes, spacing } from '../theme/metrics';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { ToastViewport, type ToastPosition } from '@/components/overlays/ToastViewport';
+import { FLOATING_BUTTON_CLEARANCE, sizes, spacing } from '@/theme/metrics';
 
 interface RouteLayoutProps {
   route: Route<string>;

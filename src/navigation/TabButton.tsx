@@ -1,7 +1,7 @@
 import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { Touchable } from '../components/common/Touchable';
+import { Touchable } from '@/components/common/Touchable';
 
 /** The navigator's own button gives no feedback on iOS while it is pressed. */
 export function TabButton(props: BottomTabBarButtonProps): ReactElement {
@@ -10,7 +10,7 @@ export function TabButton(props: BottomTabBarButtonProps): ReactElement {
       role={props.role}
       aria-label={props['aria-label']}
       aria-selected={props['aria-selected']}
-      accessibilityLargeContentTitle={props['aria-label']}
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
       accessibilityShowsLargeContentViewer
       onPress={props.onPress}
       style={props.style}

@@ -2,32 +2,25 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../components/common/AppText';
-import { Icon, type IconName } from '../components/common/Icon';
-import { useTheme } from '../contexts/ThemeProvider';
-import { AnalyticsScreen } from '../screens/AnalyticsScreen';
-import { HomeScreen } from '../screens/HomeScreen';
-import { ProblemsScreen } from '../screens/ProblemsScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
-import { sizes } from '../theme/metrics';
-import type { TabParamList } from '../types/navigation';
-import { TabButton } from './TabButton';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { AnalyticsScreen } from '@/screens/AnalyticsScreen';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { ProblemsScreen } from '@/screens/ProblemsScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { sizes } from '@/theme/metrics';
+import type { TabParamList } from '@/types/navigation';
 
-/** The other tabs mount this long after Home, so that they delay neither start-up nor their first visit. */
-const PRELOAD_DELAY_MS = 600;
+import { TabButton } from './TabButton';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function createTabOptions(
-  label: string,
-  icon: IconName,
-  focusedIcon: IconName,
-): BottomTabNavigationOptions {
+/** With no custom label, the navigator adds the position for VoiceOver: "Log, tab, 1 of 4". */
+function createTabOptions(icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
   return {
-    tabBarAccessibilityLabel: label,
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? focusedIcon : icon}
@@ -35,56 +28,45 @@ function createTabOptions(
         color={focused ? 'primary' : 'textSecondary'}
       />
     ),
-    tabBarLabel: ({ focused }) => (
-      <AppText
-        variant={focused ? 'microStrong' : 'micro'}
-        color={focused ? 'primary' : 'textSecondary'}
-      >
-        {label}
-      </AppText>
-    ),
   };
 }
 
 export function TabNavigator(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, textStyles } = useTheme();
   const insets = useSafeAreaInsets();
-  const [isLazy, setIsLazy] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setIsLazy(false)), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Tab.Navigator
-      screenOptions={{
+      screenOptions={({ navigation }) => ({
         headerShown: false,
-        lazy: isLazy,
         tabBarButton: (props) => <TabButton {...props} />,
+        tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height. iOS shows a tab enlarged on a long press instead.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: textStyles[navigation.isFocused() ? 'tabStrong' : 'tab'],
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: sizes.tabBar + insets.bottom, borderTopColor: colors.border },
-      }}
+      })}
     >
       <Tab.Screen
         name="Log"
         component={HomeScreen}
-        options={createTabOptions('Log', 'add-circle-outline', 'add-circle')}
+        options={createTabOptions('add-circle-outline', 'add-circle')}
       />
       <Tab.Screen
         name="Problems"
         component={ProblemsScreen}
-        options={createTabOptions('Problems', 'podium-outline', 'podium')}
+        options={createTabOptions('podium-outline', 'podium')}
       />
       <Tab.Screen
         name="Analytics"
         component={AnalyticsScreen}
-        options={createTabOptions('Analytics', 'analytics-outline', 'analytics')}
+        options={createTabOptions('analytics-outline', 'analytics')}
       />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={createTabOptions('Settings', 'settings-outline', 'settings')}
+        options={createTabOptions('settings-outline', 'settings')}
       />
     </Tab.Navigator>
   );

@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { CategoryBars } from '../components/analytics/CategoryBars';
-import { TrendChart } from '../components/analytics/TrendChart';
-import { Button } from '../components/common/Button';
-import { Card } from '../components/common/Card';
-import { DurationFigure } from '../components/common/DurationFigure';
-import { EmptyState } from '../components/common/EmptyState';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { ScrollContent } from '../components/common/ScrollContent';
-import { SegmentedControl, type Segment } from '../components/common/SegmentedControl';
-import { useClock } from '../contexts/ClockProvider';
-import { usePreference, useUpdatePreferences } from '../contexts/PreferencesProvider';
-import { createAnalyticsQuery, useAnalytics } from '../hooks/queries';
-import { usePrefetch } from '../hooks/useRepositoryQuery';
-import { useRootNavigation } from '../hooks/useRootNavigation';
-import type { Analytics } from '../services/queries/analytics';
-import type { AnalyticsPeriod } from '../types/preferences';
-import { formatCount } from '../utils/formatNumber';
+import { CategoryBars } from '@/components/analytics/CategoryBars';
+import { TrendChart } from '@/components/analytics/TrendChart';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { DurationFigure } from '@/components/common/DurationFigure';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { SegmentedControl, type Segment } from '@/components/forms/SegmentedControl';
+import { EmptyState } from '@/components/states/EmptyState';
+import { QueryContent } from '@/components/states/QueryContent';
+import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useAnalytics } from '@/hooks/analytics/useAnalytics';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { Analytics } from '@/services/queries/analytics';
+import type { AnalyticsPeriod } from '@/types/preferences';
+import { formatCount } from '@/utils/format/formatNumber';
 
 const PERIOD_SEGMENTS: Segment<AnalyticsPeriod>[] = [
   { value: '7d', label: '7 days', shortLabel: '7 d', weight: 7 },
@@ -34,7 +32,7 @@ function describePeriod(period: AnalyticsPeriod): string {
 
 function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElement {
   const navigation = useRootNavigation();
-  const updatePreferences = useUpdatePreferences();
+  const { updatePreferences } = usePreferences();
   return (
     <EmptyState
       drawing={hasHistory ? 'straightened' : 'loop'}
@@ -76,10 +74,7 @@ function AnalyticsResult({ analytics }: { analytics: Analytics }): ReactElement 
 }
 
 export function AnalyticsScreen(): ReactElement {
-  const analyticsPeriod = usePreference('analyticsPeriod');
-  const updatePreferences = useUpdatePreferences();
-  const { firstWeekday } = useClock();
-  const prefetch = usePrefetch();
+  const { analyticsPeriod, updatePreferences } = usePreferences();
   const query = useAnalytics(analyticsPeriod);
   return (
     <Screen kind="tab" title="Analytics">
@@ -88,7 +83,6 @@ export function AnalyticsScreen(): ReactElement {
           label="Period"
           segments={PERIOD_SEGMENTS}
           value={analyticsPeriod}
-          onPressIn={(value) => prefetch(createAnalyticsQuery(value, firstWeekday))}
           onChange={(value) => updatePreferences({ analyticsPeriod: value })}
         />
         <QueryContent query={query} isInline>

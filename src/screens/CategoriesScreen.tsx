@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../components/common/Button';
-import { ColorDot } from '../components/common/ColorDot';
-import { EmptyState } from '../components/common/EmptyState';
-import { IconButton } from '../components/common/IconButton';
-import { ListRow } from '../components/common/ListRow';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { VirtualCardList } from '../components/common/VirtualCardList';
-import { useCategoryUsage } from '../hooks/queries';
-import type { CategoryUsage } from '../types/aggregates';
-import type { RootScreenProps } from '../types/navigation';
-import { formatCategoryUsage } from '../utils/categoryUsage';
+import { Button } from '@/components/common/Button';
+import { ColorDot } from '@/components/common/ColorDot';
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { Screen } from '@/components/common/Screen';
+import { VirtualCardList } from '@/components/common/VirtualCardList';
+import { EmptyState } from '@/components/states/EmptyState';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useCategoryUsage } from '@/hooks/categories/useCategories';
+import type { CategoryUsage } from '@/types/aggregates';
+import type { RootScreenProps } from '@/types/navigation';
+import { formatCategoryUsage } from '@/utils/categories/categoryUsage';
 
 export function CategoriesScreen({ navigation }: RootScreenProps<'Categories'>): ReactElement {
   const query = useCategoryUsage();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Sheet } from '../components/common/Sheet';
-import { CategoryForm } from '../components/settings/CategoryForm';
-import { useCategoryFormData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { CategoryForm } from '@/components/categories/CategoryForm';
+import { Sheet } from '@/components/overlays/Sheet';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useCategoryFormData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function CategoryFormScreen({ route }: RootScreenProps<'CategoryForm'>): ReactElement {
   const categoryId = route.params?.categoryId;

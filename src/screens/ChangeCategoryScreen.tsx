@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Sheet } from '../components/common/Sheet';
-import { ChangeCategoryForm } from '../components/problems/ChangeCategoryForm';
-import { useProblemFormData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { Sheet } from '@/components/overlays/Sheet';
+import { ChangeCategoryForm } from '@/components/problems/ChangeCategoryForm';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useProblemFormData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function ChangeCategoryScreen({ route }: RootScreenProps<'ChangeCategory'>): ReactElement {
   const query = useProblemFormData(route.params.problemId);

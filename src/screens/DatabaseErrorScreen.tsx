@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { FaultScreen } from '../components/common/FaultScreen';
-import { STORAGE_FULL_MESSAGE } from '../constants/messages';
-import { isDiskFullError, UnsupportedSchemaError } from '../services/errors';
+import { ErrorScreen } from '@/components/states/ErrorScreen';
+import { STORAGE_FULL_MESSAGE } from '@/constants/messages';
+import { isDiskFullError, UnsupportedSchemaError } from '@/services/errors';
 
 interface DatabaseErrorScreenProps {
   error: unknown;
@@ -27,5 +27,5 @@ function describeError(error: unknown): { title: string; advice: string } {
 export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps): ReactElement {
   const { title, advice } = describeError(error);
   const message = `${advice} Nothing has been changed or deleted.`;
-  return <FaultScreen title={title} message={message} onRetry={onRetry} />;
+  return <ErrorScreen title={title} message={message} onRetry={onRetry} />;
 }

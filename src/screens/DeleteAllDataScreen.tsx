@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { ControlledTextField } from '../components/common/ControlledTextField';
-import { Notice } from '../components/common/Notice';
-import { Sheet } from '../components/common/Sheet';
-import { SheetForm } from '../components/common/SheetForm';
-import { useValidatedForm } from '../hooks/forms/useValidatedForm';
-import { useDeleteAllData } from '../hooks/useDeleteAllData';
-import { createFieldSchema } from '../utils/forms/fieldSchemas';
+import { Notice } from '@/components/common/Notice';
+import { ControlledTextField } from '@/components/forms/ControlledTextField';
+import { SheetForm } from '@/components/forms/SheetForm';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useDeleteAllData } from '@/hooks/settings/useDeleteAllData';
+import { createFieldSchema } from '@/utils/forms/fieldSchemas';
 
 const CONFIRMATION_TEXT = 'DELETE';
 

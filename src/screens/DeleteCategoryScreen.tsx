@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Sheet } from '../components/common/Sheet';
-import { DeleteCategoryForm } from '../components/settings/DeleteCategoryForm';
-import { useCategoryDeletionData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { DeleteCategoryForm } from '@/components/categories/DeleteCategoryForm';
+import { Sheet } from '@/components/overlays/Sheet';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useCategoryDeletionData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function DeleteCategoryScreen({ route }: RootScreenProps<'DeleteCategory'>): ReactElement {
   const query = useCategoryDeletionData(route.params.categoryId);

@@ -1,28 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '../components/common/Card';
-import { DurationFigure } from '../components/common/DurationFigure';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { ScrollContent } from '../components/common/ScrollContent';
-import { LatestOccurrences } from '../components/home/LatestOccurrences';
-import { LogButton } from '../components/home/LogButton';
-import { NoPresets } from '../components/home/NoPresets';
-import { PresetGrid } from '../components/home/PresetGrid';
-import { useClock } from '../contexts/ClockProvider';
-import { useHome } from '../hooks/queries';
-import { useLayoutMode } from '../contexts/LayoutModeProvider';
-import { useLogFormPrefetch } from '../hooks/useLogFormPrefetch';
-import { useQuickLog } from '../hooks/useQuickLog';
-import { FLOATING_BUTTON_CLEARANCE } from '../theme/metrics';
-import { formatDayHeading } from '../utils/formatDate';
-import { formatCount } from '../utils/formatNumber';
+import { Card } from '@/components/common/Card';
+import { DurationFigure } from '@/components/common/DurationFigure';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { LatestOccurrences } from '@/components/home/LatestOccurrences';
+import { LogButton } from '@/components/home/LogButton';
+import { NoPresets } from '@/components/home/NoPresets';
+import { PresetGrid } from '@/components/home/PresetGrid';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { useHome } from '@/hooks/home/useHome';
+import { useQuickLog } from '@/hooks/occurrences/useQuickLog';
+import { FLOATING_BUTTON_CLEARANCE } from '@/theme/metrics';
+import { formatDayHeading } from '@/utils/format/formatDate';
+import { formatCount } from '@/utils/format/formatNumber';
 
 export function HomeScreen(): ReactElement {
   const { now } = useClock();
   const query = useHome();
-  useLogFormPrefetch(query.dataUpdatedAt);
-  const logQuickly = useQuickLog();
+  const logFromTemplate = useQuickLog();
   const { isNarrow, isStacked } = useLayoutMode();
   // On a small screen the floating button would cover the empty state, which has the same action.
   const isFirstRun = query.data?.presets.length === 0 && query.data.latestOccurrences.length === 0;
@@ -40,12 +38,12 @@ export function HomeScreen(): ReactElement {
               />
             </Card>
             {presets.length > 0 ? (
-              <PresetGrid presets={presets} onLog={logQuickly} />
+              <PresetGrid presets={presets} onLog={logFromTemplate} />
             ) : (
               <NoPresets isCompact={latestOccurrences.length > 0} />
             )}
             {latestOccurrences.length > 0 && (
-              <LatestOccurrences occurrences={latestOccurrences} onLogAgain={logQuickly} />
+              <LatestOccurrences occurrences={latestOccurrences} onLogAgain={logFromTemplate} />
             )}
           </ScrollContent>
         )}

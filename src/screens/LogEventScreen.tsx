@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { OccurrenceForm } from '../components/log/OccurrenceForm';
-import { useOccurrenceFormData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { Screen } from '@/components/common/Screen';
+import { OccurrenceForm } from '@/components/occurrences/OccurrenceForm';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useOccurrenceFormData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function LogEventScreen({ route }: RootScreenProps<'LogEvent'>): ReactElement {
   const query = useOccurrenceFormData(route.params);

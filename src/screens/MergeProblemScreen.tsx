@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { MergeTargetList } from '../components/problems/MergeTargetList';
-import { useMergeData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { Screen } from '@/components/common/Screen';
+import { MergeTargetList } from '@/components/problems/MergeTargetList';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useMergeData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function MergeProblemScreen({ route }: RootScreenProps<'MergeProblem'>): ReactElement {
   const query = useMergeData(route.params.problemId);

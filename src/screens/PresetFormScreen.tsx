@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { PresetForm } from '../components/log/PresetForm';
-import { usePresetFormData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { Screen } from '@/components/common/Screen';
+import { PresetForm } from '@/components/presets/PresetForm';
+import { QueryContent } from '@/components/states/QueryContent';
+import { usePresetFormData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function PresetFormScreen({ route }: RootScreenProps<'PresetForm'>): ReactElement {
   const query = usePresetFormData(route.params);

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '../components/common/Button';
-import { EmptyState } from '../components/common/EmptyState';
-import { IconButton } from '../components/common/IconButton';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { ScrollContent } from '../components/common/ScrollContent';
-import { SortablePresetList } from '../components/settings/SortablePresetList';
-import { usePresets } from '../hooks/queries';
-import type { RootScreenProps } from '../types/navigation';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { SortablePresetList } from '@/components/presets/SortablePresetList';
+import { EmptyState } from '@/components/states/EmptyState';
+import { QueryContent } from '@/components/states/QueryContent';
+import { usePresets } from '@/hooks/presets/usePresets';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function PresetsScreen({ navigation }: RootScreenProps<'Presets'>): ReactElement {
   const query = usePresets();

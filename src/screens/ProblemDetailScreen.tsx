@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 
-import { EmptyState } from '../components/common/EmptyState';
-import { GoBackButton } from '../components/common/GoBackButton';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { ScrollContent } from '../components/common/ScrollContent';
-import { ProblemDetailContent } from '../components/problems/ProblemDetailContent';
-import { ProblemMenu } from '../components/problems/ProblemMenu';
-import { useProblemDetail } from '../hooks/queries';
-import type { RootScreenProps } from '../types/navigation';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { ProblemDetailContent } from '@/components/problems/ProblemDetailContent';
+import { ProblemMenu } from '@/components/problems/ProblemMenu';
+import { EmptyState } from '@/components/states/EmptyState';
+import { GoBackButton } from '@/components/states/GoBackButton';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useProblemDetail } from '@/hooks/problems/useProblemDetail';
+import type { RootScreenProps } from '@/types/navigation';
 
 /** The scroll offset at which the large title has left the screen and the header takes it over. */
 const TITLE_SCROLL_OFFSET = 40;

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Caption } from '../components/common/AppText';
-import { EmptyState } from '../components/common/EmptyState';
-import { GoBackButton } from '../components/common/GoBackButton';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { VirtualCardList } from '../components/common/VirtualCardList';
-import { OccurrenceRow } from '../components/problems/OccurrenceRow';
-import { useProblemDetail, useProblemOccurrences } from '../hooks/queries';
-import type { RootScreenProps } from '../types/navigation';
-import { formatTotals } from '../utils/formatNumber';
+import { Caption } from '@/components/common/AppText';
+import { Screen } from '@/components/common/Screen';
+import { VirtualCardList } from '@/components/common/VirtualCardList';
+import { OccurrenceRow } from '@/components/occurrences/OccurrenceRow';
+import { EmptyState } from '@/components/states/EmptyState';
+import { GoBackButton } from '@/components/states/GoBackButton';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useProblemOccurrences } from '@/hooks/occurrences/useHistory';
+import { useProblemDetail } from '@/hooks/problems/useProblemDetail';
+import type { RootScreenProps } from '@/types/navigation';
+import { formatTotals } from '@/utils/format/formatNumber';
 
 export function ProblemOccurrencesScreen({
   route,

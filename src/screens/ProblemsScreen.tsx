@@ -1,23 +1,23 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { VirtualCardList } from '../components/common/VirtualCardList';
-import { ProblemFilters } from '../components/problems/ProblemFilters';
-import { ProblemRow } from '../components/problems/ProblemRow';
-import { ProblemsEmptyState } from '../components/problems/ProblemsEmptyState';
-import { usePreference } from '../contexts/PreferencesProvider';
-import { useProblemList, type ProblemListData } from '../hooks/useProblemList';
-import type { TabParamList } from '../types/navigation';
-import { computeBarPercent } from '../utils/chartScale';
-import { getSortMetric } from '../utils/ranking';
+import { Screen } from '@/components/common/Screen';
+import { VirtualCardList } from '@/components/common/VirtualCardList';
+import { ProblemFilters } from '@/components/problems/ProblemFilters';
+import { ProblemRow } from '@/components/problems/ProblemRow';
+import { ProblemsEmptyState } from '@/components/problems/ProblemsEmptyState';
+import { QueryContent } from '@/components/states/QueryContent';
+import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useProblemList, type ProblemListData } from '@/hooks/problems/useProblemList';
+import type { TabParamList } from '@/types/navigation';
+import { computeBarPercent } from '@/utils/analytics/chartScale';
+import { getSortMetric } from '@/utils/problems/ranking';
 
 export function ProblemsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Problems'>): ReactElement {
-  const sort = usePreference('problemsSort');
+  const { problemsSort: sort } = usePreferences();
   const { query, category, searchText, setSearchText } = useProblemList(route.params);
 
   function clearCategory(): void {

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { Caption } from '../components/common/AppText';
-import { CardList } from '../components/common/Card';
-import { Notice } from '../components/common/Notice';
-import { QueryContent } from '../components/common/QueryContent';
-import { Screen } from '../components/common/Screen';
-import { ScrollContent } from '../components/common/ScrollContent';
-import { Section } from '../components/common/Section';
-import { SegmentedControl, type Segment } from '../components/common/SegmentedControl';
-import { PrivacyCard } from '../components/settings/PrivacyCard';
-import { RestoreBackupRow } from '../components/settings/RestoreBackupRow';
-import { SaveBackupRow } from '../components/settings/SaveBackupRow';
-import { SettingsRow } from '../components/settings/SettingsRow';
-import { APP_VERSION } from '../constants/version';
-import { usePreference, useUpdatePreferences } from '../contexts/PreferencesProvider';
-import { useStorageCounts } from '../hooks/queries';
-import { useRootNavigation } from '../hooks/useRootNavigation';
-import type { ThemePreference } from '../types/preferences';
-import { formatCount } from '../utils/formatNumber';
+import { RestoreBackupRow } from '@/components/backup/RestoreBackupRow';
+import { SaveBackupRow } from '@/components/backup/SaveBackupRow';
+import { Caption } from '@/components/common/AppText';
+import { CardList } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { Section } from '@/components/common/Section';
+import { SegmentedControl, type Segment } from '@/components/forms/SegmentedControl';
+import { PrivacyCard } from '@/components/settings/PrivacyCard';
+import { SettingsRow } from '@/components/settings/SettingsRow';
+import { QueryContent } from '@/components/states/QueryContent';
+import { APP_VERSION } from '@/constants/version';
+import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useStorageCounts } from '@/hooks/settings/useStorageCounts';
+import type { ThemePreference } from '@/types/preferences';
+import { formatCount } from '@/utils/format/formatNumber';
 
 const THEME_SEGMENTS: Segment<ThemePreference>[] = [
   { value: 'light', label: 'Light' },
@@ -36,8 +36,7 @@ function SkippedRowsNotice({ rowCount }: { rowCount: number }): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useRootNavigation();
-  const theme = usePreference('theme');
-  const updatePreferences = useUpdatePreferences();
+  const { theme, updatePreferences } = usePreferences();
   const query = useStorageCounts();
   const counts = query.data;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent } from '../components/common/QueryContent';
-import { Sheet } from '../components/common/Sheet';
-import { SolutionForm } from '../components/problems/SolutionForm';
-import { useSolutionFormData } from '../hooks/formQueries';
-import type { RootScreenProps } from '../types/navigation';
+import { Sheet } from '@/components/overlays/Sheet';
+import { SolutionForm } from '@/components/problems/SolutionForm';
+import { QueryContent } from '@/components/states/QueryContent';
+import { useSolutionFormData } from '@/hooks/formQueries';
+import type { RootScreenProps } from '@/types/navigation';
 
 export function SolveScreen({ route }: RootScreenProps<'Solve'>): ReactElement {
   const { problemId, solutionId } = route.params;

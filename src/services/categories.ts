@@ -1,6 +1,7 @@
-import type { Category, CategoryReference } from '../types/model';
-import type { DataContext } from '../types/repository';
-import { categorySchema, parseRecord, ValidationError } from '../utils/recordSchemas';
+import type { Category, CategoryReference } from '@/types/model';
+import type { DataContext } from '@/types/repository';
+import { categorySchema, parseRecord, ValidationError } from '@/utils/validation/recordSchemas';
+
 import { requireById } from './guards';
 import { insertCategory, resolveCategoryId } from './references';
 import { runWrite } from './writeScope';

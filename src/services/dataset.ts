@@ -1,5 +1,5 @@
-import type { Dataset } from '../types/model';
-import type { DataContext } from '../types/repository';
+import type { Dataset } from '@/types/model';
+import type { DataContext } from '@/types/repository';
 
 const INSERT_BATCH_SIZE = 1000;
 

@@ -1,4 +1,4 @@
-import type { Problem, Solution } from '../types/model';
+import type { Problem, Solution } from '@/types/model';
 
 export class RecordNotFoundError extends Error {
   override readonly name = 'RecordNotFoundError';

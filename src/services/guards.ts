@@ -1,7 +1,8 @@
-import type { Problem, Timestamp } from '../types/model';
-import type { Reader } from '../types/repository';
-import { isTooFarInFuture } from '../utils/fieldRules';
-import { ValidationError } from '../utils/recordSchemas';
+import type { Problem, Timestamp } from '@/types/model';
+import type { Reader } from '@/types/repository';
+import { isTooFarInFuture } from '@/utils/validation/fieldRules';
+import { ValidationError } from '@/utils/validation/recordSchemas';
+
 import { RecordNotFoundError } from './errors';
 
 export function requireRecord<Value>(

@@ -1,13 +1,14 @@
-import type { Totals } from '../types/aggregates';
+import type { Totals } from '@/types/aggregates';
 import type {
   CategoryReference,
   Occurrence,
   Problem,
   ProblemReference,
   Timestamp,
-} from '../types/model';
-import type { DataContext } from '../types/repository';
-import { occurrenceSchema, parseRecord } from '../utils/recordSchemas';
+} from '@/types/model';
+import type { DataContext } from '@/types/repository';
+import { occurrenceSchema, parseRecord } from '@/utils/validation/recordSchemas';
+
 import { ProblemSolvedError } from './errors';
 import { assertNotInFuture, requireRecord } from './guards';
 import {

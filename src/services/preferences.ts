@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Preferences } from '../types/preferences';
-import type { KeyValueStorage } from '../types/services';
+import type { Preferences } from '@/types/preferences';
+import type { KeyValueStorage } from '@/types/services';
 
 const STORAGE_KEY = 'unsnag.preferences';
 

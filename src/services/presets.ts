@@ -1,6 +1,7 @@
-import type { CategoryReference, Preset, ProblemReference } from '../types/model';
-import type { DataContext } from '../types/repository';
-import { parseRecord, presetSchema, ValidationError } from '../utils/recordSchemas';
+import type { CategoryReference, Preset, ProblemReference } from '@/types/model';
+import type { DataContext } from '@/types/repository';
+import { parseRecord, presetSchema, ValidationError } from '@/utils/validation/recordSchemas';
+
 import { requireById } from './guards';
 import { resolveProblem } from './references';
 import { runWrite, type WriteScope } from './writeScope';

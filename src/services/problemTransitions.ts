@@ -1,5 +1,6 @@
-import type { Problem, Solution } from '../types/model';
-import type { Reader } from '../types/repository';
+import type { Problem, Solution } from '@/types/model';
+import type { Reader } from '@/types/repository';
+
 import { TitleConflictError } from './errors';
 import { findProblemToJoin } from './references';
 import type { WriteScope } from './writeScope';

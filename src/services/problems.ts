@@ -1,6 +1,7 @@
-import type { CategoryReference } from '../types/model';
-import type { DataContext } from '../types/repository';
-import { parseRecord, problemSchema, ValidationError } from '../utils/recordSchemas';
+import type { CategoryReference } from '@/types/model';
+import type { DataContext } from '@/types/repository';
+import { parseRecord, problemSchema, ValidationError } from '@/utils/validation/recordSchemas';
+
 import { requireProblem } from './guards';
 import { applyMerge, applyReopen, assertTitleAvailable } from './problemTransitions';
 import { resolveCategoryId } from './references';

@@ -1,14 +1,15 @@
-import type { Category, CategoryReference, Problem, ProblemReference } from '../types/model';
-import type { Reader } from '../types/repository';
-import { getNextCategoryColor } from '../utils/categoryColor';
-import { findProblemByTitle } from '../utils/ranking';
+import type { Category, CategoryReference, Problem, ProblemReference } from '@/types/model';
+import type { Reader } from '@/types/repository';
+import { getNextCategoryColor } from '@/utils/categories/categoryColor';
+import { createTextKey, findByName } from '@/utils/common/text';
+import { findProblemByTitle } from '@/utils/problems/ranking';
 import {
   categorySchema,
   parseRecord,
   problemSchema,
   ValidationError,
-} from '../utils/recordSchemas';
-import { createTextKey, findByName } from '../utils/text';
+} from '@/utils/validation/recordSchemas';
+
 import { requireProblem } from './guards';
 import type { WriteScope } from './writeScope';
 

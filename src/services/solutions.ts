@@ -1,7 +1,8 @@
-import type { Solution } from '../types/model';
-import type { DataContext } from '../types/repository';
-import { parseRecord, solutionSchema, ValidationError } from '../utils/recordSchemas';
-import { findViolatedBound, getSolvedAtBounds } from '../utils/solutionOrder';
+import type { Solution } from '@/types/model';
+import type { DataContext } from '@/types/repository';
+import { findViolatedBound, getSolvedAtBounds } from '@/utils/problems/solutionOrder';
+import { parseRecord, solutionSchema, ValidationError } from '@/utils/validation/recordSchemas';
+
 import { assertNotInFuture, requireById, requireProblem } from './guards';
 import { runWrite } from './writeScope';
 

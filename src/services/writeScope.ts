@@ -1,5 +1,5 @@
-import type { Timestamp } from '../types/model';
-import type { DataContext, Transaction } from '../types/repository';
+import type { Timestamp } from '@/types/model';
+import type { DataContext, Transaction } from '@/types/repository';
 
 /** What the steps of one use case share: its transaction and a single reading of the clock. */
 export interface WriteScope {

@@ -1,4 +1,6 @@
-import type { ColorScheme } from '../types/preferences';
+import type { ColorScheme } from '@/types/preferences';
+
+import type { TextStyles } from './typography';
 
 const LIGHT_COLORS = {
   background: '#F5F5F2',
@@ -50,14 +52,18 @@ const DARK_COLORS: Colors = {
   toast: '#383D39',
 };
 
-export interface Theme {
+interface Palette {
   scheme: ColorScheme;
   colors: Colors;
   /** Values for the `boxShadow` style. */
   shadows: { card?: string; thumb?: string; floating: string };
 }
 
-export const THEMES: Record<ColorScheme, Theme> = {
+export interface Theme extends Palette {
+  textStyles: TextStyles;
+}
+
+export const PALETTES: Record<ColorScheme, Palette> = {
   light: {
     scheme: 'light',
     colors: LIGHT_COLORS,

@@ -1,7 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { NotoSans_300Light } from '@expo-google-fonts/noto-sans/300Light';
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 import { fontFamilies } from './typography';
 

@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { mapValues } from '@/utils/common/mapValues';
+
 export const fontFamilies = {
   light: 'NotoSans_300Light',
   regular: 'NotoSans_400Regular',
@@ -19,7 +21,7 @@ function createTextStyle(fontFamily: string, fontSize: number, lineHeight?: numb
 export const FIGURE_FONT_SIZE = 44;
 
 // Variants in MAX_FONT_SCALES keep the font's own line height: Android scales an explicit one past the limit.
-export const textStyles = {
+const TEXT_STYLES = {
   figure: createTextStyle(fontFamilies.light, FIGURE_FONT_SIZE),
   title: createTextStyle(fontFamilies.semibold, 24),
   heading: createTextStyle(fontFamilies.semibold, 20),
@@ -32,9 +34,12 @@ export const textStyles = {
   captionStrong: createTextStyle(fontFamilies.semibold, 13, 18),
   micro: createTextStyle(fontFamilies.regular, 11),
   microStrong: createTextStyle(fontFamilies.semibold, 11),
+  tab: createTextStyle(fontFamilies.regular, 11),
+  tabStrong: createTextStyle(fontFamilies.semibold, 11),
 };
 
-export type TextVariant = keyof typeof textStyles;
+export type TextVariant = keyof typeof TEXT_STYLES;
+export type TextStyles = Record<TextVariant, TextStyle>;
 
 /** Text that is already large, or that labels a chart or a tab, follows the phone's text size this far. */
 export const MAX_FONT_SCALES = {
@@ -43,11 +48,26 @@ export const MAX_FONT_SCALES = {
   heading: 1.6,
   micro: 1.25,
   microStrong: 1.25,
+  tab: 1,
+  tabStrong: 1,
 };
 
 export function getMaxFontScale(variant: TextVariant): number | undefined {
   const scales: Partial<Record<TextVariant, number>> = MAX_FONT_SCALES;
   return scales[variant];
+}
+
+/** Multiplies every size by `textScale`, within the limit of its variant. */
+export function createTextStyles(textScale: number): TextStyles {
+  return mapValues(TEXT_STYLES, (style, variant) => {
+    const scale = Math.min(textScale, getMaxFontScale(variant) ?? textScale);
+    const { fontSize, lineHeight } = style;
+    return {
+      ...style,
+      fontSize: fontSize && scale * fontSize,
+      lineHeight: lineHeight && scale * lineHeight,
+    };
+  });
 }
 
 /** The regular and strong variants for labels that have to fit side by side. */

@@ -38,6 +38,8 @@ export interface AppServices {
   preferenceStorage: KeyValueStorage;
   backupFiles: BackupFiles;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Enlarges text beyond what the system's own text size does. */
+  textScale: number;
   createId(): string;
   playTapHaptic(): void;
   applyNativeTheme(theme: ThemePreference): void;

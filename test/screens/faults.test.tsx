@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { UnsupportedSchemaError } from '../../src/services/errors';
+import { UnsupportedSchemaError } from '@/services/errors';
+
 import { createPopulatedDataset } from '../support/factories';
 import { createFakeRepository } from '../support/fakeRepository';
 import {

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import { loadPreferences } from '../../src/services/preferences';
+import { loadPreferences } from '@/services/preferences';
+
 import { createBackupDocument, createPickedFile } from '../support/backupFile';
 import { createDataset, createOccurrence, createPopulatedDataset } from '../support/factories';
 import {

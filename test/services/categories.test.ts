@@ -1,4 +1,5 @@
-import { addCategory, deleteCategory, editCategory } from '../../src/services/categories';
+import { addCategory, deleteCategory, editCategory } from '@/services/categories';
+
 import { readDataset, REPOSITORIES } from '../support/dataContext';
 import { createDataset, createPopulatedDataset } from '../support/factories';
 

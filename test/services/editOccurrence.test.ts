@@ -1,5 +1,6 @@
-import { ProblemSolvedError } from '../../src/services/errors';
-import { deleteOccurrence, editOccurrence } from '../../src/services/occurrences';
+import { ProblemSolvedError } from '@/services/errors';
+import { deleteOccurrence, editOccurrence } from '@/services/occurrences';
+
 import { readDataset, REPOSITORIES } from '../support/dataContext';
 import {
   createDataset,

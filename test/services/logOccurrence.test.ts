@@ -1,5 +1,6 @@
-import { ProblemSolvedError, TitleConflictError } from '../../src/services/errors';
-import { logOccurrence, undoLog } from '../../src/services/occurrences';
+import { ProblemSolvedError, TitleConflictError } from '@/services/errors';
+import { logOccurrence, undoLog } from '@/services/occurrences';
+
 import { readDataset, REPOSITORIES } from '../support/dataContext';
 import {
   createDataset,

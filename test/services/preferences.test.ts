@@ -1,4 +1,4 @@
-import { loadPreferences } from '../../src/services/preferences';
+import { loadPreferences } from '@/services/preferences';
 
 const DEFAULTS = {
   theme: 'system',

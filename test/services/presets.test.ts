@@ -1,4 +1,5 @@
-import { addPreset, deletePreset, editPreset, reorderPresets } from '../../src/services/presets';
+import { addPreset, deletePreset, editPreset, reorderPresets } from '@/services/presets';
+
 import { readDataset, REPOSITORIES } from '../support/dataContext';
 import { createPopulatedDataset } from '../support/factories';
 

@@ -1,11 +1,12 @@
-import { TitleConflictError } from '../../src/services/errors';
+import { TitleConflictError } from '@/services/errors';
 import {
   changeProblemCategory,
   deleteProblem,
   mergeProblems,
   renameProblem,
   reopenProblem,
-} from '../../src/services/problems';
+} from '@/services/problems';
+
 import { readDataset, REPOSITORIES } from '../support/dataContext';
 import {
   createPopulatedDataset,

@@ -1,4 +1,5 @@
-import { editSolution, solveProblem } from '../../src/services/solutions';
+import { editSolution, solveProblem } from '@/services/solutions';
+
 import { readDataset, REPOSITORIES } from '../support/dataContext';
 import { createPopulatedDataset, getDaysAgo } from '../support/factories';
 

@@ -1,23 +1,14 @@
 import * as fc from 'fast-check';
 
-import {
-  deleteOccurrence,
-  editOccurrence,
-  logOccurrence,
-  undoLog,
-} from '../../src/services/occurrences';
-import { addPreset } from '../../src/services/presets';
-import {
-  deleteProblem,
-  mergeProblems,
-  renameProblem,
-  reopenProblem,
-} from '../../src/services/problems';
-import { loadHome } from '../../src/services/queries/home';
-import { loadProblemSummaries } from '../../src/services/queries/problemList';
-import { solveProblem } from '../../src/services/solutions';
-import { createTextKey } from '../../src/utils/text';
-import { addExactDays } from '../../src/utils/timeRanges';
+import { deleteOccurrence, editOccurrence, logOccurrence, undoLog } from '@/services/occurrences';
+import { addPreset } from '@/services/presets';
+import { deleteProblem, mergeProblems, renameProblem, reopenProblem } from '@/services/problems';
+import { loadHome } from '@/services/queries/home';
+import { loadProblemSummaries } from '@/services/queries/problemList';
+import { solveProblem } from '@/services/solutions';
+import { createTextKey } from '@/utils/common/text';
+import { addExactDays } from '@/utils/common/timeRanges';
+
 import { openFakeContext, openSqliteContext, readDataset, runQuery } from '../support/dataContext';
 import { createOccurrenceInput, createPopulatedDataset } from '../support/factories';
 

@@ -1,6 +1,7 @@
-import { TABLE_NAMES } from '../../src/constants/tables';
-import { replaceDataset } from '../../src/services/dataset';
-import { openSqliteRepository } from '../../src/services/sqlite/openSqliteRepository';
+import { TABLE_NAMES } from '@/constants/tables';
+import { replaceDataset } from '@/services/dataset';
+import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
+
 import { createDataset, NOW } from './factories';
 import { createFakeRepository } from './fakeRepository';
 import { sortById } from './fakeRepository/collections';

@@ -1,4 +1,4 @@
-import { addExactDays } from '../../src/utils/timeRanges';
+import { addExactDays } from '@/utils/common/timeRanges';
 
 export { createEmptyDataset } from './fakeRepository/fakeWriter';
 

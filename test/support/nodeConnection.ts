@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 
-import type { SqlDatabase, SqlValue } from '../../src/services/sqlite/connection';
+import type { SqlDatabase, SqlValue } from '@/services/sqlite/connection';
 
 export interface NodeConnection extends SqlDatabase {
   database: Database.Database;

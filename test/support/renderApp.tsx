@@ -1,28 +1,15 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
-import { App } from '../../App';
-import { REPEAT_TAP_MS } from '../../src/constants/time';
+import { REPEAT_TAP_MS } from '@/constants/time';
+
 import { createIdSequence, openFakeContext, readDataset } from './dataContext';
 import { createDataset, NOW } from './factories';
+import { App } from '../../App';
 
-// Frames are run by hand. As timers they would move the clock, and tests assert exact times.
-const frameCallbacks = new Set();
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-function runFrame() {
-  const callbacks = [...frameCallbacks];
-  frameCallbacks.clear();
-  callbacks.forEach((callback) => callback(performance.now()));
-}
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: NOW });
-  frameCallbacks.clear();
-  global.requestAnimationFrame = (callback) => {
-    frameCallbacks.add(callback);
-    return callback;
-  };
-  global.cancelAnimationFrame = (callback) => frameCallbacks.delete(callback);
-});
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => {
   // Unmounting starts the query cache's 5-minute timers, which must not be real ones.
   cleanup();
@@ -39,6 +26,7 @@ export function createTestServices(repository, overrides = {}) {
     },
     backupFiles: { shareFile: jest.fn(), pickFile: jest.fn(), deleteCachedFiles: jest.fn() },
     DateTimePicker: jest.fn(() => null),
+    textScale: 1,
     createId: createIdSequence(),
     playTapHaptic: jest.fn(),
     applyNativeTheme: jest.fn(),
@@ -51,7 +39,6 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   // A result can mount a component that starts another read.
   for (let round = 0; round < 3; round += 1) {
-    act(runFrame);
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
 }
@@ -103,6 +90,6 @@ export async function typeText(label, text) {
 }
 
 export async function openTab(name) {
-  fireEvent.press(screen.getByLabelText(name));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: new RegExp(`^${name}(, tab|$)`) }));
   await advanceTime();
 }

@@ -1,18 +1,18 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { spacing } from '../../theme/metrics';
-import type { CategoryTotals } from '../../types/aggregates';
-import { computeBarPercent } from '../../utils/chartScale';
-import { formatCount, formatDuration } from '../../utils/formatNumber';
-import { AppText, Caption } from '../common/AppText';
-import { Card, CardHeading } from '../common/Card';
-import { Icon } from '../common/Icon';
-import { Row, SplitRow } from '../common/Layout';
-import { Touchable } from '../common/Touchable';
+import { AppText, Caption } from '@/components/common/AppText';
+import { Card, CardHeading } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Row, SplitRow } from '@/components/common/Layout';
+import { Touchable } from '@/components/common/Touchable';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { spacing } from '@/theme/metrics';
+import type { CategoryTotals } from '@/types/aggregates';
+import { computeBarPercent } from '@/utils/analytics/chartScale';
+import { formatCount, formatDuration } from '@/utils/format/formatNumber';
 
 interface CategoryBarProps extends CategoryTotals {
   percent: number;
@@ -22,7 +22,7 @@ const BAR_HEIGHT = 10;
 /** Keeps the smallest bar a visible dot beside an outlier. */
 const MIN_BAR_PERCENT = 3;
 
-const CategoryBar = memo(function CategoryBar(props: CategoryBarProps): ReactElement {
+function CategoryBar(props: CategoryBarProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useRootNavigation();
   const { categoryId, categoryName, categoryColor, count, minutes, percent } = props;
@@ -50,13 +50,9 @@ const CategoryBar = memo(function CategoryBar(props: CategoryBarProps): ReactEle
       </Svg>
     </Touchable>
   );
-});
+}
 
-export const CategoryBars = memo(function CategoryBars({
-  categories,
-}: {
-  categories: CategoryTotals[];
-}): ReactElement {
+export function CategoryBars({ categories }: { categories: CategoryTotals[] }): ReactElement {
   const maxMinutes = Math.max(...categories.map((category) => category.minutes));
   return (
     <Card role="region" aria-label="By category" style={styles.card}>
@@ -70,7 +66,7 @@ export const CategoryBars = memo(function CategoryBars({
       ))}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },

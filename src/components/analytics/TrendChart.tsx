@@ -1,25 +1,26 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useClock } from '../../contexts/ClockProvider';
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
-import { useEntryAnimation } from '../../hooks/useMotion';
-import type { TrendBucket } from '../../services/queries/analytics';
-import { spacing } from '../../theme/metrics';
+import { Caption } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Column } from '@/components/common/Layout';
+import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { useMeasuredWidth } from '@/hooks/common/useMeasuredWidth';
+import { useEntryAnimation } from '@/hooks/common/useMotion';
+import type { TrendBucket } from '@/services/queries/analytics';
+import { spacing } from '@/theme/metrics';
 import {
   computeAxisTicks,
   findNearestBucketIndex,
   getBucketPosition,
   selectLabelIndexes,
-} from '../../utils/chartScale';
-import { formatBucket, formatBucketStart } from '../../utils/formatBucket';
-import { formatDuration, joinCaption } from '../../utils/formatNumber';
-import type { BucketUnit } from '../../utils/timeRanges';
-import { Caption } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { Column } from '../common/Layout';
+} from '@/utils/analytics/chartScale';
+import type { BucketUnit } from '@/utils/common/timeRanges';
+import { formatBucket, formatBucketStart } from '@/utils/format/formatBucket';
+import { formatDuration, joinCaption } from '@/utils/format/formatNumber';
+
 import { PLOT_HEIGHT, PLOT_INSET, TrendPlot } from './TrendPlot';
 
 interface TrendChartProps {
@@ -37,10 +38,7 @@ function formatTick(minutes: number, maxTick: number): string {
   return maxTick <= 90 ? `${minutes} min` : formatDuration(minutes);
 }
 
-export const TrendChart = memo(function TrendChart({
-  buckets,
-  unit,
-}: TrendChartProps): ReactElement {
+export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
   const { now } = useClock();
   const { isStacked } = useLayoutMode();
   const entryAnimation = useEntryAnimation(spacing.xs);
@@ -108,7 +106,7 @@ export const TrendChart = memo(function TrendChart({
       </Column>
     </Animated.View>
   );
-});
+}
 
 const TIME_AXIS_HEIGHT = 22;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import { getBucketPosition } from '../../utils/chartScale';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { getBucketPosition } from '@/utils/analytics/chartScale';
 
 interface TrendPlotProps {
   width: number;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import type { ColorName } from '../../theme/colors';
-import { getMaxFontScale, textStyles, type TextVariant } from '../../theme/typography';
-import { mapValues } from '../../utils/mapValues';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import type { ColorName } from '@/theme/colors';
+import { getMaxFontScale, type TextVariant } from '@/theme/typography';
+import { mapValues } from '@/utils/common/mapValues';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,6 +20,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colorStyles = useColorStyles();
+  const variantStyles = useVariantStyles();
   return (
     <Text
       {...textProps}
@@ -42,7 +43,7 @@ export function Caption(props: AppTextProps): ReactElement {
 
 const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
 
-const variantStyles = StyleSheet.create(textStyles);
+const useVariantStyles = createStylesHook(({ textStyles }) => textStyles);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import { radius, spacing } from '../../theme/metrics';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import { radius, spacing } from '@/theme/metrics';
+
 import { AppText } from './AppText';
 
 /** A plain view rather than gluestack's Badge, which is too slow to mount in list rows and tiles. */

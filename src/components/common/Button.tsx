@@ -2,9 +2,10 @@ import { Button as GluestackButton } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import type { ColorName } from '../../theme/colors';
-import { radius, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '@/contexts/ThemeProvider';
+import type { ColorName } from '@/theme/colors';
+import { radius, sizes, spacing } from '@/theme/metrics';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -21,7 +22,6 @@ export type ButtonVariant = keyof typeof VARIANTS;
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  onPressIn?: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
   accessibilityLabel?: string;
@@ -29,14 +29,13 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, onPressIn, variant = 'primary', icon, accessibilityLabel, style } = props;
+  const { label, onPress, variant = 'primary', icon, accessibilityLabel, style } = props;
   const { colors } = useTheme();
   const { fill, text } = VARIANTS[variant];
   return (
     <GluestackButton
       aria-label={accessibilityLabel ?? label}
       onPress={() => onPress()}
-      onPressIn={onPressIn}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
     >
       {icon && <Icon name={icon} color={text} />}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import { spacing } from '../../theme/metrics';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { spacing } from '@/theme/metrics';
+
 import { Button, type ButtonProps } from './Button';
 
 /** Buttons of equal width, stacked on a narrow screen. */

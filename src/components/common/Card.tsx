@@ -1,8 +1,9 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import { radius, sizes, spacing } from '../../theme/metrics';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import { radius, sizes, spacing } from '@/theme/metrics';
+
 import { Caption } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type TextStyle } from 'react-native';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import type { ColorName } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/metrics';
-import { getLabelVariants } from '../../theme/typography';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import type { ColorName } from '@/theme/colors';
+import { sizes, spacing } from '@/theme/metrics';
+import { getLabelVariants } from '@/theme/typography';
+
 import { AppText, Caption } from './AppText';
 
 export interface TableColumn {

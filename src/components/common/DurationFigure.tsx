@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
-import { formatDuration, splitDuration } from '../../utils/formatNumber';
+import { spacing } from '@/theme/metrics';
+import { formatDuration, splitDuration } from '@/utils/format/formatNumber';
+
 import { AppText, Caption } from './AppText';
 import { CardHeading } from './Card';
 import { Column, Row } from './Layout';

@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import type { ColorName } from '../../theme/colors';
-import { iconSizes } from '../../theme/metrics';
+import { useTheme } from '@/contexts/ThemeProvider';
+import type { ColorName } from '@/theme/colors';
+import { iconSizes } from '@/theme/metrics';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,8 +13,8 @@ interface IconProps {
   color?: ColorName;
 }
 
-export const Icon = memo(function Icon(props: IconProps): ReactElement {
+export function Icon(props: IconProps): ReactElement {
   const { name, size = 'md', color = 'textSecondary' } = props;
   const { colors } = useTheme();
   return <Ionicons name={name} size={iconSizes[size]} color={colors[color]} aria-hidden />;
-});
+}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import { radius, sizes } from '../../theme/metrics';
-import { TONE_COLORS, type Tone } from '../../theme/tones';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { radius, sizes } from '@/theme/metrics';
+import { TONE_COLORS, type Tone } from '@/theme/tones';
+
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {

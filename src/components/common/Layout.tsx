@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import { spacing } from '../../theme/metrics';
-import { mapValues } from '../../utils/mapValues';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { spacing } from '@/theme/metrics';
+import { mapValues } from '@/utils/common/mapValues';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import type { ColorName } from '../../theme/colors';
-import { sizes, spacing } from '../../theme/metrics';
-import type { TextVariant } from '../../theme/typography';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import type { ColorName } from '@/theme/colors';
+import { sizes, spacing } from '@/theme/metrics';
+import type { TextVariant } from '@/theme/typography';
+
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';

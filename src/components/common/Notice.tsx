@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import { radius, spacing } from '../../theme/metrics';
-import { TONE_COLORS, type Tone } from '../../theme/tones';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { radius, spacing } from '@/theme/metrics';
+import { TONE_COLORS, type Tone } from '@/theme/tones';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';

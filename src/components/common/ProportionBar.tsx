@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import { radius } from '../../theme/metrics';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { radius } from '@/theme/metrics';
 
 interface ProportionBarProps {
   percent: number;

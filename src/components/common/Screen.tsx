@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { sizes, spacing } from '../../theme/metrics';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { sizes, spacing } from '@/theme/metrics';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 

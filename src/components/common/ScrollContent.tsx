@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { useContentPadding } from '../../hooks/useContentPadding';
-import { spacing } from '../../theme/metrics';
+import { useContentPadding } from '@/hooks/common/useContentPadding';
+import { spacing } from '@/theme/metrics';
 
 interface ScrollContentProps extends ScrollViewProps {
   extraBottomPadding?: number;

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { spacing } from '@/theme/metrics';
+
 import { Caption } from './AppText';
 import { Column, Row } from './Layout';
 import { TextButton, type TextButtonProps } from './TextButton';

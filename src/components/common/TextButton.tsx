@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '../../theme/colors';
-import type { TextVariant } from '../../theme/typography';
+import type { ColorName } from '@/theme/colors';
+import type { TextVariant } from '@/theme/typography';
+
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { PRESSED_OPACITY, sizes } from '../../theme/metrics';
+import { PRESSED_OPACITY, sizes } from '@/theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

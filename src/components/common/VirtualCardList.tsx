@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useContentPadding } from '../../hooks/useContentPadding';
-import { spacing } from '../../theme/metrics';
+import { useContentPadding } from '@/hooks/common/useContentPadding';
+import { spacing } from '@/theme/metrics';
+
 import { CardSegment } from './Card';
 
 interface VirtualCardListProps<Item> extends Pick<

@@ -1,23 +1,23 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
-import { useClock } from '../../contexts/ClockProvider';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { LabeledOccurrence } from '../../types/aggregates';
-import { formatRecentTime } from '../../utils/formatDate';
-import { formatDuration, joinCaption } from '../../utils/formatNumber';
-import { AppText } from '../common/AppText';
-import { ColorDot } from '../common/ColorDot';
-import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
+import { AppText } from '@/components/common/AppText';
+import { ColorDot } from '@/components/common/ColorDot';
+import { IconButton } from '@/components/common/IconButton';
+import { ListRow } from '@/components/common/ListRow';
+import { useClock } from '@/contexts/ClockProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { LabeledOccurrence } from '@/types/aggregates';
+import { formatRecentTime } from '@/utils/format/formatDate';
+import { formatDuration, joinCaption } from '@/utils/format/formatNumber';
 
-/** The fields are separate props, so that a row is not re-rendered when a new one moves it down. */
-interface LatestOccurrenceRowProps extends LabeledOccurrence {
+interface LatestOccurrenceRowProps {
+  occurrence: LabeledOccurrence;
   onLogAgain: (occurrence: LabeledOccurrence) => void;
 }
 
-export const LatestOccurrenceRow = memo(function LatestOccurrenceRow({
+export function LatestOccurrenceRow({
+  occurrence,
   onLogAgain,
-  ...occurrence
 }: LatestOccurrenceRowProps): ReactElement {
   const navigation = useRootNavigation();
   const clock = useClock();
@@ -42,4 +42,4 @@ export const LatestOccurrenceRow = memo(function LatestOccurrenceRow({
       }
     />
   );
-});
+}

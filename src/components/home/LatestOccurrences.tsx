@@ -1,9 +1,10 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
-import type { LabeledOccurrence } from '../../types/aggregates';
-import { CardList } from '../common/Card';
-import { Section } from '../common/Section';
+import { CardList } from '@/components/common/Card';
+import { Section } from '@/components/common/Section';
+import { useRepeatTapGuard } from '@/hooks/common/useRepeatTapGuard';
+import type { LabeledOccurrence } from '@/types/aggregates';
+
 import { LatestOccurrenceRow } from './LatestOccurrenceRow';
 
 interface LatestOccurrencesProps {
@@ -15,25 +16,26 @@ export function LatestOccurrences({
   occurrences,
   onLogAgain,
 }: LatestOccurrencesProps): ReactElement {
-  // The rows hold still after a tap. Otherwise they shift, and a second tap logs another problem.
+  // The row order is frozen after a tap. Otherwise rows shift, and a second tap logs another problem.
   const [tapCount, setTapCount] = useState(0);
-  const isHeld = useRepeatTapGuard(tapCount) && tapCount > 0;
+  const isOrderFrozen = useRepeatTapGuard(tapCount) && tapCount > 0;
   const [rows, setRows] = useState(occurrences);
-  if (!isHeld && rows !== occurrences) setRows(occurrences);
+  if (!isOrderFrozen && rows !== occurrences) setRows(occurrences);
 
-  const handleLogAgain = useCallback(
-    (occurrence: LabeledOccurrence) => {
-      setTapCount((count) => count + 1);
-      onLogAgain(occurrence);
-    },
-    [onLogAgain],
-  );
+  function handleLogAgain(occurrence: LabeledOccurrence): void {
+    setTapCount((count) => count + 1);
+    onLogAgain(occurrence);
+  }
 
   return (
     <Section title="Latest">
       <CardList>
         {rows.map((occurrence) => (
-          <LatestOccurrenceRow key={occurrence.id} {...occurrence} onLogAgain={handleLogAgain} />
+          <LatestOccurrenceRow
+            key={occurrence.id}
+            occurrence={occurrence}
+            onLogAgain={handleLogAgain}
+          />
         ))}
       </CardList>
     </Section>

@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import { createOccurrenceFormQuery } from '../../hooks/formQueries';
-import { usePrefetch } from '../../hooks/useRepositoryQuery';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { radius, sizes, spacing } from '../../theme/metrics';
-import { Button } from '../common/Button';
+import { Button } from '@/components/common/Button';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { radius, sizes, spacing } from '@/theme/metrics';
 
 export function LogButton(): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const prefetch = usePrefetch();
   return (
     <Button
       label="Log"
       accessibilityLabel="Log event"
       icon="add"
-      onPressIn={() => prefetch(createOccurrenceFormQuery())}
       onPress={() => navigation.navigate('LogEvent')}
       style={styles.button}
     />

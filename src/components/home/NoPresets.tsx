@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { AppText, Caption } from '../common/AppText';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
-import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
-import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Layout';
+import { AppText, Caption } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { Column, Row } from '@/components/common/Layout';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 
 /** Once there are occurrences it is compact, to keep their "Log again" buttons on screen. */
 export function NoPresets({ isCompact }: { isCompact: boolean }): ReactElement {

@@ -1,11 +1,12 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { HomePreset } from '../../services/queries/home';
-import { spacing } from '../../theme/metrics';
-import { Section } from '../common/Section';
+import { Section } from '@/components/common/Section';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { HomePreset } from '@/services/queries/home';
+import { spacing } from '@/theme/metrics';
+
 import { PresetTile } from './PresetTile';
 
 interface PresetGridProps {
@@ -18,11 +19,10 @@ const CELL_PADDING = spacing.md / 2;
 export function PresetGrid({ presets, onLog }: PresetGridProps): ReactElement {
   const navigation = useRootNavigation();
   const { isNarrow } = useLayoutMode();
-  const openPrefilledForm = useCallback(
-    ({ problemId, minutes, severity, context }: HomePreset) =>
-      navigation.navigate('LogEvent', { template: { problemId, minutes, severity, context } }),
-    [navigation],
-  );
+
+  function openPrefilledForm({ problemId, minutes, severity, context }: HomePreset): void {
+    navigation.navigate('LogEvent', { template: { problemId, minutes, severity, context } });
+  }
 
   return (
     <Section

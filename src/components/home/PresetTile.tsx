@@ -1,16 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { createStylesHook } from '../../hooks/createStylesHook';
-import { useMotionDuration } from '../../hooks/useMotion';
-import type { HomePreset } from '../../services/queries/home';
-import { radius, spacing } from '../../theme/metrics';
-import { formatDuration, formatNumber } from '../../utils/formatNumber';
-import { AppText, Caption } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { ColorDot } from '../common/ColorDot';
-import { Row } from '../common/Layout';
+import { AppText, Caption } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { ColorDot } from '@/components/common/ColorDot';
+import { Row } from '@/components/common/Layout';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import { useMotionDuration } from '@/hooks/common/useMotion';
+import type { HomePreset } from '@/services/queries/home';
+import { radius, spacing } from '@/theme/metrics';
+import { formatDuration, formatNumber } from '@/utils/format/formatNumber';
 
 interface PresetTileProps {
   preset: HomePreset;
@@ -20,7 +20,7 @@ interface PresetTileProps {
 
 const PRESSED_SCALE = 0.97;
 
-export const PresetTile = memo(function PresetTile(props: PresetTileProps): ReactElement {
+export function PresetTile(props: PresetTileProps): ReactElement {
   const { preset, onLog, onPrefill } = props;
   const styles = useStyles();
   const transitionDuration = useMotionDuration();
@@ -68,7 +68,7 @@ export const PresetTile = memo(function PresetTile(props: PresetTileProps): Reac
       )}
     </Pressable>
   );
-});
+}
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   target: { flexGrow: 1 },

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useChangeProblemCategory } from '../../hooks/mutations';
-import type { Category, CategoryReference, Problem } from '../../types/model';
-import { createFieldSchema, findCategoryError } from '../../utils/forms/fieldSchemas';
-import { SheetForm } from '../common/SheetForm';
-import { Toggle } from '../common/Toggle';
-import { CategoryField } from '../log/CategoryField';
+import { CategoryField } from '@/components/forms/CategoryField';
+import { SheetForm } from '@/components/forms/SheetForm';
+import { Toggle } from '@/components/forms/Toggle';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useChangeProblemCategory } from '@/hooks/mutations';
+import type { Category, CategoryReference, Problem } from '@/types/model';
+import { createFieldSchema, findCategoryError } from '@/utils/forms/fieldSchemas';
 
 interface ChangeCategoryFormProps {
   problem: Problem;

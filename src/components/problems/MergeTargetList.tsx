@@ -1,19 +1,18 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { useMergeAction } from '../../hooks/useMergeAction';
-import type { ProblemSummary } from '../../types/aggregates';
-
-import { sortBySimilarity } from '../../utils/problemSelection';
-import { abbreviateText, createTextKey } from '../../utils/text';
-import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
-import { GoBackButton } from '../common/GoBackButton';
-import { Column } from '../common/Layout';
-import { ScrollContent } from '../common/ScrollContent';
-import { TextField } from '../common/TextField';
-import { VirtualCardList } from '../common/VirtualCardList';
-import { ProblemOption } from '../log/ProblemOption';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Column } from '@/components/common/Layout';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { VirtualCardList } from '@/components/common/VirtualCardList';
+import { ProblemOption } from '@/components/forms/ProblemOption';
+import { TextField } from '@/components/forms/TextField';
+import { EmptyState } from '@/components/states/EmptyState';
+import { GoBackButton } from '@/components/states/GoBackButton';
+import { useMergeAction } from '@/hooks/problems/useMergeAction';
+import type { ProblemSummary } from '@/types/aggregates';
+import { abbreviateText, createTextKey } from '@/utils/common/text';
+import { sortBySimilarity } from '@/utils/problems/problemSelection';
 
 interface MergeTargetListProps {
   source: ProblemSummary;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { useProblemActions } from '../../hooks/useProblemActions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { ProblemDetail } from '../../services/queries/problemDetail';
-import { formatNumber } from '../../utils/formatNumber';
-import { AfterFirstPaint } from '../common/AfterFirstPaint';
-import { Caption } from '../common/AppText';
-import type { ButtonProps } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
-import { Card, CardList } from '../common/Card';
-import { Section } from '../common/Section';
-import { CompareCard } from './CompareCard';
-import { OccurrenceRow } from './OccurrenceRow';
+import { Caption } from '@/components/common/AppText';
+import type { ButtonProps } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { Card, CardList } from '@/components/common/Card';
+import { Section } from '@/components/common/Section';
+import { CompareCard } from '@/components/comparison/CompareCard';
+import { OccurrenceRow } from '@/components/occurrences/OccurrenceRow';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useProblemActions } from '@/hooks/problems/useProblemActions';
+import type { ProblemDetail } from '@/services/queries/problemDetail';
+import { formatNumber } from '@/utils/format/formatNumber';
+
 import { ProblemOverview } from './ProblemOverview';
 import { SolutionHistory } from './SolutionHistory';
 
@@ -46,30 +46,28 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
     <>
       <ProblemOverview detail={detail} />
       <ButtonRow buttons={[logButton, statusButton]} />
-      <AfterFirstPaint>
-        <Section
-          title="Events"
-          action={problem.count > latestOccurrences.length ? showAllAction : undefined}
-        >
-          {latestOccurrences.length === 0 ? (
-            <Card>
-              <Caption isCentered>No events yet. Log one the next time it happens.</Caption>
-            </Card>
-          ) : (
-            <CardList>
-              {latestOccurrences.map((occurrence) => (
-                <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
-              ))}
-            </CardList>
-          )}
-        </Section>
-        {solutions[0] && (
-          <>
-            <SolutionHistory solutions={solutions} />
-            <CompareCard key={solutions[0].id} problemId={problem.id} />
-          </>
+      <Section
+        title="Events"
+        action={problem.count > latestOccurrences.length ? showAllAction : undefined}
+      >
+        {latestOccurrences.length === 0 ? (
+          <Card>
+            <Caption isCentered>No events yet. Log one the next time it happens.</Caption>
+          </Card>
+        ) : (
+          <CardList>
+            {latestOccurrences.map((occurrence) => (
+              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
+            ))}
+          </CardList>
         )}
-      </AfterFirstPaint>
+      </Section>
+      {solutions[0] && (
+        <>
+          <SolutionHistory solutions={solutions} />
+          <CompareCard key={solutions[0].id} problemId={problem.id} />
+        </>
+      )}
     </>
   );
 }

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RECENT_DAYS } from '../../constants/time';
-import { usePreference, useUpdatePreferences } from '../../contexts/PreferencesProvider';
-import { useLayoutMode } from '../../contexts/LayoutModeProvider';
-import { spacing } from '../../theme/metrics';
-import type { ProblemSummary } from '../../types/aggregates';
-import type { Category } from '../../types/model';
-import type { ProblemSort } from '../../types/preferences';
-import { formatCount, formatDuration, joinCaption } from '../../utils/formatNumber';
-import { sumTotals } from '../../utils/totals';
-import { Caption } from '../common/AppText';
-import { Chip } from '../common/Chip';
-import { Column, SplitRow } from '../common/Layout';
-import { SegmentedControl, type Segment } from '../common/SegmentedControl';
-import { TextField } from '../common/TextField';
-import { Toggle } from '../common/Toggle';
+import { Caption } from '@/components/common/AppText';
+import { Column, SplitRow } from '@/components/common/Layout';
+import { Chip } from '@/components/forms/Chip';
+import { SegmentedControl, type Segment } from '@/components/forms/SegmentedControl';
+import { TextField } from '@/components/forms/TextField';
+import { Toggle } from '@/components/forms/Toggle';
+import { RECENT_DAYS } from '@/constants/time';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { usePreferences } from '@/contexts/PreferencesProvider';
+import { spacing } from '@/theme/metrics';
+import type { ProblemSummary } from '@/types/aggregates';
+import type { Category } from '@/types/model';
+import type { ProblemSort } from '@/types/preferences';
+import { sumTotals } from '@/utils/common/totals';
+import { formatCount, formatDuration, joinCaption } from '@/utils/format/formatNumber';
 
 interface ProblemFiltersProps {
   visibleProblems: ProblemSummary[];
@@ -33,10 +33,8 @@ const SORT_SEGMENTS: Segment<ProblemSort>[] = [
 
 export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
   const { visibleProblems, searchText, onSearch, category, onClearCategory } = props;
-  const problemsSort = usePreference('problemsSort');
-  const showSolved = usePreference('showSolved');
+  const { problemsSort, showSolved, updatePreferences } = usePreferences();
   const { isNarrow } = useLayoutMode();
-  const updatePreferences = useUpdatePreferences();
   const summaryParts = [formatCount(visibleProblems.length, 'problem')];
   if (visibleProblems.length > 0)
     summaryParts.push(formatDuration(sumTotals(visibleProblems).minutes));

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { useProblemActions } from '../../hooks/useProblemActions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { ProblemDetail } from '../../services/queries/problemDetail';
-import { ActionMenu, type MenuAction } from '../common/ActionMenu';
-import { IconButton } from '../common/IconButton';
+import { IconButton } from '@/components/common/IconButton';
+import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { useProblemActions } from '@/hooks/problems/useProblemActions';
+import type { ProblemDetail } from '@/services/queries/problemDetail';
 
 export function ProblemMenu({ detail }: { detail: ProblemDetail }): ReactElement {
   const { navigate } = useRootNavigation();

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RECENT_DAYS } from '../../constants/time';
-import { useClock } from '../../contexts/ClockProvider';
-import type { ProblemDetail } from '../../services/queries/problemDetail';
-import { spacing } from '../../theme/metrics';
-import { formatDate } from '../../utils/formatDate';
-import { formatCount, formatDuration, formatNumber, joinCaption } from '../../utils/formatNumber';
-import { AppText, Caption } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { Card } from '../common/Card';
-import { ColorDot } from '../common/ColorDot';
-import { DurationFigure } from '../common/DurationFigure';
-import { Column, Row } from '../common/Layout';
-import { Notice } from '../common/Notice';
+import { AppText, Caption } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { ColorDot } from '@/components/common/ColorDot';
+import { DurationFigure } from '@/components/common/DurationFigure';
+import { Column, Row } from '@/components/common/Layout';
+import { Notice } from '@/components/common/Notice';
+import { RECENT_DAYS } from '@/constants/time';
+import { useClock } from '@/contexts/ClockProvider';
+import type { ProblemDetail } from '@/services/queries/problemDetail';
+import { spacing } from '@/theme/metrics';
+import { formatDate } from '@/utils/format/formatDate';
+import {
+  formatCount,
+  formatDuration,
+  formatNumber,
+  joinCaption,
+} from '@/utils/format/formatNumber';
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
   return (

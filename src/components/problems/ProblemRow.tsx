@@ -1,18 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { createProblemDetailQuery } from '../../hooks/queries';
-import { usePrefetch } from '../../hooks/useRepositoryQuery';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { spacing } from '../../theme/metrics';
-import type { ProblemSummary } from '../../types/aggregates';
-import { formatCount, formatDuration, formatNumber, joinCaption } from '../../utils/formatNumber';
-import { AppText, Caption } from '../common/AppText';
-import { Badge } from '../common/Badge';
-import { ColorDot } from '../common/ColorDot';
-import { Column, Row, SplitRow } from '../common/Layout';
-import { ProportionBar } from '../common/ProportionBar';
-import { Touchable } from '../common/Touchable';
+import { AppText, Caption } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { ColorDot } from '@/components/common/ColorDot';
+import { Column, Row, SplitRow } from '@/components/common/Layout';
+import { ProportionBar } from '@/components/common/ProportionBar';
+import { Touchable } from '@/components/common/Touchable';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import { spacing } from '@/theme/metrics';
+import type { ProblemSummary } from '@/types/aggregates';
+import {
+  formatCount,
+  formatDuration,
+  formatNumber,
+  joinCaption,
+} from '@/utils/format/formatNumber';
 
 interface ProblemRowProps {
   problem: ProblemSummary;
@@ -21,10 +24,9 @@ interface ProblemRowProps {
   percent: number;
 }
 
-export const ProblemRow = memo(function ProblemRow(props: ProblemRowProps): ReactElement {
+export function ProblemRow(props: ProblemRowProps): ReactElement {
   const { problem, rank, percent } = props;
   const navigation = useRootNavigation();
-  const prefetch = usePrefetch();
   const isSolved = problem.status === 'solved';
   const duration = formatDuration(problem.minutes);
   const counts = [
@@ -42,7 +44,6 @@ export const ProblemRow = memo(function ProblemRow(props: ProblemRowProps): Reac
   return (
     <Touchable
       aria-label={`${rank}. ${nameParts.filter(Boolean).join(', ')}`}
-      onPressIn={() => prefetch(createProblemDetailQuery(problem.id))}
       onPress={() => navigation.navigate('ProblemDetail', { problemId: problem.id })}
       style={styles.row}
     >
@@ -68,7 +69,7 @@ export const ProblemRow = memo(function ProblemRow(props: ProblemRowProps): Reac
       </Column>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useUpdatePreferences } from '../../contexts/PreferencesProvider';
-import type { ProblemListData } from '../../hooks/useProblemList';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { formatCount } from '../../utils/formatNumber';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/states/EmptyState';
+import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { ProblemListData } from '@/hooks/problems/useProblemList';
+import { formatCount } from '@/utils/format/formatNumber';
 
 interface ProblemsEmptyStateProps {
   data: ProblemListData;
@@ -14,7 +14,7 @@ interface ProblemsEmptyStateProps {
 
 export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): ReactElement {
   const navigation = useRootNavigation();
-  const updatePreferences = useUpdatePreferences();
+  const { updatePreferences } = usePreferences();
   const { hasProblems, isFiltered, hiddenSolvedCount } = data;
   const showSolvedButton = (
     <Button label="Show solved problems" onPress={() => updatePreferences({ showSolved: true })} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useRenameProblem } from '../../hooks/mutations';
-import type { Problem } from '../../types/model';
-import { createFieldSchema, findTitleError } from '../../utils/forms/fieldSchemas';
-import { ControlledTextField } from '../common/ControlledTextField';
-import { SheetForm } from '../common/SheetForm';
+import { ControlledTextField } from '@/components/forms/ControlledTextField';
+import { SheetForm } from '@/components/forms/SheetForm';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useRenameProblem } from '@/hooks/mutations';
+import type { Problem } from '@/types/model';
+import { createFieldSchema, findTitleError } from '@/utils/forms/fieldSchemas';
 
 const SCHEMA = z.object({ title: createFieldSchema(findTitleError) });
 

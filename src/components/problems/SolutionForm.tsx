@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useClock } from '../../contexts/ClockProvider';
-import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
-import { useSaveSolution } from '../../hooks/mutations';
-import { createSolutionFormSchema, type SolutionFormOptions } from '../../utils/forms/solutionForm';
-import { createInitialTimeChoice } from '../../utils/forms/timeChoice';
-import { ControlledTextField } from '../common/ControlledTextField';
-import { SheetForm } from '../common/SheetForm';
-import { TimeField } from '../log/TimeField';
+import { ControlledTextField } from '@/components/forms/ControlledTextField';
+import { SheetForm } from '@/components/forms/SheetForm';
+import { TimeField } from '@/components/forms/TimeField';
+import { useClock } from '@/contexts/ClockProvider';
+import { useValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { useSaveSolution } from '@/hooks/mutations';
+import { createSolutionFormSchema, type SolutionFormOptions } from '@/utils/forms/solutionForm';
+import { createInitialTimeChoice } from '@/utils/forms/timeChoice';
 
 interface SolutionFormProps extends SolutionFormOptions {
   problemId: string;

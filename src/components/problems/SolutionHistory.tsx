@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { useClock } from '../../contexts/ClockProvider';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import type { Solution } from '../../types/model';
-import { formatDate } from '../../utils/formatDate';
-import { joinCaption } from '../../utils/formatNumber';
-import { CardList } from '../common/Card';
-import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
-import { Section } from '../common/Section';
+import { CardList } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { useClock } from '@/contexts/ClockProvider';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { Solution } from '@/types/model';
+import { formatDate } from '@/utils/format/formatDate';
+import { joinCaption } from '@/utils/format/formatNumber';
 
 /** `solutions` is latest first. */
 export function SolutionHistory({ solutions }: { solutions: Solution[] }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { AppText, Caption } from '../common/AppText';
-import { Card, CardHeading } from '../common/Card';
-import { Column } from '../common/Layout';
+import { AppText, Caption } from '@/components/common/AppText';
+import { Card, CardHeading } from '@/components/common/Card';
+import { Column } from '@/components/common/Layout';
 
 const DEVICE_BACKUP_NOTE =
   Platform.OS === 'ios'

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useTheme } from '../../contexts/ThemeProvider';
-import { formatNumber } from '../../utils/formatNumber';
-import { Caption } from '../common/AppText';
-import type { IconName } from '../common/Icon';
-import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
+import { Caption } from '@/components/common/AppText';
+import type { IconName } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { useTheme } from '@/contexts/ThemeProvider';
+import { formatNumber } from '@/utils/format/formatNumber';
 
 interface SettingsRowProps {
   icon: IconName;

@@ -1,20 +1,20 @@
 import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { useOverlays } from '../../contexts/OverlayContext';
-import type { ProblemSummary } from '../../types/aggregates';
-import { describeTotals } from '../../utils/formatNumber';
+import { useOverlays } from '@/contexts/OverlayContext';
+import type { ProblemSummary } from '@/types/aggregates';
+import { abbreviateText } from '@/utils/common/text';
+import { describeTotals } from '@/utils/format/formatNumber';
 import {
   findChosenProblem,
   getEntryDefaults,
   type EntryDefaults,
   type EntryOptions,
   type EntryValues,
-} from '../../utils/forms/entryFields';
-import { getTitleIndex } from '../../utils/matching/titleIndex';
-import { findNearDuplicate } from '../../utils/matching/titleSearch';
-import { sortByRecency } from '../../utils/ranking';
-import { abbreviateText } from '../../utils/text';
+} from '@/utils/forms/entryFields';
+import { getTitleIndex } from '@/utils/matching/titleIndex';
+import { findNearDuplicate } from '@/utils/matching/titleSearch';
+import { sortByRecency } from '@/utils/problems/ranking';
 
 export interface EntryFields {
   control: UseFormReturn<EntryValues>['control'];

@@ -2,7 +2,7 @@ import { createContext, useEffect, useEffectEvent, useRef, useState, type RefObj
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ScrollView, View } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 /** The views of the fields that currently show an error. */
 export const InvalidFieldsContext = createContext<Set<View> | null>(null);

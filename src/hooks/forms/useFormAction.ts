@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 
-import { useRootNavigation } from '../useRootNavigation';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 
 /** True closes the form, false keeps it open, and a function navigates away from it. */
 export type FormOutcome = boolean | (() => void);

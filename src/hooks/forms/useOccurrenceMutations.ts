@@ -1,11 +1,11 @@
-import { useToast } from '../../contexts/ToastProvider';
-import { deleteOccurrence, editOccurrence, logOccurrence } from '../../services/occurrences';
-import { buildEntryInput, type EntryOptions } from '../../utils/forms/entryFields';
-import type { OccurrenceFormValues } from '../../utils/forms/occurrenceForm';
-import { createLogToast } from '../createLogToast';
-import { useConfirmedDelete } from '../useConfirmedDelete';
-import { useProblemPrompts } from '../useProblemPrompts';
-import { useWrite } from '../useWrite';
+import { useToast } from '@/contexts/ToastProvider';
+import { useWrite } from '@/hooks/common/useWrite';
+import { createLogToast } from '@/hooks/createLogToast';
+import { useProblemPrompts } from '@/hooks/problems/useProblemPrompts';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
+import { deleteOccurrence, editOccurrence, logOccurrence } from '@/services/occurrences';
+import { buildEntryInput, type EntryOptions } from '@/utils/forms/entryFields';
+import type { OccurrenceFormValues } from '@/utils/forms/occurrenceForm';
 
 /** Each function resolves to whether the change was saved. */
 interface OccurrenceMutations {

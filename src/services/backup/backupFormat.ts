@@ -1,4 +1,4 @@
-import type { Dataset, Timestamp } from '../../types/model';
+import type { Dataset, Timestamp } from '@/types/model';
 
 export const BACKUP_FORMAT = 'unsnag-backup';
 export const BACKUP_VERSION = 1;
@@ -8,7 +8,7 @@ export interface Backup {
   dataset: Dataset;
 }
 
-export type BackupFault =
+export type BackupRejection =
   | { kind: 'tooLarge' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' | 'newerVersion' }
   | { kind: 'invalidHeader'; reason: string }
   | { kind: 'invalidRecord'; table: keyof Dataset; index: number; reason: string };
@@ -16,7 +16,7 @@ export type BackupFault =
 export class BackupError extends Error {
   override readonly name = 'BackupError';
 
-  constructor(readonly fault: BackupFault) {
-    super(`backup rejected: ${JSON.stringify(fault)}`);
+  constructor(readonly rejection: BackupRejection) {
+    super(`backup rejected: ${JSON.stringify(rejection)}`);
   }
 }

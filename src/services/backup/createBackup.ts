@@ -1,8 +1,9 @@
 import moment from 'moment';
 
-import { MAX_BACKUP_BYTES } from '../../constants/limits';
-import { TABLE_NAMES } from '../../constants/tables';
-import type { DataContext } from '../../types/repository';
+import { MAX_BACKUP_BYTES } from '@/constants/limits';
+import { TABLE_NAMES } from '@/constants/tables';
+import type { DataContext } from '@/types/repository';
+
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './backupFormat';
 
 export interface BackupFile {

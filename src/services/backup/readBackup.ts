@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_BACKUP_BYTES } from '../../constants/limits';
-import type { Dataset } from '../../types/model';
-import type { PickedFile } from '../../types/services';
+import { MAX_BACKUP_BYTES } from '@/constants/limits';
+import type { Dataset } from '@/types/model';
+import type { PickedFile } from '@/types/services';
 import {
   categorySchema,
   occurrenceSchema,
@@ -12,7 +12,8 @@ import {
   solutionSchema,
   timestampSchema,
   ValidationError,
-} from '../../utils/recordSchemas';
+} from '@/utils/validation/recordSchemas';
+
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError, type Backup } from './backupFormat';
 import { validateRelations } from './validateRelations';
 

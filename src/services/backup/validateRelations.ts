@@ -1,6 +1,7 @@
-import type { Dataset } from '../../types/model';
-import { formatReceivedValue } from '../../utils/recordSchemas';
-import { createTextKey } from '../../utils/text';
+import type { Dataset } from '@/types/model';
+import { createTextKey } from '@/utils/common/text';
+import { formatReceivedValue } from '@/utils/validation/recordSchemas';
+
 import { BackupError } from './backupFormat';
 
 type TableRecord<Table extends keyof Dataset> = Dataset[Table][number];

@@ -3,8 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance } from 'react-native';
 
-import type { AppServices } from '../../types/services';
-import { openSqliteRepository } from '../sqlite/openSqliteRepository';
+import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
+import type { AppServices } from '@/types/services';
+
 import { backupFiles } from './backupFiles';
 import { playTapHaptic } from './haptics';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -16,6 +17,7 @@ export const phoneServices: AppServices = {
   preferenceStorage: AsyncStorage,
   backupFiles,
   DateTimePicker: NativeDateTimePicker,
+  textScale: 1,
   createId: randomUUID,
   playTapHaptic,
   applyNativeTheme: (theme) =>

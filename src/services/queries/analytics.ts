@@ -1,9 +1,9 @@
-import type { CategoryTotals, TimeRange, Totals } from '../../types/aggregates';
-import type { AnalyticsPeriod } from '../../types/preferences';
-import type { Reader } from '../../types/repository';
-import { compareText } from '../../utils/text';
-import { planBuckets, type BucketUnit } from '../../utils/timeRanges';
-import { sumTotals } from '../../utils/totals';
+import type { CategoryTotals, TimeRange, Totals } from '@/types/aggregates';
+import type { AnalyticsPeriod } from '@/types/preferences';
+import type { Reader } from '@/types/repository';
+import { compareText } from '@/utils/common/text';
+import { planBuckets, type BucketUnit } from '@/utils/common/timeRanges';
+import { sumTotals } from '@/utils/common/totals';
 
 export type TrendBucket = TimeRange & Totals;
 

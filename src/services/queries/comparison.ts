@@ -1,12 +1,12 @@
-import type { Timestamp } from '../../types/model';
-import type { Reader } from '../../types/repository';
+import type { Timestamp } from '@/types/model';
+import type { Reader } from '@/types/repository';
+import { addExactDays } from '@/utils/common/timeRanges';
 import {
   compareWindows,
   selectDefaultWindow,
   type Comparison,
   type WindowDays,
-} from '../../utils/comparison';
-import { addExactDays } from '../../utils/timeRanges';
+} from '@/utils/comparison/comparison';
 
 export interface ProblemComparison extends Comparison {
   /** The first occurrence, when it is later than the start of the before window. */

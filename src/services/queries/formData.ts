@@ -1,6 +1,7 @@
-import type { Reader } from '../../types/repository';
-import type { EntryOptions } from '../../utils/forms/entryFields';
-import { requireRecord } from '../guards';
+import { requireRecord } from '@/services/guards';
+import type { Reader } from '@/types/repository';
+import type { EntryOptions } from '@/utils/forms/entryFields';
+
 import { loadProblemSummaries } from './problemList';
 
 export async function loadEntryOptions(

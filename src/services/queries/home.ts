@@ -1,8 +1,8 @@
-import { LATEST_OCCURRENCE_COUNT } from '../../constants/logging';
-import type { LabeledOccurrence, LabeledPreset, Totals } from '../../types/aggregates';
-import type { Reader } from '../../types/repository';
-import { getLocalDayRange } from '../../utils/timeRanges';
-import { sumTotals } from '../../utils/totals';
+import { LATEST_OCCURRENCE_COUNT } from '@/constants/logging';
+import type { LabeledOccurrence, LabeledPreset, Totals } from '@/types/aggregates';
+import type { Reader } from '@/types/repository';
+import { getLocalDayRange } from '@/utils/common/timeRanges';
+import { sumTotals } from '@/utils/common/totals';
 
 export interface HomePreset extends LabeledPreset {
   /** Today's occurrences of the preset's problem. */

@@ -1,9 +1,9 @@
-import { LATEST_OCCURRENCE_COUNT } from '../../constants/logging';
-import type { ProblemSummary } from '../../types/aggregates';
-import type { Occurrence, Solution, Timestamp } from '../../types/model';
-import type { Reader } from '../../types/repository';
-import { addExactDays, getRecentSince } from '../../utils/timeRanges';
-import { estimateYearlyMinutes, PACE_WINDOW_DAYS } from '../../utils/yearlyPace';
+import { LATEST_OCCURRENCE_COUNT } from '@/constants/logging';
+import type { ProblemSummary } from '@/types/aggregates';
+import type { Occurrence, Solution, Timestamp } from '@/types/model';
+import type { Reader } from '@/types/repository';
+import { addExactDays, getRecentSince } from '@/utils/common/timeRanges';
+import { estimateYearlyMinutes, PACE_WINDOW_DAYS } from '@/utils/problems/yearlyPace';
 
 export interface ProblemDetail {
   problem: ProblemSummary;

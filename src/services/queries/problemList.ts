@@ -1,9 +1,9 @@
-import { RECENT_CONTEXT_COUNT } from '../../constants/logging';
-import type { ProblemSummary } from '../../types/aggregates';
-import type { Reader } from '../../types/repository';
-import { isStorableText } from '../../utils/fieldRules';
-import { createTextKey } from '../../utils/text';
-import { getRecentSince } from '../../utils/timeRanges';
+import { RECENT_CONTEXT_COUNT } from '@/constants/logging';
+import type { ProblemSummary } from '@/types/aggregates';
+import type { Reader } from '@/types/repository';
+import { createTextKey } from '@/utils/common/text';
+import { getRecentSince } from '@/utils/common/timeRanges';
+import { isStorableText } from '@/utils/validation/fieldRules';
 
 export interface ProblemFilter {
   searchText: string;

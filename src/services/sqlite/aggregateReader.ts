@@ -1,7 +1,8 @@
-import { TABLE_NAMES } from '../../constants/tables';
-import { DAY_MS } from '../../constants/time';
-import type { OccurrenceBounds } from '../../types/aggregates';
-import type { AggregateReader } from '../../types/repository';
+import { TABLE_NAMES } from '@/constants/tables';
+import { DAY_MS } from '@/constants/time';
+import type { OccurrenceBounds } from '@/types/aggregates';
+import type { AggregateReader } from '@/types/repository';
+
 import {
   CATEGORY_COLUMNS,
   CATEGORY_LABEL_COLUMNS,

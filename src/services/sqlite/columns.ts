@@ -1,4 +1,4 @@
-import { FALLBACK_CATEGORY_COLOR } from '../../constants/categoryColors';
+import { FALLBACK_CATEGORY_COLOR } from '@/constants/categoryColors';
 
 // Select lists that map rows to the model's field names.
 

@@ -1,4 +1,5 @@
-import { UnsupportedSchemaError } from '../errors';
+import { UnsupportedSchemaError } from '@/services/errors';
+
 import type { SqlConnection } from './connection';
 
 /** Entry N upgrades `user_version` N to N + 1. A released entry is never edited: append one. */

@@ -1,5 +1,6 @@
-import type { Repository } from '../../types/repository';
-import { createSerialQueue } from '../../utils/serialQueue';
+import type { Repository } from '@/types/repository';
+import { createSerialQueue } from '@/utils/common/serialQueue';
+
 import { createAggregateReader } from './aggregateReader';
 import { createConnection, type SqlConnection, type SqlDatabase } from './connection';
 import { migrateDatabase } from './migrations';

@@ -1,5 +1,6 @@
-import { TABLE_NAMES, type TableName } from '../../constants/tables';
-import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '../../constants/limits';
+import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
+import { TABLE_NAMES, type TableName } from '@/constants/tables';
+
 import type { SqlConnection } from './connection';
 
 function buildTextRule(column: string, { min, max }: Bounds): string {

@@ -1,6 +1,7 @@
-import type { TableName } from '../../constants/tables';
-import type { Dataset } from '../../types/model';
-import type { RecordReader } from '../../types/repository';
+import type { TableName } from '@/constants/tables';
+import type { Dataset } from '@/types/model';
+import type { RecordReader } from '@/types/repository';
+
 import {
   CATEGORY_COLOR,
   CATEGORY_COLUMNS,

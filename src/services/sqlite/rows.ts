@@ -1,5 +1,6 @@
-import type { Category, Occurrence, Preset, Problem, Solution } from '../../types/model';
-import { createTextKey } from '../../utils/text';
+import type { Category, Occurrence, Preset, Problem, Solution } from '@/types/model';
+import { createTextKey } from '@/utils/common/text';
+
 import type { SqlValue } from './connection';
 
 export type Row = { id: string } & Record<string, SqlValue>;

@@ -1,5 +1,6 @@
-import { TABLE_NAMES, type TableName } from '../../constants/tables';
-import type { Writer } from '../../types/repository';
+import { TABLE_NAMES, type TableName } from '@/constants/tables';
+import type { Writer } from '@/types/repository';
+
 import type { SqlConnection } from './connection';
 import {
   createCategoryRow,

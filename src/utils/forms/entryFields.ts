@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { TEXT_LENGTHS } from '../../constants/limits';
-import { DEFAULT_MINUTES, DEFAULT_SEVERITY } from '../../constants/logging';
-import type { ProblemSummary } from '../../types/aggregates';
-import type { Category, CategoryReference, Occurrence, ProblemReference } from '../../types/model';
-import type { OccurrenceTemplate } from '../../types/navigation';
-import { parseMinutes } from '../fieldRules';
-import { findProblemByTitle } from '../ranking';
+import { TEXT_LENGTHS } from '@/constants/limits';
+import { DEFAULT_MINUTES, DEFAULT_SEVERITY } from '@/constants/logging';
+import type { ProblemSummary } from '@/types/aggregates';
+import type { Category, CategoryReference, Occurrence, ProblemReference } from '@/types/model';
+import type { OccurrenceTemplate } from '@/types/navigation';
+import { findProblemByTitle } from '@/utils/problems/ranking';
+import { parseMinutes } from '@/utils/validation/fieldRules';
+
 import {
   createFieldSchema,
   createTextFieldSchema,

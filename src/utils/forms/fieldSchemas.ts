@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { MINUTES_RANGE, TEXT_LENGTHS, type Bounds } from '../../constants/limits';
-import type { CategoryReference } from '../../types/model';
-import { isLengthInRange, isStorableText, parseMinutes } from '../fieldRules';
-import { formatNumber } from '../formatNumber';
-import { countCodePoints } from '../text';
+import { MINUTES_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
+import type { CategoryReference } from '@/types/model';
+import { countCodePoints } from '@/utils/common/text';
+import { formatNumber } from '@/utils/format/formatNumber';
+import { isLengthInRange, isStorableText, parseMinutes } from '@/utils/validation/fieldRules';
 
 /** Returns the message to show under a field, or null when its value is valid. */
 export type FindError<Value> = (value: Value) => string | null;

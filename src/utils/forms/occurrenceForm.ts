@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { TEXT_LENGTHS } from '../../constants/limits';
+import { TEXT_LENGTHS } from '@/constants/limits';
+
 import {
   entryFieldsSchema,
   validateEntryCategory,

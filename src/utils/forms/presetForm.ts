@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 
-import { TEXT_LENGTHS } from '../../constants/limits';
-import type { ProblemSummary } from '../../types/aggregates';
-import { truncateText } from '../text';
+import { TEXT_LENGTHS } from '@/constants/limits';
+import type { ProblemSummary } from '@/types/aggregates';
+import { truncateText } from '@/utils/common/text';
+
 import {
   entryFieldsSchema,
   findChosenProblem,

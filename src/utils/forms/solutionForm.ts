@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { TEXT_LENGTHS } from '../../constants/limits';
-import type { Solution } from '../../types/model';
-import { formatDateTime, type DisplayClock } from '../formatDate';
-import { findViolatedBound, getSolvedAtBounds } from '../solutionOrder';
+import { TEXT_LENGTHS } from '@/constants/limits';
+import type { Solution } from '@/types/model';
+import { formatDateTime, type DisplayClock } from '@/utils/format/formatDate';
+import { findViolatedBound, getSolvedAtBounds } from '@/utils/problems/solutionOrder';
+
 import { createFieldSchema, createTextFieldSchema } from './fieldSchemas';
 import { findFutureTimeError, resolveTimeChoice, type TimeChoice } from './timeChoice';
 

@@ -1,8 +1,8 @@
 import moment from 'moment';
 
-import { HOUR_MS } from '../../constants/time';
-import type { Timestamp } from '../../types/model';
-import { isTooFarInFuture } from '../fieldRules';
+import { HOUR_MS } from '@/constants/time';
+import type { Timestamp } from '@/types/model';
+import { isTooFarInFuture } from '@/utils/validation/fieldRules';
 
 export type TimeShortcut = 'now' | 'hourAgo' | 'yesterday';
 

@@ -1,5 +1,6 @@
-import { TEXT_LENGTHS } from '../../constants/limits';
-import { isLengthInRange } from '../fieldRules';
+import { TEXT_LENGTHS } from '@/constants/limits';
+import { isLengthInRange } from '@/utils/validation/fieldRules';
+
 import {
   findTermHits,
   findWordPairHits,

@@ -1,6 +1,6 @@
 import { stem } from 'porter2';
 
-import { createTextKey } from '../text';
+import { createTextKey } from '@/utils/common/text';
 
 /** A word, or two adjacent words joined, so that "wi fi", "Wi-Fi" and "wifi" share a term. */
 export interface Term {

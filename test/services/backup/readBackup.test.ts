@@ -1,5 +1,6 @@
-import { describeBackupFault } from '../../../src/services/backup/describeBackupFault';
-import { readBackup } from '../../../src/services/backup/readBackup';
+import { describeBackupError } from '@/services/backup/describeBackupError';
+import { readBackup } from '@/services/backup/readBackup';
+
 import { createBackupDocument, createPickedFile } from '../../support/backupFile';
 import {
   createDataset,
@@ -22,7 +23,7 @@ function reverseKeys(_key, value) {
 }
 
 function readMessage(file) {
-  return readBackup(file).catch((error) => describeBackupFault(error.fault));
+  return readBackup(file).catch((error) => describeBackupError(error.rejection));
 }
 
 it.each([

@@ -1,12 +1,12 @@
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import * as fc from 'fast-check';
+import { TEXT_LENGTHS } from '@/constants/limits';
+import { createBackup } from '@/services/backup/createBackup';
+import { readBackup } from '@/services/backup/readBackup';
+import { deleteAllData, replaceDataset } from '@/services/dataset';
 
-import { TEXT_LENGTHS } from '../../../src/constants/limits';
-import { createBackup } from '../../../src/services/backup/createBackup';
-import { readBackup } from '../../../src/services/backup/readBackup';
-import { deleteAllData, replaceDataset } from '../../../src/services/dataset';
 import { createBackupDocument, createPickedFile } from '../../support/backupFile';
 import { openSqliteContext, readDataset } from '../../support/dataContext';
 import {

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { NativeDateTimePicker } from '../../../src/services/platform/NativeDateTimePicker';
+import { NativeDateTimePicker } from '@/services/platform/NativeDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { backupFiles } from '../../../src/services/platform/backupFiles';
+import { backupFiles } from '@/services/platform/backupFiles';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

@@ -1,7 +1,7 @@
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-import { playTapHaptic } from '../../../src/services/platform/haptics';
+import { playTapHaptic } from '@/services/platform/haptics';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { loadAnalytics } from '../../../src/services/queries/analytics';
-import { addExactDays } from '../../../src/utils/timeRanges';
-import { sumTotals } from '../../../src/utils/totals';
+import { loadAnalytics } from '@/services/queries/analytics';
+import { addExactDays } from '@/utils/common/timeRanges';
+import { sumTotals } from '@/utils/common/totals';
+
 import { openSqliteContext, runQuery } from '../../support/dataContext';
 import {
   createCategory,

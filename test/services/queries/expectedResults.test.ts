@@ -1,9 +1,10 @@
 import moment from 'moment';
 
-import { loadAnalytics } from '../../../src/services/queries/analytics';
-import { loadComparison } from '../../../src/services/queries/comparison';
-import { loadProblemSummaries } from '../../../src/services/queries/problemList';
-import { rankProblems } from '../../../src/utils/ranking';
+import { loadAnalytics } from '@/services/queries/analytics';
+import { loadComparison } from '@/services/queries/comparison';
+import { loadProblemSummaries } from '@/services/queries/problemList';
+import { rankProblems } from '@/utils/problems/ranking';
+
 import CASES from '../../fixtures/expectedResults.json';
 import { REPOSITORIES, runQuery } from '../../support/dataContext';
 import {

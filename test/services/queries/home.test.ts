@@ -1,4 +1,5 @@
-import { loadHome } from '../../../src/services/queries/home';
+import { loadHome } from '@/services/queries/home';
+
 import { REPOSITORIES, runQuery } from '../../support/dataContext';
 import { createDataset, createOccurrence, createPreset, getDaysAgo } from '../../support/factories';
 

@@ -1,5 +1,6 @@
-import { loadComparison } from '../../../src/services/queries/comparison';
-import { loadProblemDetail } from '../../../src/services/queries/problemDetail';
+import { loadComparison } from '@/services/queries/comparison';
+import { loadProblemDetail } from '@/services/queries/problemDetail';
+
 import { REPOSITORIES, runQuery } from '../../support/dataContext';
 import {
   createDataset,

@@ -2,8 +2,9 @@ import {
   filterProblemIds,
   loadProblemSummaries,
   loadRecentContexts,
-} from '../../../src/services/queries/problemList';
-import { rankProblems } from '../../../src/utils/ranking';
+} from '@/services/queries/problemList';
+import { rankProblems } from '@/utils/problems/ranking';
+
 import { REPOSITORIES, runQuery } from '../../support/dataContext';
 import {
   createDataset,

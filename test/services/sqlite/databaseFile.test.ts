@@ -1,12 +1,12 @@
+import Database from 'better-sqlite3';
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import Database from 'better-sqlite3';
+import { deleteAllData } from '@/services/dataset';
+import { UnsupportedSchemaError } from '@/services/errors';
+import { editOccurrence, logOccurrence } from '@/services/occurrences';
+import { SCHEMA_VERSION } from '@/services/sqlite/migrations';
 
-import { deleteAllData } from '../../../src/services/dataset';
-import { UnsupportedSchemaError } from '../../../src/services/errors';
-import { editOccurrence, logOccurrence } from '../../../src/services/occurrences';
-import { SCHEMA_VERSION } from '../../../src/services/sqlite/migrations';
 import BACKUP_V1 from '../../fixtures/backupV1.json';
 import { openDatabaseFile, openSqliteContext, readDataset } from '../../support/dataContext';
 import {

@@ -1,12 +1,13 @@
 import Database from 'better-sqlite3';
 
-import { createBackup } from '../../../src/services/backup/createBackup';
-import { readBackup } from '../../../src/services/backup/readBackup';
-import { deleteAllData, replaceDataset } from '../../../src/services/dataset';
-import { loadAnalytics } from '../../../src/services/queries/analytics';
-import { loadHome } from '../../../src/services/queries/home';
-import { loadProblemSummaries } from '../../../src/services/queries/problemList';
-import { sumTotals } from '../../../src/utils/totals';
+import { createBackup } from '@/services/backup/createBackup';
+import { readBackup } from '@/services/backup/readBackup';
+import { deleteAllData, replaceDataset } from '@/services/dataset';
+import { loadAnalytics } from '@/services/queries/analytics';
+import { loadHome } from '@/services/queries/home';
+import { loadProblemSummaries } from '@/services/queries/problemList';
+import { sumTotals } from '@/utils/common/totals';
+
 import { createPickedFile } from '../../support/backupFile';
 import {
   openDatabaseFile,

@@ -1,9 +1,10 @@
-import { logOccurrence } from '../../../src/services/occurrences';
-import { loadAnalytics } from '../../../src/services/queries/analytics';
-import { loadComparison } from '../../../src/services/queries/comparison';
-import { loadHome } from '../../../src/services/queries/home';
-import { loadProblemDetail } from '../../../src/services/queries/problemDetail';
-import { loadProblemSummaries } from '../../../src/services/queries/problemList';
+import { logOccurrence } from '@/services/occurrences';
+import { loadAnalytics } from '@/services/queries/analytics';
+import { loadComparison } from '@/services/queries/comparison';
+import { loadHome } from '@/services/queries/home';
+import { loadProblemDetail } from '@/services/queries/problemDetail';
+import { loadProblemSummaries } from '@/services/queries/problemList';
+
 import { openSqliteContext, runQuery } from '../../support/dataContext';
 import {
   createOccurrence,

@@ -1,21 +1,17 @@
-import { addCategory, deleteCategory, editCategory } from '../../../src/services/categories';
-import { deleteAllData, replaceDataset } from '../../../src/services/dataset';
-import { isDiskFullError } from '../../../src/services/errors';
-import {
-  deleteOccurrence,
-  editOccurrence,
-  logOccurrence,
-  undoLog,
-} from '../../../src/services/occurrences';
-import { addPreset, deletePreset, editPreset, reorderPresets } from '../../../src/services/presets';
+import { addCategory, deleteCategory, editCategory } from '@/services/categories';
+import { deleteAllData, replaceDataset } from '@/services/dataset';
+import { isDiskFullError } from '@/services/errors';
+import { deleteOccurrence, editOccurrence, logOccurrence, undoLog } from '@/services/occurrences';
+import { addPreset, deletePreset, editPreset, reorderPresets } from '@/services/presets';
 import {
   changeProblemCategory,
   deleteProblem,
   mergeProblems,
   renameProblem,
   reopenProblem,
-} from '../../../src/services/problems';
-import { editSolution, solveProblem } from '../../../src/services/solutions';
+} from '@/services/problems';
+import { editSolution, solveProblem } from '@/services/solutions';
+
 import { openSqliteContext, readDataset } from '../../support/dataContext';
 import {
   createDataset,

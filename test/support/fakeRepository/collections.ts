@@ -1,7 +1,7 @@
-import type { Totals } from '../../../src/types/aggregates';
-import type { Occurrence } from '../../../src/types/model';
-import type { OccurrenceCursor } from '../../../src/types/repository';
-import { compareText } from '../../../src/utils/text';
+import type { Totals } from '@/types/aggregates';
+import type { Occurrence } from '@/types/model';
+import type { OccurrenceCursor } from '@/types/repository';
+import { compareText } from '@/utils/common/text';
 
 export function sortById<Item extends { id: string }>(items: Item[]): Item[] {
   return [...items].sort((left, right) => compareText(left.id, right.id));

@@ -1,8 +1,9 @@
-import { DAY_MS } from '../../../src/constants/time';
-import type { ProblemSummary, TimeRange } from '../../../src/types/aggregates';
-import type { Dataset, Occurrence, Problem } from '../../../src/types/model';
-import type { AggregateReader } from '../../../src/types/repository';
-import { createTextKey } from '../../../src/utils/text';
+import { DAY_MS } from '@/constants/time';
+import type { ProblemSummary, TimeRange } from '@/types/aggregates';
+import type { Dataset, Occurrence, Problem } from '@/types/model';
+import type { AggregateReader } from '@/types/repository';
+import { createTextKey } from '@/utils/common/text';
+
 import {
   compareNewestFirst,
   getById,

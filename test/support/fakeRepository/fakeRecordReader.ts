@@ -1,6 +1,7 @@
-import type { Dataset, Occurrence } from '../../../src/types/model';
-import type { RecordReader } from '../../../src/types/repository';
-import { compareText, createTextKey } from '../../../src/utils/text';
+import type { Dataset, Occurrence } from '@/types/model';
+import type { RecordReader } from '@/types/repository';
+import { compareText, createTextKey } from '@/utils/common/text';
+
 import { compareNewestFirst, getById, sortById } from './collections';
 
 export function createFakeRecordReader(data: Dataset): RecordReader {

@@ -1,5 +1,5 @@
-import type { Dataset } from '../../../src/types/model';
-import type { Writer } from '../../../src/types/repository';
+import type { Dataset } from '@/types/model';
+import type { Writer } from '@/types/repository';
 import {
   categorySchema,
   occurrenceSchema,
@@ -7,7 +7,7 @@ import {
   presetSchema,
   problemSchema,
   solutionSchema,
-} from '../../../src/utils/recordSchemas';
+} from '@/utils/validation/recordSchemas';
 
 const PROBLEM_CHILD_TABLES = ['occurrences', 'solutions', 'presets'] as const;
 

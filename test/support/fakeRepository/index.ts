@@ -1,7 +1,8 @@
-import { validateRelations } from '../../../src/services/backup/validateRelations';
-import type { Dataset } from '../../../src/types/model';
-import type { Repository, Transaction } from '../../../src/types/repository';
-import { createSerialQueue } from '../../../src/utils/serialQueue';
+import { validateRelations } from '@/services/backup/validateRelations';
+import type { Dataset } from '@/types/model';
+import type { Repository, Transaction } from '@/types/repository';
+import { createSerialQueue } from '@/utils/common/serialQueue';
+
 import { createFakeAggregateReader } from './fakeAggregateReader';
 import { createFakeRecordReader } from './fakeRecordReader';
 import { createEmptyDataset, createFakeWriter } from './fakeWriter';

@@ -1,5 +1,5 @@
-import { formatDateTime } from '../../../src/utils/formatDate';
-import { combineDateAndTime, createShortcutChoice } from '../../../src/utils/forms/timeChoice';
+import { formatDateTime } from '@/utils/format/formatDate';
+import { combineDateAndTime, createShortcutChoice } from '@/utils/forms/timeChoice';
 
 const DAY_AFTER_CHANGE = new Date('2026-03-29T19:15:00.000Z');
 

@@ -1,8 +1,9 @@
+import { createTextKey } from '@/utils/common/text';
+import { createTitleIndex } from '@/utils/matching/titleIndex';
+import { findNearDuplicate, searchTitles } from '@/utils/matching/titleSearch';
+
 import { createDatasetBuilder } from '../../../dev/data/datasetBuilder';
 import { generateTitles } from '../../../dev/data/generatedTitles';
-import { createTitleIndex } from '../../../src/utils/matching/titleIndex';
-import { findNearDuplicate, searchTitles } from '../../../src/utils/matching/titleSearch';
-import { createTextKey } from '../../../src/utils/text';
 import TITLE_PAIRS from '../../fixtures/titlePairs.json';
 import { NOW } from '../../support/factories';
 

@@ -1,0 +1,14 @@
+import type { ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, TOAST_CLEARANCE } from '@/theme/metrics';
+
+/** The content padding of a screen's scroll view or list, clear of the toast and the home bar. */
+export function useContentPadding(extraBottom = 0): ViewStyle {
+  const insets = useSafeAreaInsets();
+  return {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: insets.bottom + TOAST_CLEARANCE + extraBottom,
+  };
+}

@@ -1,0 +1,39 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+
+import { useDataContext } from '@/contexts/DataProvider';
+import type { Reader } from '@/types/repository';
+
+/** The part of a query's result that decides between its loading, error and data states. */
+export interface QueryState<Data> {
+  data: Data | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
+interface RepositoryQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryFn'> {
+  loadData: (reader: Reader, now: Date) => Promise<Data>;
+}
+
+/** Refetches after any write while its screen has focus, and otherwise when it regains focus. */
+export function useRepositoryQuery<Data>({
+  loadData,
+  ...options
+}: RepositoryQuery<Data>): UseQueryResult<Data> {
+  const { repository, getNow } = useDataContext();
+  return useQuery({
+    subscribed: useIsFocused(),
+    ...options,
+    queryFn: ({ signal }) =>
+      repository.read((reader) => {
+        // A burst of taps or keystrokes supersedes reads while they are still queued.
+        if (signal.aborted) throw new Error('query was cancelled before its read started');
+        return loadData(reader, getNow());
+      }),
+  });
+}
+
+/** Reads once for each opening of a form, whose initial values must not change while it is open. */
+export function useFormQuery<Data>(query: RepositoryQuery<Data>): UseQueryResult<Data> {
+  return useRepositoryQuery({ ...query, subscribed: true, staleTime: 'static', gcTime: 0 });
+}

@@ -1,0 +1,25 @@
+import { createTextKey, truncateText } from '@/utils/common/text';
+
+it.each([
+  ['École', 'ÉCOLE'],
+  ['École', 'E\u0301cole'],
+  ['Straße', 'STRASSE'],
+  ['STRAẞE', 'strasse'],
+  ['ТеКсТ', 'текст'],
+  ['ΟΔΟΣ', 'οδοσ'],
+  ['ﾌﾟﾘﾝﾀｰ', 'プリンター'],
+  [' Late \t\u3000train\u00A0', 'late train'],
+])('gives %j and %j the same key', (left, right) => {
+  expect(createTextKey(left)).toBe(createTextKey(right));
+});
+
+it.each([
+  ['cafe', 'café'],
+  ['ılık', 'ilik'],
+])('gives %j and %j different keys', (left, right) => {
+  expect(createTextKey(left)).not.toBe(createTextKey(right));
+});
+
+it('truncates by code point', () => {
+  expect(truncateText('😀😀😀😀', 3)).toBe('😀😀…');
+});
