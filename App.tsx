@@ -10,6 +10,7 @@ import { DataProvider } from '@/contexts/DataProvider';
 import { LayoutModeProvider } from '@/contexts/LayoutModeProvider';
 import { PreferencesProvider } from '@/contexts/PreferencesProvider';
 import { ServicesContext } from '@/contexts/ServicesContext';
+import { TapGuardProvider } from '@/contexts/TapGuardProvider';
 import { ThemeProvider } from '@/contexts/ThemeProvider';
 import { ToastProvider } from '@/contexts/ToastProvider';
 import { useStartup } from '@/hooks/common/useStartup';
@@ -45,7 +46,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
               <PreferencesProvider initialPreferences={preferences}>
                 <ThemeProvider>
                   <LayoutModeProvider>
-                    <ErrorBoundary>{content}</ErrorBoundary>
+                    <TapGuardProvider>
+                      <ErrorBoundary>{content}</ErrorBoundary>
+                    </TapGuardProvider>
                   </LayoutModeProvider>
                 </ThemeProvider>
               </PreferencesProvider>

@@ -20,6 +20,7 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   width: 24px !important;
   height: 24px !important;
   margin-inline-start: 2px !important;
+  transform: none !important;
   background-color: white !important;
   box-shadow: none !important;
 }

@@ -18,6 +18,7 @@ export interface DatasetBuilder {
     fields?: Partial<Solution>,
   ): void;
   addPreset(problem: Problem, minutes: number, fields?: Partial<Preset>): void;
+  addAlias(problem: Problem, title: string): void;
 }
 
 const LEHMER_MODULUS = 2_147_483_647;
@@ -31,6 +32,8 @@ export function createDatasetBuilder(now: Date, seed = 1): DatasetBuilder {
     occurrences: [],
     solutions: [],
     presets: [],
+    aliases: [],
+    distinctions: [],
   };
   const createdAt = addExactDays(now, -CREATED_DAYS_AGO);
   let randomState = seed;
@@ -101,6 +104,10 @@ export function createDatasetBuilder(now: Date, seed = 1): DatasetBuilder {
         ...fields,
       });
       problem.status = fields?.reopenedAt ? 'open' : 'solved';
+    },
+
+    addAlias(problem, title) {
+      dataset.aliases.push({ id: createId(), problemId: problem.id, title });
     },
 
     addPreset({ id: problemId, title }, minutes, fields) {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '@/contexts/ThemeProvider';
 import { radius, sizes, spacing } from '@/theme/metrics';
-import type { DateTimePickerProps } from '@/types/services';
+import type { DateTimePickerProps } from '@/types/dateTimePicker';
 
 const INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';
 

@@ -1,4 +1,4 @@
-import type { BackupFiles, PickedFile } from '@/types/services';
+import type { BackupFiles, PickedFile } from '@/types/backupFiles';
 
 let downloadUrl: string | null = null;
 

@@ -1,6 +1,24 @@
 import { test, type Page } from '@playwright/test';
 
-import { STATES } from './states';
+import { ANALYTICS_STATES } from './states/analytics';
+import { BACKUP_STATES } from './states/backup';
+import { DETAIL_STATES } from './states/detail';
+import { FORMS_STATES } from './states/forms';
+import { HISTORY_STATES } from './states/history';
+import { HOME_STATES } from './states/home';
+import { MERGE_STATES } from './states/merge';
+import { SETTINGS_STATES } from './states/settings';
+
+const STATES = [
+  ...HOME_STATES,
+  ...FORMS_STATES,
+  ...ANALYTICS_STATES,
+  ...DETAIL_STATES,
+  ...HISTORY_STATES,
+  ...MERGE_STATES,
+  ...SETTINGS_STATES,
+  ...BACKUP_STATES,
+];
 
 const VARIANTS = [
   { name: '390', viewport: { width: 390, height: 844 }, fontScale: 1 },

@@ -9,3 +9,6 @@ export const LATEST_OCCURRENCE_COUNT = 5;
 export const RECENT_PROBLEM_COUNT = 6;
 export const RECENT_CONTEXT_COUNT = 3;
 export const SUGGESTION_COUNT = 5;
+
+/** Offered while there is no category. They are created only when saved. */
+export const STARTER_CATEGORY_NAMES = ['Work', 'Home', 'Travel'];

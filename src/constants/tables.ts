@@ -1,10 +1,12 @@
-/** Parents before children: the order for inserting and validating, reversed for deleting. */
-export const TABLE_NAMES = [
-  'categories',
-  'problems',
-  'occurrences',
-  'solutions',
-  'presets',
-] as const;
+import type { TableName } from '@/types/model';
 
-export type TableName = (typeof TABLE_NAMES)[number];
+/** Parents before children: the order for inserting and validating, reversed for deleting. */
+export const TABLE_NAMES = Object.keys({
+  categories: true,
+  problems: true,
+  occurrences: true,
+  solutions: true,
+  presets: true,
+  aliases: true,
+  distinctions: true,
+} satisfies Record<TableName, true>) as TableName[];

@@ -6,3 +6,5 @@ export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 /** Taps closer together than this are taken as aimed at the same control. */
 export const REPEAT_TAP_MS = 500;
 export const RECENT_DAYS = 14;
+/** How long the log form offers the time of a back-dated occurrence again. */
+export const CATCH_UP_MS = 15 * MINUTE_MS;

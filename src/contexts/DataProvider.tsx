@@ -2,7 +2,7 @@ import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-qu
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 
 import { MINUTE_MS } from '@/constants/time';
-import { reportError } from '@/services/reportError';
+import { reportHandledError } from '@/services/reportHandledError';
 import type { DataContext, Repository } from '@/types/repository';
 
 import { useServices } from './ServicesContext';
@@ -18,7 +18,7 @@ const Context = createContext<DataContext | null>(null);
 function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({
-      onError: (error, { queryKey }) => reportError(`query ${queryKey[0]}`, error),
+      onError: (error, { queryKey }) => reportHandledError(`query ${queryKey[0]}`, error),
     }),
     defaultOptions: {
       queries: {

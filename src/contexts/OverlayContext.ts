@@ -5,12 +5,21 @@ import { useRequiredContext } from './useRequiredContext';
 export interface DialogChoice<Value> {
   value: Value;
   label: string;
-  variant: 'primary' | 'secondary' | 'danger';
+  variant: 'primary' | 'secondary' | 'danger' | 'plain';
+}
+
+/** An answer that names a record. Options scroll with the message, and choices stay in view. */
+export interface DialogOption<Value> {
+  value: Value;
+  label: string;
+  caption: string;
+  dotColor: string;
 }
 
 export interface DialogRequest<Value> {
   title: string;
   message?: string;
+  options?: DialogOption<Value>[];
   choices: DialogChoice<Value>[];
   /** Defaults to "Cancel". Null leaves only the backdrop and the back button to dismiss. */
   cancelLabel?: string | null;

@@ -1,7 +1,7 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 
 import { savePreferences } from '@/services/preferences';
-import { reportError } from '@/services/reportError';
+import { reportHandledError } from '@/services/reportHandledError';
 import type { Preferences } from '@/types/preferences';
 
 import { useServices } from './ServicesContext';
@@ -31,7 +31,7 @@ export function PreferencesProvider({
     const nextPreferences = { ...preferences, ...changes };
     setPreferences(nextPreferences);
     savePreferences(preferenceStorage, nextPreferences).catch((error) => {
-      reportError('savePreferences', error);
+      reportHandledError('savePreferences', error);
       showToast({
         tone: 'error',
         title: 'Couldn’t save this setting',

@@ -2,7 +2,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -12,7 +11,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useRequiredContext } from './useRequiredContext';
 
 export interface Toast {
-  tone?: 'success' | 'error';
+  tone?: 'success' | 'error' | 'progress';
   title: string;
   detail?: string;
   action?: { label: string; onPress: () => void };
@@ -21,9 +20,13 @@ export interface Toast {
 interface ToastActions {
   /** Replaces the current toast and restarts the timeout. */
   showToast: (toast: Toast) => void;
+  /** Shows a progress toast in place of the current one while `write` is slow to settle. */
+  showProgressWhile: <Result>(write: Promise<Result>) => Promise<Result>;
 }
 
 const TOAST_TIMEOUT_MS = 5000;
+const PROGRESS_DELAY_MS = 300;
+const PROGRESS_TOAST: Toast = { tone: 'progress', title: 'Saving…' };
 
 // Separate contexts, so that showing a toast re-renders only the component that draws it.
 const ActionsContext = createContext<ToastActions | null>(null);
@@ -31,7 +34,15 @@ const CurrentToastContext = createContext<Toast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const actions = useMemo(() => ({ showToast: setToast }), []);
+  const [isWriteSlow, setIsWriteSlow] = useState(false);
+
+  function showProgressWhile<Result>(write: Promise<Result>): Promise<Result> {
+    const timer = setTimeout(() => setIsWriteSlow(true), PROGRESS_DELAY_MS);
+    return write.finally(() => {
+      clearTimeout(timer);
+      setIsWriteSlow(false);
+    });
+  }
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -41,8 +52,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, [toast]);
 
   return (
-    <ActionsContext value={actions}>
-      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    <ActionsContext value={{ showToast: setToast, showProgressWhile }}>
+      <CurrentToastContext value={isWriteSlow ? PROGRESS_TOAST : toast}>
+        {children}
+      </CurrentToastContext>
     </ActionsContext>
   );
 }

@@ -13,12 +13,12 @@ import { CategoryFormScreen } from '@/screens/CategoryFormScreen';
 import { ChangeCategoryScreen } from '@/screens/ChangeCategoryScreen';
 import { DeleteAllDataScreen } from '@/screens/DeleteAllDataScreen';
 import { DeleteCategoryScreen } from '@/screens/DeleteCategoryScreen';
-import { LogEventScreen } from '@/screens/LogEventScreen';
-import { MergeProblemScreen } from '@/screens/MergeProblemScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { MergeScreen } from '@/screens/MergeScreen';
+import { OccurrenceFormScreen } from '@/screens/OccurrenceFormScreen';
 import { PresetFormScreen } from '@/screens/PresetFormScreen';
 import { PresetsScreen } from '@/screens/PresetsScreen';
 import { ProblemDetailScreen } from '@/screens/ProblemDetailScreen';
-import { ProblemOccurrencesScreen } from '@/screens/ProblemOccurrencesScreen';
 import { RenameProblemScreen } from '@/screens/RenameProblemScreen';
 import { SolveScreen } from '@/screens/SolveScreen';
 import type { Theme } from '@/theme/colors';
@@ -56,13 +56,13 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ProblemDetail" component={ProblemDetailScreen} />
-        <Stack.Screen name="ProblemOccurrences" component={ProblemOccurrencesScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Presets" component={PresetsScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Group screenOptions={{ presentation: 'modal' }}>
-          <Stack.Screen name="LogEvent" component={LogEventScreen} />
+          <Stack.Screen name="OccurrenceForm" component={OccurrenceFormScreen} />
           <Stack.Screen name="PresetForm" component={PresetFormScreen} />
-          <Stack.Screen name="MergeProblem" component={MergeProblemScreen} />
+          <Stack.Screen name="Merge" component={MergeScreen} />
         </Stack.Group>
         <Stack.Group
           screenOptions={{

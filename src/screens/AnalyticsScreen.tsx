@@ -49,7 +49,7 @@ function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElem
           onPress={() => updatePreferences({ analyticsPeriod: 'all' })}
         />
       ) : (
-        <Button label="Log an event" onPress={() => navigation.navigate('LogEvent')} />
+        <Button label="Log an event" onPress={() => navigation.navigate('OccurrenceForm')} />
       )}
     </EmptyState>
   );

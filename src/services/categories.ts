@@ -1,6 +1,7 @@
 import type { Category, CategoryReference } from '@/types/model';
 import type { DataContext } from '@/types/repository';
-import { categorySchema, parseRecord, ValidationError } from '@/utils/validation/recordSchemas';
+import { parseInput } from '@/utils/validation/parseInput';
+import { ValidationError } from '@/utils/validation/recordSchemas';
 
 import { requireById } from './guards';
 import { insertCategory, resolveCategoryId } from './references';
@@ -17,9 +18,9 @@ export function editCategory(
   id: string,
   input: CategoryInput,
 ): Promise<void> {
-  return context.repository.write(async (transaction) => {
+  return runWrite(context, async ({ transaction }) => {
     const stored = requireById(await transaction.listCategories(), 'category', id);
-    await transaction.updateCategory(parseRecord(categorySchema, { ...stored, ...input }));
+    await transaction.updateRecord('categories', parseInput('categories', { ...stored, ...input }));
   });
 }
 
@@ -37,6 +38,6 @@ export function deleteCategory(
       }
       await scope.transaction.reassignCategory(id, replacementId);
     }
-    await scope.transaction.deleteCategory(id);
+    await scope.transaction.deleteRecord('categories', id);
   });
 }

@@ -1,3 +1,4 @@
+import { TABLE_NAMES } from '@/constants/tables';
 import type { Dataset } from '@/types/model';
 import type { DataContext } from '@/types/repository';
 
@@ -17,17 +18,16 @@ export function replaceDataset(
   dataset: Dataset,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const { categories, problems, occurrences, solutions, presets } = dataset;
+  const { occurrences } = dataset;
   return context.repository.write((transaction) =>
     transaction.runBulkChange(async () => {
       await transaction.deleteDataset();
-      await transaction.insertCategories(categories);
-      await transaction.insertProblems(problems);
-      await transaction.insertSolutions(solutions);
-      await transaction.insertPresets(presets);
+      for (const table of TABLE_NAMES) {
+        if (table !== 'occurrences') await transaction.insertRecords(table, dataset[table]);
+      }
       for (let start = 0; start < occurrences.length; start += INSERT_BATCH_SIZE) {
         const end = Math.min(start + INSERT_BATCH_SIZE, occurrences.length);
-        await transaction.insertOccurrences(occurrences.slice(start, end));
+        await transaction.insertRecords('occurrences', occurrences.slice(start, end));
         onProgress?.(end / occurrences.length);
       }
     }),

@@ -7,17 +7,15 @@ import type {
   Timestamp,
 } from '@/types/model';
 import type { DataContext } from '@/types/repository';
-import { occurrenceSchema, parseRecord } from '@/utils/validation/recordSchemas';
+import { parseInput } from '@/utils/validation/parseInput';
 
 import { ProblemSolvedError } from './errors';
 import { assertNotInFuture, requireRecord } from './guards';
 import {
-  applyMerge,
+  applyRename,
   applyReopen,
-  findTitleConflict,
+  deleteProblemIfUnused,
   listActiveSolutions,
-  revertReopen,
-  type ReopenSnapshot,
 } from './problemTransitions';
 import { resolveCategoryId, resolveProblem } from './references';
 import { runWrite, type WriteScope } from './writeScope';
@@ -38,15 +36,14 @@ export interface OccurrenceInput extends Pick<
   solvedAction?: SolvedAction;
 }
 
-interface TargetProblem {
-  problem: Problem;
-  reopenSnapshot?: ReopenSnapshot;
-  /** A merge cannot be reverted, so `undoLog` would remove only the occurrence. */
-  isMerged?: boolean;
+export interface OccurrenceEdit extends OccurrenceInput {
+  /** A corrected title for the problem. */
+  problemTitle?: string;
 }
 
-export interface LogResult extends TargetProblem {
+export interface LogResult {
   occurrence: Occurrence;
+  problem: Problem;
   problemTotals: Totals;
 }
 
@@ -54,20 +51,11 @@ async function applySolvedAction(
   scope: WriteScope,
   problem: Problem,
   action: SolvedAction | undefined,
-): Promise<TargetProblem> {
-  const { transaction } = scope;
-  if (problem.status === 'open' || action === 'keepSolved') return { problem };
-  if (action === undefined) {
-    const [solution] = await listActiveSolutions(transaction, problem.id);
-    throw new ProblemSolvedError(problem, solution ?? null);
-  }
-  const conflict = action === 'reopenOrMerge' && (await findTitleConflict(transaction, problem));
-  if (conflict) {
-    await applyMerge(scope, problem, conflict);
-    return { problem: conflict, isMerged: true };
-  }
-  const reopenSnapshot = await applyReopen(scope, problem);
-  return { problem: { ...problem, status: 'open', updatedAt: scope.timestamp }, reopenSnapshot };
+): Promise<Problem> {
+  if (problem.status === 'open' || action === 'keepSolved') return problem;
+  if (action) return applyReopen(scope, problem, action === 'reopenOrMerge');
+  const [solution] = await listActiveSolutions(scope.transaction, problem.id);
+  throw new ProblemSolvedError(problem, solution ?? null);
 }
 
 async function buildOccurrence(
@@ -76,7 +64,7 @@ async function buildOccurrence(
   problem: Problem,
   identity: Pick<Occurrence, 'id' | 'createdAt'>,
 ): Promise<Occurrence> {
-  return parseRecord(occurrenceSchema, {
+  return parseInput('occurrences', {
     id: identity.id,
     problemId: problem.id,
     categoryId: await resolveCategoryId(scope, input.category ?? { id: problem.categoryId }),
@@ -92,42 +80,55 @@ async function buildOccurrence(
 export function logOccurrence(context: DataContext, input: OccurrenceInput): Promise<LogResult> {
   return runWrite(context, async (scope) => {
     const { transaction } = scope;
-    const problem = await resolveProblem(scope, input.problem, input.category);
-    const target = await applySolvedAction(scope, problem, input.solvedAction);
+    const chosenProblem = await resolveProblem(scope, input.problem, input.category);
+    const problem = await applySolvedAction(scope, chosenProblem, input.solvedAction);
     const identity = { id: scope.createId(), createdAt: scope.timestamp };
-    const occurrence = await buildOccurrence(scope, input, target.problem, identity);
+    const occurrence = await buildOccurrence(scope, input, problem, identity);
     assertNotInFuture('occurredAt', occurrence.occurredAt, scope.now);
-    await transaction.insertOccurrences([occurrence]);
-    const problemTotals = await transaction.sumProblem(target.problem.id);
-    return { ...target, occurrence, problemTotals };
+    await transaction.insertRecords('occurrences', [occurrence]);
+    return { occurrence, problem, problemTotals: await transaction.sumProblem(problem.id) };
   });
 }
 
-export function undoLog(context: DataContext, result: LogResult): Promise<void> {
-  return runWrite(context, async (scope) => {
-    await scope.transaction.deleteOccurrence(result.occurrence.id);
-    if (result.reopenSnapshot) await revertReopen(scope, result.reopenSnapshot);
-  });
+/** A problem with a single occurrence follows that occurrence into another category. */
+async function followOnlyOccurrence(
+  { transaction, timestamp }: WriteScope,
+  problem: Problem,
+  categoryId: string,
+): Promise<void> {
+  if ((await transaction.countProblemRecords(problem.id)).occurrences !== 1) return;
+  await transaction.updateRecord('problems', { ...problem, categoryId, updatedAt: timestamp });
 }
 
 export function editOccurrence(
   context: DataContext,
   id: string,
-  input: OccurrenceInput,
+  input: OccurrenceEdit,
 ): Promise<void> {
   return runWrite(context, async (scope) => {
     const stored = requireRecord(await scope.transaction.findOccurrence(id), 'occurrence', id);
-    const problem = await resolveProblem(scope, input.problem, input.category);
-    const solvedAction = problem.id === stored.problemId ? 'keepSolved' : input.solvedAction;
-    const target = await applySolvedAction(scope, problem, solvedAction);
-    const occurrence = await buildOccurrence(scope, input, target.problem, stored);
+    let problem = await resolveProblem(scope, input.problem, input.category);
+    const isMoved = problem.id !== stored.problemId;
+    if (isMoved) problem = await applySolvedAction(scope, problem, input.solvedAction);
+    if (input.problemTitle) problem = await applyRename(scope, problem, input.problemTitle, false);
+
+    const occurrence = await buildOccurrence(scope, input, problem, stored);
     if (occurrence.occurredAt !== stored.occurredAt) {
       assertNotInFuture('occurredAt', occurrence.occurredAt, scope.now);
     }
-    await scope.transaction.updateOccurrence(occurrence);
+    await scope.transaction.updateRecord('occurrences', occurrence);
+
+    if (isMoved) await deleteProblemIfUnused(scope, stored.problemId);
+    else if (occurrence.categoryId !== stored.categoryId) {
+      await followOnlyOccurrence(scope, problem, occurrence.categoryId);
+    }
   });
 }
 
 export function deleteOccurrence(context: DataContext, id: string): Promise<void> {
-  return context.repository.write((transaction) => transaction.deleteOccurrence(id));
+  return runWrite(context, async (scope) => {
+    const stored = requireRecord(await scope.transaction.findOccurrence(id), 'occurrence', id);
+    await scope.transaction.deleteRecord('occurrences', id);
+    await deleteProblemIfUnused(scope, stored.problemId);
+  });
 }

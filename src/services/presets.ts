@@ -1,8 +1,10 @@
 import type { CategoryReference, Preset, ProblemReference } from '@/types/model';
 import type { DataContext } from '@/types/repository';
-import { parseRecord, presetSchema, ValidationError } from '@/utils/validation/recordSchemas';
+import { parseInput } from '@/utils/validation/parseInput';
+import { ValidationError } from '@/utils/validation/recordSchemas';
 
 import { requireById } from './guards';
+import { deleteProblemIfUnused } from './problemTransitions';
 import { resolveProblem } from './references';
 import { runWrite, type WriteScope } from './writeScope';
 
@@ -18,7 +20,7 @@ async function buildPreset(
   { id, sortOrder }: Pick<Preset, 'id' | 'sortOrder'>,
 ): Promise<Preset> {
   const { id: problemId } = await resolveProblem(scope, problem, category);
-  return parseRecord(presetSchema, { ...fields, id, problemId, sortOrder });
+  return parseInput('presets', { ...fields, id, problemId, sortOrder });
 }
 
 export function addPreset(context: DataContext, input: PresetInput): Promise<void> {
@@ -26,27 +28,33 @@ export function addPreset(context: DataContext, input: PresetInput): Promise<voi
     const lastPreset = (await scope.transaction.listPresets()).at(-1);
     const sortOrder = lastPreset ? lastPreset.sortOrder + 1 : 0;
     const preset = await buildPreset(scope, input, { id: scope.createId(), sortOrder });
-    await scope.transaction.insertPresets([preset]);
+    await scope.transaction.insertRecords('presets', [preset]);
   });
 }
 
 export function editPreset(context: DataContext, id: string, input: PresetInput): Promise<void> {
   return runWrite(context, async (scope) => {
     const stored = requireById(await scope.transaction.listPresets(), 'preset', id);
-    await scope.transaction.updatePreset(await buildPreset(scope, input, stored));
+    await scope.transaction.updateRecord('presets', await buildPreset(scope, input, stored));
+    await deleteProblemIfUnused(scope, stored.problemId);
   });
 }
 
 export function reorderPresets(context: DataContext, orderedIds: string[]): Promise<void> {
-  return context.repository.write(async (transaction) => {
+  return runWrite(context, async ({ transaction }) => {
     for (const preset of await transaction.listPresets()) {
       const sortOrder = orderedIds.indexOf(preset.id);
       if (sortOrder < 0) throw new ValidationError(`orderedIds must include preset ${preset.id}`);
-      if (sortOrder !== preset.sortOrder) await transaction.updatePreset({ ...preset, sortOrder });
+      if (sortOrder !== preset.sortOrder)
+        await transaction.updateRecord('presets', { ...preset, sortOrder });
     }
   });
 }
 
 export function deletePreset(context: DataContext, id: string): Promise<void> {
-  return context.repository.write((transaction) => transaction.deletePreset(id));
+  return runWrite(context, async (scope) => {
+    const stored = requireById(await scope.transaction.listPresets(), 'preset', id);
+    await scope.transaction.deleteRecord('presets', id);
+    await deleteProblemIfUnused(scope, stored.problemId);
+  });
 }

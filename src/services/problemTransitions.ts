@@ -1,26 +1,12 @@
 import type { Problem, Solution } from '@/types/model';
 import type { Reader } from '@/types/repository';
+import { createPresetLabel } from '@/utils/presets/presetLabel';
+import { listDistinctIds } from '@/utils/problems/distinctions';
+import { parseInput } from '@/utils/validation/parseInput';
 
 import { TitleConflictError } from './errors';
-import { findProblemToJoin } from './references';
+import { assignAlias, deleteAliasByTitle, findTitleOwner, insertDistinctions } from './grouping';
 import type { WriteScope } from './writeScope';
-
-/** The state of a problem before it was reopened. */
-export interface ReopenSnapshot {
-  problem: Problem;
-  solutionIds: string[];
-}
-
-/** Returns the open problem, other than `problem`, that has the same title key. */
-export async function findTitleConflict(reader: Reader, problem: Problem): Promise<Problem | null> {
-  const other = await findProblemToJoin(reader, problem.title);
-  return other?.status === 'open' && other.id !== problem.id ? other : null;
-}
-
-export async function assertTitleAvailable(reader: Reader, problem: Problem): Promise<void> {
-  const conflict = await findTitleConflict(reader, problem);
-  if (conflict) throw new TitleConflictError(problem, conflict);
-}
 
 /** Latest first. There can be several after two solved problems were merged. */
 export async function listActiveSolutions(reader: Reader, problemId: string): Promise<Solution[]> {
@@ -28,31 +14,12 @@ export async function listActiveSolutions(reader: Reader, problemId: string): Pr
   return solutions.filter((solution) => solution.reopenedAt === null);
 }
 
-async function endActiveSolutions(scope: WriteScope, problemId: string): Promise<string[]> {
-  const solutions = await listActiveSolutions(scope.transaction, problemId);
-  for (const solution of solutions) {
-    await scope.transaction.updateSolution({ ...solution, reopenedAt: scope.timestamp });
-  }
-  return solutions.map((solution) => solution.id);
-}
-
-export async function applyReopen(scope: WriteScope, problem: Problem): Promise<ReopenSnapshot> {
-  const { transaction, timestamp } = scope;
-  await assertTitleAvailable(transaction, problem);
-  await transaction.updateProblem({ ...problem, status: 'open', updatedAt: timestamp });
-  return { problem, solutionIds: await endActiveSolutions(scope, problem.id) };
-}
-
-/** Does nothing when the problem has been deleted, merged or solved again in the meantime. */
-export async function revertReopen(scope: WriteScope, snapshot: ReopenSnapshot): Promise<void> {
-  const { transaction } = scope;
-  const problem = await transaction.findProblem(snapshot.problem.id);
-  if (problem?.status !== 'open') return;
-  const { updatedAt } = snapshot.problem;
-  await transaction.updateProblem({ ...problem, status: 'solved', updatedAt });
-  for (const solution of await transaction.listSolutions(problem.id)) {
-    if (!snapshot.solutionIds.includes(solution.id)) continue;
-    await transaction.updateSolution({ ...solution, reopenedAt: null });
+async function endActiveSolutions(
+  { transaction, timestamp }: WriteScope,
+  problemId: string,
+): Promise<void> {
+  for (const solution of await listActiveSolutions(transaction, problemId)) {
+    await transaction.updateRecord('solutions', { ...solution, reopenedAt: timestamp });
   }
 }
 
@@ -62,8 +29,81 @@ export async function applyMerge(
   target: Problem,
 ): Promise<void> {
   const { transaction, timestamp } = scope;
+  const distinctIds = listDistinctIds(await transaction.listDistinctions(), source.id);
   if (target.status === 'open') await endActiveSolutions(scope, source.id);
   await transaction.reassignProblem(source.id, target.id);
-  await transaction.deleteProblem(source.id);
-  await transaction.updateProblem({ ...target, updatedAt: timestamp });
+  await transaction.deleteRecord('problems', source.id);
+  await transaction.updateRecord('problems', { ...target, updatedAt: timestamp });
+  await assignAlias(scope, target.id, source.title);
+  await insertDistinctions(scope, target.id, distinctIds);
+}
+
+/**
+ * Returns null when no other open problem has `title`. Otherwise merges `problem` into that one and
+ * returns it or, without `canMerge`, throws a `TitleConflictError`.
+ */
+async function resolveTitleConflict(
+  scope: WriteScope,
+  problem: Problem,
+  title: string,
+  canMerge: boolean,
+): Promise<Problem | null> {
+  const owner = await findTitleOwner(scope.transaction, title);
+  if (owner?.status !== 'open' || owner.id === problem.id) return null;
+  if (!canMerge) throw new TitleConflictError(problem, owner);
+  await applyMerge(scope, problem, owner);
+  return owner;
+}
+
+/** Returns the reopened problem, or the one that it was merged into. */
+export async function applyReopen(
+  scope: WriteScope,
+  stored: Problem,
+  canMerge: boolean,
+): Promise<Problem> {
+  const mergeTarget = await resolveTitleConflict(scope, stored, stored.title, canMerge);
+  if (mergeTarget) return mergeTarget;
+  const problem: Problem = { ...stored, status: 'open', updatedAt: scope.timestamp };
+  await scope.transaction.updateRecord('problems', problem);
+  await endActiveSolutions(scope, problem.id);
+  return problem;
+}
+
+/** Returns the renamed problem, or the one that it was merged into. */
+export async function applyRename(
+  scope: WriteScope,
+  stored: Problem,
+  title: string,
+  canMerge: boolean,
+): Promise<Problem> {
+  const { transaction, timestamp } = scope;
+  const problem = parseInput('problems', { ...stored, title, updatedAt: timestamp });
+  const mergeTarget =
+    stored.status === 'open' &&
+    (await resolveTitleConflict(scope, stored, problem.title, canMerge));
+  if (mergeTarget) return mergeTarget;
+
+  await transaction.updateRecord('problems', problem);
+  await deleteAliasByTitle(scope, problem.title);
+  await assignAlias(scope, problem.id, stored.title);
+  for (const preset of await transaction.listPresets()) {
+    if (preset.problemId !== problem.id || preset.label !== createPresetLabel(stored.title))
+      continue;
+    await transaction.updateRecord('presets', {
+      ...preset,
+      label: createPresetLabel(problem.title),
+    });
+  }
+  return problem;
+}
+
+/** Deletes a problem that has no occurrence, solution or preset left. Returns whether it did. */
+export async function deleteProblemIfUnused(
+  { transaction }: WriteScope,
+  id: string,
+): Promise<boolean> {
+  const counts = await transaction.countProblemRecords(id);
+  const isUnused = Object.values(counts).every((count) => count === 0);
+  if (isUnused) await transaction.deleteRecord('problems', id);
+  return isUnused;
 }

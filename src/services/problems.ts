@@ -1,19 +1,23 @@
-import type { CategoryReference } from '@/types/model';
+import type { CategoryReference, Problem } from '@/types/model';
 import type { DataContext } from '@/types/repository';
-import { parseRecord, problemSchema, ValidationError } from '@/utils/validation/recordSchemas';
+import { ValidationError } from '@/utils/validation/recordSchemas';
 
+import { insertDistinctions } from './grouping';
 import { requireProblem } from './guards';
-import { applyMerge, applyReopen, assertTitleAvailable } from './problemTransitions';
+import { applyMerge, applyRename, applyReopen } from './problemTransitions';
 import { resolveCategoryId } from './references';
 import { runWrite } from './writeScope';
 
-export function renameProblem(context: DataContext, id: string, title: string): Promise<void> {
-  return runWrite(context, async ({ transaction, timestamp }) => {
-    const stored = await requireProblem(transaction, id);
-    const problem = parseRecord(problemSchema, { ...stored, title, updatedAt: timestamp });
-    if (problem.status === 'open') await assertTitleAvailable(transaction, problem);
-    await transaction.updateProblem(problem);
-  });
+/** Returns the problem or, with `canMerge`, the open problem that already had `title`. */
+export function renameProblem(
+  context: DataContext,
+  id: string,
+  title: string,
+  canMerge = false,
+): Promise<Problem> {
+  return runWrite(context, async (scope) =>
+    applyRename(scope, await requireProblem(scope.transaction, id), title, canMerge),
+  );
 }
 
 export interface CategoryChange {
@@ -30,34 +34,46 @@ export function changeProblemCategory(
     const { transaction, timestamp } = scope;
     const problem = await requireProblem(transaction, id);
     const categoryId = await resolveCategoryId(scope, change.category);
-    await transaction.updateProblem({ ...problem, categoryId, updatedAt: timestamp });
+    await transaction.updateRecord('problems', { ...problem, categoryId, updatedAt: timestamp });
     if (change.includePastOccurrences) await transaction.setOccurrenceCategories(id, categoryId);
   });
 }
 
-/** Does nothing when the problem is already open. */
-export function reopenProblem(context: DataContext, id: string): Promise<void> {
+/** Returns the problem or, with `canMerge`, the open problem that has taken its title. */
+export function reopenProblem(
+  context: DataContext,
+  id: string,
+  canMerge = false,
+): Promise<Problem> {
   return runWrite(context, async (scope) => {
     const problem = await requireProblem(scope.transaction, id);
-    if (problem.status === 'solved') await applyReopen(scope, problem);
+    return problem.status === 'solved' ? applyReopen(scope, problem, canMerge) : problem;
   });
+}
+
+export interface MergeInput {
+  targetId: string;
+  sourceIds: string[];
+  /** Problems that were proposed with these and that the user left out. */
+  distinctIds?: string[];
 }
 
 export function mergeProblems(
   context: DataContext,
-  sourceId: string,
-  targetId: string,
+  { targetId, sourceIds, distinctIds = [] }: MergeInput,
 ): Promise<void> {
   return runWrite(context, async (scope) => {
-    if (sourceId === targetId) {
-      throw new ValidationError(`targetId must differ from sourceId, received ${targetId}`);
+    if (sourceIds.includes(targetId)) {
+      throw new ValidationError(`sourceIds must not include targetId ${targetId}`);
     }
-    const source = await requireProblem(scope.transaction, sourceId);
     const target = await requireProblem(scope.transaction, targetId);
-    await applyMerge(scope, source, target);
+    for (const sourceId of sourceIds) {
+      await applyMerge(scope, await requireProblem(scope.transaction, sourceId), target);
+    }
+    await insertDistinctions(scope, targetId, distinctIds);
   });
 }
 
 export function deleteProblem(context: DataContext, id: string): Promise<void> {
-  return context.repository.write((transaction) => transaction.deleteProblem(id));
+  return runWrite(context, ({ transaction }) => transaction.deleteRecord('problems', id));
 }

@@ -1,15 +1,16 @@
 import type { Category, CategoryReference, Problem, ProblemReference } from '@/types/model';
-import type { Reader } from '@/types/repository';
 import { getNextCategoryColor } from '@/utils/categories/categoryColor';
-import { createTextKey, findByName } from '@/utils/common/text';
-import { findProblemByTitle } from '@/utils/problems/ranking';
-import {
-  categorySchema,
-  parseRecord,
-  problemSchema,
-  ValidationError,
-} from '@/utils/validation/recordSchemas';
+import { findByName, trimInput } from '@/utils/common/text';
+import { parseInput } from '@/utils/validation/parseInput';
+import { ValidationError } from '@/utils/validation/recordSchemas';
 
+import {
+  assignAlias,
+  deleteAliasByTitle,
+  findAliasOwner,
+  findTitleOwner,
+  insertDistinctions,
+} from './grouping';
 import { requireProblem } from './guards';
 import type { WriteScope } from './writeScope';
 
@@ -17,8 +18,8 @@ export async function insertCategory(
   { transaction, createId, timestamp }: WriteScope,
   fields: Pick<Category, 'name' | 'color'>,
 ): Promise<Category> {
-  const category = parseRecord(categorySchema, { ...fields, id: createId(), createdAt: timestamp });
-  await transaction.insertCategories([category]);
+  const category = parseInput('categories', { ...fields, id: createId(), createdAt: timestamp });
+  await transaction.insertRecords('categories', [category]);
   return category;
 }
 
@@ -35,17 +36,22 @@ export async function resolveCategoryId(
   return category.id;
 }
 
-/** Returns the problem that `title` joins: the open one, else the one solved last. */
-export async function findProblemToJoin(reader: Reader, title: string): Promise<Problem | null> {
-  const titleKey = createTextKey(title);
-  const candidates = [];
-  for (const id of await reader.listProblemIdsByTitleKey(titleKey)) {
-    const problem = await requireProblem(reader, id);
-    const [solution] = await reader.listSolutions(id);
-    const lastSolvedAt = solution?.solvedAt ?? null;
-    candidates.push({ problem, titleKey, status: problem.status, lastSolvedAt });
-  }
-  return findProblemByTitle(candidates, title)?.problem ?? null;
+async function insertProblem(
+  scope: WriteScope,
+  title: string,
+  category: CategoryReference,
+): Promise<Problem> {
+  const problem = parseInput('problems', {
+    id: scope.createId(),
+    title,
+    categoryId: await resolveCategoryId(scope, category),
+    status: 'open',
+    createdAt: scope.timestamp,
+    updatedAt: scope.timestamp,
+  });
+  await scope.transaction.insertRecords('problems', [problem]);
+  await deleteAliasByTitle(scope, title);
+  return problem;
 }
 
 /** Returns the referenced problem, which is created in `category` when its title is new. */
@@ -54,20 +60,22 @@ export async function resolveProblem(
   reference: ProblemReference,
   category: CategoryReference | undefined,
 ): Promise<Problem> {
-  const { transaction, createId, timestamp } = scope;
-  if ('id' in reference) return requireProblem(transaction, reference.id);
-  const existingProblem = await findProblemToJoin(transaction, reference.title);
-  if (existingProblem) return existingProblem;
+  const { transaction } = scope;
+  if ('id' in reference) {
+    const problem = await requireProblem(transaction, reference.id);
+    if (reference.alias) await assignAlias(scope, problem.id, reference.alias);
+    return problem;
+  }
+
+  const title = trimInput(reference.title);
+  const { distinctFromIds } = reference;
+  const owner =
+    (await findTitleOwner(transaction, title)) ??
+    (distinctFromIds ? null : await findAliasOwner(transaction, title));
+  if (owner) return owner;
 
   if (!category) throw new ValidationError('category is required when title is new');
-  const problem = parseRecord(problemSchema, {
-    id: createId(),
-    title: reference.title,
-    categoryId: await resolveCategoryId(scope, category),
-    status: 'open',
-    createdAt: timestamp,
-    updatedAt: timestamp,
-  });
-  await transaction.insertProblems([problem]);
+  const problem = await insertProblem(scope, title, category);
+  if (distinctFromIds) await insertDistinctions(scope, problem.id, distinctFromIds);
   return problem;
 }

@@ -14,7 +14,9 @@ export function runWrite<Result>(
   task: (scope: WriteScope) => Promise<Result>,
 ): Promise<Result> {
   const now = context.getNow();
-  return context.repository.write((transaction) =>
-    task({ transaction, now, timestamp: now.toISOString(), createId: context.createId }),
+  return context.repository.write(
+    (transaction) =>
+      task({ transaction, now, timestamp: now.toISOString(), createId: context.createId }),
+    context.undoId,
   );
 }

@@ -1,4 +1,12 @@
-import type { Category, Occurrence, Preset, Problem, Timestamp } from './model';
+import type {
+  Alias,
+  Category,
+  Occurrence,
+  Preset,
+  Problem,
+  ProblemStatus,
+  Timestamp,
+} from './model';
 
 export interface Totals {
   count: number;
@@ -10,14 +18,23 @@ export interface CategoryLabel {
   categoryColor: string;
 }
 
-export interface ProblemSummary extends Problem, CategoryLabel, Totals {
+/** What the problem field needs of every problem. Unlike totals, it takes no scan of occurrences. */
+export interface ProblemOption extends Pick<Problem, 'id' | 'title' | 'categoryId' | 'status'> {
   titleKey: string;
-  recentCount: number;
+  categoryColor: string;
   /** The four `last` fields are null when the problem has no occurrence or no solution. */
   lastOccurredAt: Timestamp | null;
   lastMinutes: number | null;
   lastSeverity: number | null;
   lastSolvedAt: Timestamp | null;
+}
+
+export interface ProblemSummary extends Problem, ProblemOption, CategoryLabel, Totals {
+  recentCount: number;
+}
+
+export interface KeyedAlias extends Alias {
+  titleKey: string;
 }
 
 export interface LabeledOccurrence extends Occurrence {
@@ -27,6 +44,7 @@ export interface LabeledOccurrence extends Occurrence {
 
 export interface LabeledPreset extends Preset {
   problemTitle: string;
+  problemStatus: ProblemStatus;
   categoryColor: string;
 }
 

@@ -50,6 +50,20 @@ export interface Preset {
   sortOrder: number;
 }
 
+/** Another wording of a problem's title. */
+export interface Alias {
+  id: string;
+  problemId: string;
+  title: string;
+}
+
+/** Two problems that the user has called different. `problemId` sorts before `otherProblemId`. */
+export interface Distinction {
+  id: string;
+  problemId: string;
+  otherProblemId: string;
+}
+
 /** Every record of the data model, by table. */
 export interface Dataset {
   categories: Category[];
@@ -57,12 +71,28 @@ export interface Dataset {
   occurrences: Occurrence[];
   solutions: Solution[];
   presets: Preset[];
+  aliases: Alias[];
+  distinctions: Distinction[];
 }
 
-export type RecordCounts = Record<keyof Dataset, number>;
+export type TableName = keyof Dataset;
+export type TableRecord<Table extends TableName> = Dataset[Table][number];
+export type RecordCounts = Record<TableName, number>;
 
 /** An existing category, or a name that selects or creates one. */
 export type CategoryReference = { id: string } | { name: string };
 
-/** An existing problem, or a title that joins or creates one. */
-export type ProblemReference = { id: string } | { title: string };
+/** An existing problem. `alias` is the text that the user typed and then assigned to it. */
+interface ProblemIdReference {
+  id: string;
+  alias?: string;
+}
+
+/** A title that joins the problem with that title or alias, and otherwise creates one. */
+interface ProblemTitleReference {
+  title: string;
+  /** Set when the user called the title new: an equal alias is then removed instead of joined. */
+  distinctFromIds?: string[];
+}
+
+export type ProblemReference = ProblemIdReference | ProblemTitleReference;

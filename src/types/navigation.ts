@@ -1,14 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Preset } from './model';
+import type { Preset, Timestamp } from './model';
+import type { AnalyticsPeriod } from './preferences';
 
 /** The values that a preset or an earlier occurrence contributes to a new occurrence. */
 export type OccurrenceTemplate = Pick<Preset, 'problemId' | 'minutes' | 'severity' | 'context'>;
 
 export type TabParamList = {
   Log: undefined;
-  Problems: { categoryId?: string } | undefined;
+  /** Both are set by a tap on an Analytics bar. */
+  Problems: { categoryId?: string; period?: AnalyticsPeriod } | undefined;
   Analytics: undefined;
   Settings: undefined;
 };
@@ -16,12 +18,14 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ProblemDetail: { problemId: string };
-  ProblemOccurrences: { problemId: string };
+  /** `day` is any instant of the local day to start at. */
+  History: { problemId?: string; day?: Timestamp } | undefined;
   Presets: undefined;
   Categories: undefined;
-  LogEvent: { occurrenceId?: string; template?: Partial<OccurrenceTemplate> } | undefined;
+  OccurrenceForm: { occurrenceId?: string; template?: Partial<OccurrenceTemplate> } | undefined;
   PresetForm: { presetId?: string; problemId?: string } | undefined;
-  MergeProblem: { problemId: string };
+  /** One problem from its menu, or a group of look-alikes. */
+  Merge: { problemId: string } | { lookAlikeIds: string[] };
   Solve: { problemId: string; solutionId?: string };
   RenameProblem: { problemId: string };
   ChangeCategory: { problemId: string };

@@ -57,11 +57,11 @@ describe.each(REPOSITORIES)('editOccurrence on %s', (_name, openContext) => {
 });
 
 describe.each(REPOSITORIES)('deleteOccurrence on %s', (_name, openContext) => {
-  it('keeps the problem after its last occurrence', async () => {
+  it('deletes the problem with its last record', async () => {
     const context = await openContext(
       createDataset({ occurrences: [createOccurrence({ id: 'only' })] }),
     );
     await deleteOccurrence(context, 'only');
-    expect(await readDataset(context)).toEqual(createDataset());
+    expect(await readDataset(context)).toEqual(createDataset({ problems: [] }));
   });
 });

@@ -86,7 +86,7 @@ describe.each(REPOSITORIES)('problem use cases on %s', (_name, openContext) => {
 
   describe('mergeProblems', () => {
     it('moves occurrences, solutions and presets to the target', async () => {
-      await mergeProblems(context, 'printer', 'train');
+      await mergeProblems(context, { targetId: 'train', sourceIds: ['printer'] });
       const { occurrences, solutions, presets } = await readDataset(context);
       expect([...occurrences, ...solutions, ...presets].map(({ problemId }) => problemId)).toEqual(
         Array(6).fill('train'),
@@ -94,14 +94,14 @@ describe.each(REPOSITORIES)('problem use cases on %s', (_name, openContext) => {
     });
 
     it('keeps only the target, with its title, category and status', async () => {
-      await mergeProblems(context, 'train', 'printer');
+      await mergeProblems(context, { targetId: 'printer', sourceIds: ['train'] });
       expect((await readDataset(context)).problems).toMatchObject([
         { title: 'Printer jam', categoryId: 'office', status: 'solved' },
       ]);
     });
 
     it('keeps the categories of the occurrences', async () => {
-      await mergeProblems(context, 'printer', 'train');
+      await mergeProblems(context, { targetId: 'train', sourceIds: ['printer'] });
       expect((await readDataset(context)).occurrences.map(({ categoryId }) => categoryId)).toEqual([
         'office',
         'commute',
@@ -109,12 +109,12 @@ describe.each(REPOSITORIES)('problem use cases on %s', (_name, openContext) => {
     });
 
     it('sets reopenedAt on a solution that moves to an open target', async () => {
-      await mergeProblems(context, 'printer', 'train');
+      await mergeProblems(context, { targetId: 'train', sourceIds: ['printer'] });
       expect((await readDataset(context)).solutions[0].reopenedAt).toBe(NOW.toISOString());
     });
 
     it.each(['printer', 'missing'])('changes nothing when the target is %s', async (targetId) => {
-      await expect(mergeProblems(context, 'printer', targetId)).rejects.toThrow();
+      await expect(mergeProblems(context, { targetId, sourceIds: ['printer'] })).rejects.toThrow();
       expect(await readDataset(context)).toEqual(createPopulatedDataset());
     });
   });

@@ -1,13 +1,14 @@
 import { REPOSITORIES, readDataset } from '../support/dataContext';
 import {
+  createAlias,
   createCategory,
   createDataset,
+  createDistinction,
   createOccurrence,
   createPopulatedDataset,
   createPreset,
   createProblem,
   createSolution,
-  getDaysAgo,
 } from '../support/factories';
 
 describe.each(REPOSITORIES)('%s repository', (_name, openContext) => {
@@ -19,7 +20,7 @@ describe.each(REPOSITORIES)('%s repository', (_name, openContext) => {
   it('rolls back every change when the task rejects', async () => {
     const context = await openContext();
     const write = context.repository.write(async (transaction) => {
-      await transaction.insertOccurrences([createOccurrence()]);
+      await transaction.insertRecords('occurrences', [createOccurrence()]);
       throw new Error('task failed');
     });
     await expect(write).rejects.toThrow('task failed');
@@ -30,7 +31,7 @@ describe.each(REPOSITORIES)('%s repository', (_name, openContext) => {
     const context = await openContext();
     const failingWrite = context.repository.write(() => Promise.reject(new Error('task failed')));
     const nextWrite = context.repository.write((transaction) =>
-      transaction.insertPresets([createPreset()]),
+      transaction.insertRecords('presets', [createPreset()]),
     );
     await Promise.allSettled([failingWrite, nextWrite]);
     expect((await readDataset(context)).presets).toEqual([createPreset()]);
@@ -39,7 +40,7 @@ describe.each(REPOSITORIES)('%s repository', (_name, openContext) => {
   it('hides an uncommitted change from a concurrent read', async () => {
     const context = await openContext();
     const write = context.repository.write(async (transaction) => {
-      await transaction.insertPresets([createPreset()]);
+      await transaction.insertRecords('presets', [createPreset()]);
       await new Promise((resolve) => setTimeout(resolve));
       throw new Error('task failed');
     });
@@ -48,45 +49,51 @@ describe.each(REPOSITORIES)('%s repository', (_name, openContext) => {
   });
 
   it.each([
-    ['0 minutes', 'insertOccurrences', createOccurrence({ minutes: 0 })],
-    ['1,441 minutes', 'insertOccurrences', createOccurrence({ minutes: 1441 })],
-    ['fractional minutes', 'insertOccurrences', createOccurrence({ minutes: 1.5 })],
-    ['severity 6', 'insertOccurrences', createOccurrence({ severity: 6 })],
-    ['an overlong note', 'insertOccurrences', createOccurrence({ note: 'x'.repeat(1001) })],
+    ['0 minutes', 'occurrences', createOccurrence({ minutes: 0 })],
+    ['1,441 minutes', 'occurrences', createOccurrence({ minutes: 1441 })],
+    ['fractional minutes', 'occurrences', createOccurrence({ minutes: 1.5 })],
+    ['severity 6', 'occurrences', createOccurrence({ severity: 6 })],
+    ['an overlong note', 'occurrences', createOccurrence({ note: 'x'.repeat(1001) })],
     [
       'a time without milliseconds',
-      'insertOccurrences',
+      'occurrences',
       createOccurrence({ occurredAt: '2026-06-01T10:00:00Z' }),
     ],
-    ['an unknown problem', 'insertOccurrences', createOccurrence({ problemId: 'missing' })],
-    ['an unknown category', 'insertOccurrences', createOccurrence({ categoryId: 'missing' })],
-    ['a duplicate id', 'insertProblems', createProblem({ title: 'Other' })],
+    ['an unknown problem', 'occurrences', createOccurrence({ problemId: 'missing' })],
+    ['an unknown category', 'occurrences', createOccurrence({ categoryId: 'missing' })],
+    ['a duplicate id', 'problems', createProblem({ title: 'Other' })],
     [
       'an open title in another case',
-      'insertProblems',
+      'problems',
       createProblem({ id: 'copy', title: 'PRINTER  JAM' }),
     ],
     [
       'a category name in another case',
-      'insertCategories',
+      'categories',
       createCategory({ id: 'copy', name: 'OFFICE' }),
     ],
-    ['an empty intervention', 'insertSolutions', createSolution({ intervention: '' })],
-    ['an overlong label', 'insertPresets', createPreset({ label: 'x'.repeat(25) })],
-  ])('rejects %s', async (_case, method, record) => {
+    ['an alias of an unknown problem', 'aliases', createAlias({ problemId: 'missing' })],
+    [
+      'a problem distinct from itself',
+      'distinctions',
+      createDistinction({ otherProblemId: 'printer' }),
+    ],
+    ['an empty intervention', 'solutions', createSolution({ intervention: '' })],
+    ['an overlong label', 'presets', createPreset({ label: 'x'.repeat(25) })],
+  ])('rejects %s', async (_case, table, record) => {
     const context = await openContext();
     await expect(
-      context.repository.write((transaction) => transaction[method]([record])),
+      context.repository.write((transaction) => transaction.insertRecords(table, [record])),
     ).rejects.toThrow();
   });
 
   it('allows a solved problem to share its title with an open one', async () => {
     const problems = [createProblem(), createProblem({ id: 'solved', status: 'solved' })];
     const context = await openContext(createDataset({ problems }));
-    const ids = await context.repository.read((reader) =>
-      reader.listProblemIdsByTitleKey('printer jam'),
+    const options = await context.repository.read((reader) =>
+      reader.listProblemOptions('printer jam'),
     );
-    expect(ids).toEqual(['printer', 'solved']);
+    expect(options.map(({ id }) => id)).toEqual(['printer', 'solved']);
   });
 
   it('counts text length in code points', async () => {
@@ -102,19 +109,6 @@ describe.each(REPOSITORIES)('%s repository', (_name, openContext) => {
     ];
     const context = await openContext(createDataset({ occurrences }));
     expect((await readDataset(context)).occurrences).toEqual(occurrences);
-  });
-
-  it('pages through occurrences with equal times without gaps or repeats', async () => {
-    const occurrences = [1, 1, 1, 2, 2].map((days) =>
-      createOccurrence({ occurredAt: getDaysAgo(days) }),
-    );
-    const context = await openContext(createDataset({ occurrences }));
-    const pagedIds = await context.repository.read(async (reader) => {
-      const firstPage = await reader.listProblemOccurrences('printer', 2);
-      const secondPage = await reader.listProblemOccurrences('printer', 9, firstPage.at(-1));
-      return [...firstPage, ...secondPage].map(({ id }) => id);
-    });
-    expect(pagedIds).toEqual([2, 1, 0, 4, 3].map((index) => occurrences[index].id));
   });
 
   it('counts the problems and occurrences of each category', async () => {

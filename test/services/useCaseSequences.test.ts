@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { deleteOccurrence, editOccurrence, logOccurrence, undoLog } from '@/services/occurrences';
+import { deleteOccurrence, editOccurrence, logOccurrence } from '@/services/occurrences';
 import { addPreset } from '@/services/presets';
 import { deleteProblem, mergeProblems, renameProblem, reopenProblem } from '@/services/problems';
 import { loadHome } from '@/services/queries/home';
@@ -32,12 +32,10 @@ function createInput({ title, minutes, solvedAction, index }, { context, data, o
 }
 
 const ACTIONS = {
-  log: async (command, state) => {
-    state.context.lastLog = await logOccurrence(state.context, createInput(command, state));
-  },
+  log: (command, state) => logOccurrence(state.context, createInput(command, state)),
   edit: (command, state) =>
     editOccurrence(state.context, state.occurrenceId, createInput(command, state)),
-  undo: (_, { context }) => context.lastLog && undoLog(context, context.lastLog),
+  undo: (_, { context }) => context.repository.undo(context.previousUndoId),
   deleteOccurrence: (_, { context, occurrenceId }) => deleteOccurrence(context, occurrenceId),
   solve: (_, { context, problemId }) =>
     solveProblem(context, problemId, {
@@ -47,7 +45,8 @@ const ACTIONS = {
     }),
   reopen: (_, { context, problemId }) => reopenProblem(context, problemId),
   rename: ({ title }, { context, problemId }) => renameProblem(context, problemId, title),
-  merge: (_, { context, problemId, otherId }) => mergeProblems(context, problemId, otherId),
+  merge: (_, { context, problemId, otherId }) =>
+    mergeProblems(context, { targetId: otherId, sourceIds: [problemId] }),
   addPreset: ({ minutes }, { context, problemId }) =>
     addPreset(context, {
       label: 'Preset',
@@ -75,6 +74,8 @@ const commandsArbitrary = fc.array(
 async function runCommand(context, command) {
   const data = await readDataset(context);
   context.now = new Date(addExactDays(context.now, 0.1));
+  context.previousUndoId = context.undoId ?? 'none';
+  context.undoId = context.createId();
   const state = {
     context,
     data,

@@ -1,6 +1,8 @@
 import { addExactDays } from '@/utils/common/timeRanges';
 
-export { createEmptyDataset } from './fakeRepository/fakeWriter';
+import { createEmptyDataset } from './fakeRepository/fakeWriter';
+
+export { createEmptyDataset };
 
 export const NOW = new Date('2026-06-15T12:00:00.000Z');
 const CREATED_AT = '2026-01-01T00:00:00.000Z';
@@ -46,10 +48,18 @@ export function createPreset(fields = {}) {
   return { ...defaults, context: '', sortOrder: 0, ...fields };
 }
 
+export function createAlias(fields = {}) {
+  return { id: 'paper', problemId: 'printer', title: 'Paper stuck', ...fields };
+}
+
+export function createDistinction(fields = {}) {
+  return { id: 'pair', problemId: 'printer', otherProblemId: 'train', ...fields };
+}
+
 /** Holds the category "Office" and its open problem "Printer jam" unless they are overridden. */
 export function createDataset(tables = {}) {
   const defaults = { categories: [createCategory()], problems: [createProblem()] };
-  return { ...defaults, occurrences: [], solutions: [], presets: [], ...tables };
+  return { ...createEmptyDataset(), ...defaults, ...tables };
 }
 
 export function createSolvedDataset(tables = {}) {
@@ -60,7 +70,7 @@ export function createSolvedDataset(tables = {}) {
   });
 }
 
-/** Two of each record: "Printer jam" in Office is solved, and "Late train" in Commute is open. */
+/** Records of each kind: "Printer jam" in Office is solved, and "Late train" in Commute is open. */
 export function createPopulatedDataset() {
   const train = { problemId: 'train' };
   return {
@@ -78,6 +88,8 @@ export function createPopulatedDataset() {
       createSolution({ ...train, id: 'earlier', reopenedAt: getDaysAgo(3) }),
     ],
     presets: [createPreset(), createPreset({ ...train, id: 'late', label: 'Late', sortOrder: 1 })],
+    aliases: [createAlias(), createAlias({ ...train, id: 'rail', title: 'Rail delay' })],
+    distinctions: [createDistinction()],
   };
 }
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { REPEAT_TAP_MS } from '@/constants/time';
 
+import { createBackupFilesMock } from './backupFile';
 import { createIdSequence, openFakeContext, readDataset } from './dataContext';
 import { createDataset, NOW } from './factories';
 import { App } from '../../App';
@@ -24,7 +25,7 @@ export function createTestServices(repository, overrides = {}) {
       getItem: async (key) => storedValues.get(key) ?? null,
       setItem: async (key, value) => void storedValues.set(key, value),
     },
-    backupFiles: { shareFile: jest.fn(), pickFile: jest.fn(), deleteCachedFiles: jest.fn() },
+    backupFiles: createBackupFilesMock(),
     DateTimePicker: jest.fn(() => null),
     textScale: 1,
     createId: createIdSequence(),

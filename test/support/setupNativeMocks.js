@@ -8,6 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@/services/reportHandledError');
 jest.mock('expo-localization', () => ({
   useCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2 }]),
 }));

@@ -19,7 +19,8 @@ import {
 } from '@/utils/analytics/chartScale';
 import type { BucketUnit } from '@/utils/common/timeRanges';
 import { formatBucket, formatBucketStart } from '@/utils/format/formatBucket';
-import { formatDuration, joinCaption } from '@/utils/format/formatNumber';
+import { formatDuration } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 import { PLOT_HEIGHT, PLOT_INSET, TrendPlot } from './TrendPlot';
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { DataTable } from '@/components/common/DataTable';
-import { Column } from '@/components/common/Layout';
 import { ProportionBar } from '@/components/common/ProportionBar';
 import { Dialog } from '@/components/overlays/Dialog';
 import { useClock } from '@/contexts/ClockProvider';
@@ -70,12 +68,12 @@ export function RestoreDialog({ step, onConfirm, onCancel }: RestoreDialogProps)
       title="Restore this backup?"
       message={`Saved: ${formatDateTime(backup.exportedAt, clock)}. It replaces what is on this phone, and that can’t be undone.`}
       onDismiss={onCancel}
+      buttons={[
+        { label: 'Replace my data', variant: 'danger', onPress: onConfirm },
+        { label: 'Cancel', variant: 'plain', onPress: onCancel },
+      ]}
     >
       <DataTable columns={COLUMNS} rows={rows} />
-      <Column gap="sm">
-        <Button label="Replace my data" variant="danger" onPress={onConfirm} />
-        <Button label="Cancel" variant="plain" onPress={onCancel} />
-      </Column>
     </Dialog>
   );
 }

@@ -6,11 +6,16 @@ import { radius, spacing } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 
-/** A plain view rather than gluestack's Badge, which is too slow to mount in list rows and tiles. */
-export function Badge({ label }: { label: string }): ReactElement {
+interface BadgeProps {
+  label: string;
+  /** For a badge that names what a tap on its row does. */
+  isLarge?: boolean;
+}
+
+export function Badge({ label, isLarge }: BadgeProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isLarge && styles.large]}>
       <AppText variant="captionStrong" color="primary" isCentered>
         {label}
       </AppText>
@@ -26,4 +31,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
   },
+  large: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm - spacing.xxs },
 }));

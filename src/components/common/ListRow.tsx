@@ -21,7 +21,7 @@ interface ListRowProps extends Pick<
   titleColor?: ColorName;
   /** Limits the title to a few lines, as the caption always is. */
   isTitleClamped?: boolean;
-  caption?: string;
+  caption?: ReactNode;
   leading?: ReactNode;
   /** Beside the text, or under it when text is very large. */
   value?: ReactNode;

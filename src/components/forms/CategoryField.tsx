@@ -1,12 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
 
-import { Caption } from '@/components/common/AppText';
+import { STARTER_CATEGORY_NAMES } from '@/constants/logging';
+import type { Field } from '@/types/forms';
 import type { Category, CategoryReference } from '@/types/model';
 import { findByName } from '@/utils/common/text';
 
@@ -14,65 +9,66 @@ import { Chip, ChipGroup } from './Chip';
 import { FormField } from './FormField';
 import { TextField } from './TextField';
 
-interface CategoryFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
-  name: FieldPathByValue<Values, CategoryReference | null>;
+interface CategoryFieldProps extends Omit<Field<CategoryReference>, 'value'> {
+  value: CategoryReference | null;
   categories: Category[];
-  /** Shown while the field's own value is null. */
-  fallback?: CategoryReference | null;
   title?: string;
 }
 
-export function CategoryField<Values extends FieldValues>(
-  props: CategoryFieldProps<Values>,
-): ReactElement {
-  const { control, name, categories, fallback = null, title = 'Category' } = props;
-  const { field, fieldState } = useController({ control, name });
-  const [shouldFocus, setShouldFocus] = useState(false);
-  const reference: CategoryReference | null = field.value ?? fallback;
-  const newName = reference && 'name' in reference ? reference.name : null;
+export function CategoryField(props: CategoryFieldProps): ReactElement {
+  const { value, error, onChange, categories, title = 'Category' } = props;
+  // Kept while another chip is selected. Null until the user has typed or tapped "New category".
+  const [typedName, setTypedName] = useState<string | null>(null);
+  const newName = value && 'name' in value ? value.name : null;
   const namedCategory = newName === null ? undefined : findByName(categories, newName);
-  const selectedId = reference && 'id' in reference ? reference.id : namedCategory?.id;
+  const selectedId = value && 'id' in value ? value.id : namedCategory?.id;
 
-  function startNewCategory(): void {
-    setShouldFocus(true);
-    field.onChange({ name: newName ?? '' });
+  function changeName(name: string): void {
+    setTypedName(name);
+    onChange({ name });
   }
 
+  const categoryChips = (
+    <>
+      {categories.map(({ id, name, color }) => (
+        <Chip
+          key={id}
+          label={name}
+          dotColor={color}
+          isSelected={id === selectedId}
+          onPress={() => onChange({ id })}
+        />
+      ))}
+      <Chip
+        label="New category"
+        icon="add"
+        isSelected={newName !== null && !namedCategory}
+        onPress={() => changeName(typedName ?? '')}
+      />
+    </>
+  );
+  const starterChips = STARTER_CATEGORY_NAMES.map((name) => (
+    <Chip
+      key={name}
+      label={name}
+      isSelected={name === newName}
+      onPress={() => onChange({ name })}
+    />
+  ));
+
   return (
-    <FormField title={title} error={fieldState.error?.message}>
-      {categories.length > 0 && (
-        <ChipGroup label={title}>
-          {categories.map((category) => (
-            <Chip
-              key={category.id}
-              label={category.name}
-              dotColor={category.color}
-              isSelected={category.id === selectedId}
-              onPress={() => field.onChange({ id: category.id })}
-            />
-          ))}
-          <Chip
-            label="New category"
-            icon="add"
-            isSelected={newName !== null && !namedCategory}
-            onPress={startNewCategory}
-          />
-        </ChipGroup>
-      )}
+    <FormField title={title} error={error}>
+      <ChipGroup label={title}>{categories.length > 0 ? categoryChips : starterChips}</ChipGroup>
       {newName !== null && (
         <TextField
           label="New category name"
-          placeholder="Office, Home, Commute…"
-          shortPlaceholder="Office, Home…"
-          autoFocus={shouldFocus}
+          placeholder={categories.length > 0 ? 'Office, Home, Commute…' : 'Or name your own'}
+          shortPlaceholder="Name"
+          autoFocus={typedName !== null}
           value={newName}
-          isInvalid={fieldState.invalid}
-          onChange={(text) => field.onChange({ name: text })}
+          isInvalid={error !== undefined}
+          onChange={changeName}
         />
-      )}
-      {categories.length === 0 && !fieldState.invalid && (
-        <Caption>Name a new category to group events under.</Caption>
       )}
     </FormField>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 
-import type { EntryFields } from '@/hooks/forms/useEntryFields';
 import { useRecentContexts } from '@/hooks/occurrences/useRecentContexts';
+import type { Field } from '@/types/forms';
 
 import { Chip, ChipGroup } from './Chip';
 import { FormField } from './FormField';
@@ -31,21 +30,26 @@ function RecentContexts({ problemId, value, onChange }: RecentContextsProps): Re
   );
 }
 
-export function ContextField({ entry }: { entry: EntryFields }): ReactElement {
-  const { field, fieldState } = useController({ control: entry.control, name: 'context' });
-  const chips = entry.problem && (
-    <RecentContexts problemId={entry.problem.id} value={field.value} onChange={field.onChange} />
-  );
+type ContextFieldProps = Field<string> & { problemId: string | undefined };
 
+export function ContextField({
+  problemId,
+  value,
+  error,
+  onChange,
+}: ContextFieldProps): ReactElement {
+  const chips = problemId && (
+    <RecentContexts problemId={problemId} value={value} onChange={onChange} />
+  );
   return (
-    <FormField title="Context" error={fieldState.error?.message} footer={chips}>
+    <FormField title="Context" error={error} footer={chips}>
       <TextField
         label="Context"
         placeholder="Where, or with what?"
         shortPlaceholder="Where?"
-        value={field.value}
-        isInvalid={fieldState.invalid}
-        onChange={field.onChange}
+        value={value}
+        isInvalid={error !== undefined}
+        onChange={onChange}
       />
     </FormField>
   );

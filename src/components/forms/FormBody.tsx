@@ -10,14 +10,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
-import { InvalidFieldsContext, useErrorScroll } from '@/hooks/forms/useErrorScroll';
-import type { ValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { InvalidFieldsContext, useErrorScroll } from '@/hooks/common/useErrorScroll';
+import type { RouteForm } from '@/hooks/common/useRouteForm';
 import { sizes, spacing } from '@/theme/metrics';
 
-import { DiscardGuard } from './DiscardGuard';
-
 interface FormBodyProps<Values extends FieldValues> {
-  form: ValidatedForm<Values>;
+  form: RouteForm<Values>;
   onSave: () => void;
   children: ReactNode;
 }
@@ -38,7 +36,6 @@ export function FormBody<Values extends FieldValues>({
 
   return (
     <>
-      <DiscardGuard form={form} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + spacing.xl}

@@ -5,7 +5,7 @@ import { Caption } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Layout';
 import { Section } from '@/components/common/Section';
-import { InvalidFieldsContext } from '@/hooks/forms/useErrorScroll';
+import { InvalidFieldsContext } from '@/hooks/common/useErrorScroll';
 import { spacing } from '@/theme/metrics';
 
 interface FormFieldProps {

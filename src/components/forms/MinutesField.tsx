@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,11 +10,11 @@ import { MINUTE_CHOICES } from '@/constants/logging';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
-import type { EntryFields } from '@/hooks/forms/useEntryFields';
 import { getInputColors } from '@/theme/inputColors';
 import { sizes, spacing } from '@/theme/metrics';
 import { FIGURE_FONT_SIZE, MAX_FONT_SCALES } from '@/theme/typography';
-import { isIntegerInRange, parseMinutes } from '@/utils/validation/fieldRules';
+import type { Field } from '@/types/forms';
+import { parseWholeNumber } from '@/utils/validation/fieldRules';
 
 import { Chip } from './Chip';
 import { FormField } from './FormField';
@@ -24,24 +23,22 @@ import { FormField } from './FormField';
 const DIGIT_WIDTH = 0.6 * FIGURE_FONT_SIZE;
 const MAX_VISIBLE_DIGITS = 4;
 
-export function MinutesField({ entry }: { entry: EntryFields }): ReactElement {
+export function MinutesField({ value: text, error, onChange }: Field<string>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale, isStacked } = useLayoutMode();
-  const { field, fieldState } = useController({ control: entry.control, name: 'minutes' });
-  const text = field.value ?? entry.defaults.minutes;
-  const minutes = parseMinutes(text);
+  const minutes = parseWholeNumber(text);
   const digitCount = Math.min(text.length, MAX_VISIBLE_DIGITS);
   const inputWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALES.figure);
 
   function stepMinutes(step: number): void {
-    const nextMinutes = minutes === null ? MINUTES_RANGE.min : minutes + step;
-    if (isIntegerInRange(nextMinutes, MINUTES_RANGE)) field.onChange(String(nextMinutes));
+    const { min, max } = MINUTES_RANGE;
+    onChange(String(Math.min(max, Math.max(min, (minutes ?? 0) + step))));
   }
 
   return (
-    <FormField title="Minutes lost" error={fieldState.error?.message}>
-      <Card style={[styles.card, fieldState.invalid && styles.invalid]}>
+    <FormField title="Minutes lost" error={error}>
+      <Card style={[styles.card, error !== undefined && styles.invalid]}>
         <Row style={styles.stepper}>
           <IconButton
             icon="remove"
@@ -53,7 +50,7 @@ export function MinutesField({ entry }: { entry: EntryFields }): ReactElement {
             <TextInput
               aria-label="Minutes lost"
               value={text}
-              onChangeText={field.onChange}
+              onChangeText={onChange}
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus
@@ -80,7 +77,7 @@ export function MinutesField({ entry }: { entry: EntryFields }): ReactElement {
               aria-label={`${choice} minutes`}
               isCompact
               isSelected={choice === minutes}
-              onPress={() => field.onChange(String(choice))}
+              onPress={() => onChange(String(choice))}
               style={[styles.choice, isStacked && styles.wideChoice]}
             />
           ))}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 
 import { SEVERITY_LABELS } from '@/constants/logging';
-import type { EntryFields } from '@/hooks/forms/useEntryFields';
+import type { Field } from '@/types/forms';
 
 import { FormField } from './FormField';
 import { SegmentedControl } from './SegmentedControl';
@@ -13,17 +12,10 @@ const SEGMENTS = SEVERITY_LABELS.map((label, index) => ({
   accessibilityLabel: `Severity ${index + 1}, ${label}`,
 }));
 
-export function SeverityField({ entry }: { entry: EntryFields }): ReactElement {
-  const { field } = useController({ control: entry.control, name: 'severity' });
-  const severity = field.value ?? entry.defaults.severity;
+export function SeverityField({ value: severity, onChange }: Field<number>): ReactElement {
   return (
     <FormField title="Severity" detail={SEVERITY_LABELS[severity - 1]}>
-      <SegmentedControl
-        label="Severity"
-        segments={SEGMENTS}
-        value={severity}
-        onChange={field.onChange}
-      />
+      <SegmentedControl label="Severity" segments={SEGMENTS} value={severity} onChange={onChange} />
     </FormField>
   );
 }

@@ -11,17 +11,15 @@ import {
 
 import { AppText } from '@/components/common/AppText';
 import { Button, type ButtonVariant } from '@/components/common/Button';
-import { InvalidFieldsContext, useErrorScroll } from '@/hooks/forms/useErrorScroll';
-import type { ValidatedForm } from '@/hooks/forms/useValidatedForm';
+import { InvalidFieldsContext, useErrorScroll } from '@/hooks/common/useErrorScroll';
+import type { RouteForm } from '@/hooks/common/useRouteForm';
 import { spacing } from '@/theme/metrics';
-
-import { DiscardGuard } from './DiscardGuard';
 
 interface SheetFormProps<Values extends FieldValues> {
   description?: string;
   submitLabel: string;
   submitVariant?: ButtonVariant;
-  form: ValidatedForm<Values>;
+  form: RouteForm<Values>;
   onSubmit: () => void;
   children?: ReactNode;
 }
@@ -44,7 +42,6 @@ export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Valu
 
   return (
     <>
-      <DiscardGuard form={form} />
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"

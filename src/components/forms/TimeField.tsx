@@ -1,32 +1,32 @@
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { Button } from '@/components/common/Button';
 import { useClock } from '@/contexts/ClockProvider';
 import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeProvider';
-import { formatDateTime } from '@/utils/format/formatDate';
+import type { Field } from '@/types/forms';
+import type { Timestamp } from '@/types/model';
+import { formatDateTime, formatTime } from '@/utils/format/formatDate';
 import {
   createShortcutChoice,
   resolveTimeChoice,
+  shiftTimeChoice,
+  suggestYesterday,
   type TimeChoice,
   type TimeShortcut,
 } from '@/utils/forms/timeChoice';
 
 import { Chip, ChipGroup } from './Chip';
 import { FormField } from './FormField';
+import { HourStepper } from './HourStepper';
 
-interface TimeFieldProps<Values extends FieldValues> {
-  control: Control<Values>;
-  name: FieldPathByValue<Values, TimeChoice>;
+interface TimeFieldProps extends Field<TimeChoice> {
   title: string;
   shortcuts: TimeShortcut[];
+  /** An extra chip, for entering several occurrences from memory. */
+  previousTime?: Timestamp;
 }
 
 const SHORTCUT_LABELS: Record<TimeShortcut, string> = {
@@ -35,19 +35,20 @@ const SHORTCUT_LABELS: Record<TimeShortcut, string> = {
   yesterday: 'Yesterday',
 };
 
-export function TimeField<Values extends FieldValues>(props: TimeFieldProps<Values>): ReactElement {
-  const { control, name, title, shortcuts } = props;
+export function TimeField(props: TimeFieldProps): ReactElement {
+  const { value, error, onChange, title, shortcuts, previousTime } = props;
   const { DateTimePicker } = useServices();
   const { scheme } = useTheme();
   const clock = useClock();
-  const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const choice: TimeChoice = field.value;
-  const timestamp = resolveTimeChoice(choice, clock.now);
+  const timestamp = resolveTimeChoice(value, clock.now);
+  const timeLabel = formatDateTime(timestamp, clock);
+  const yesterdayTime = suggestYesterday(value, clock.now);
+  const selectedSource = isPickerOpen || value.source === 'stored' ? 'picker' : value.source;
 
-  function selectShortcut(shortcut: TimeShortcut): void {
+  function selectChoice(choice: TimeChoice): void {
     setIsPickerOpen(false);
-    field.onChange(createShortcutChoice(shortcut, new Date()));
+    onChange(choice);
   }
 
   function togglePicker(): void {
@@ -55,29 +56,53 @@ export function TimeField<Values extends FieldValues>(props: TimeFieldProps<Valu
     setIsPickerOpen(!isPickerOpen);
   }
 
+  const yesterdayOffer = yesterdayTime && (
+    <Button
+      label={`Use yesterday, ${formatTime(yesterdayTime, clock)}`}
+      variant="secondary"
+      onPress={() => selectChoice({ source: 'yesterday', timestamp: yesterdayTime })}
+    />
+  );
+
   return (
     <FormField
       title={title}
-      detail={formatDateTime(timestamp, clock)}
-      error={fieldState.error?.message}
+      detail={value.source === 'now' ? timeLabel : undefined}
+      error={error}
+      footer={yesterdayOffer}
     >
       <ChipGroup label={title}>
         {shortcuts.map((shortcut) => (
           <Chip
             key={shortcut}
             label={SHORTCUT_LABELS[shortcut]}
-            isSelected={!isPickerOpen && choice.source === shortcut}
-            onPress={() => selectShortcut(shortcut)}
+            isSelected={selectedSource === shortcut}
+            onPress={() => selectChoice(createShortcutChoice(shortcut, value, new Date()))}
           />
         ))}
         <Chip
           label="Pick"
           aria-label="Pick a date and time"
           icon="calendar-outline"
-          isSelected={isPickerOpen || choice.source === 'picker'}
+          isSelected={selectedSource === 'picker'}
           onPress={togglePicker}
         />
+        {previousTime && (
+          <Chip
+            label={formatDateTime(previousTime, clock)}
+            aria-label={`Same as the last event: ${formatDateTime(previousTime, clock)}`}
+            icon="time-outline"
+            isSelected={selectedSource === 'previous'}
+            onPress={() => selectChoice({ source: 'previous', timestamp: previousTime })}
+          />
+        )}
       </ChipGroup>
+      {value.source !== 'now' && (
+        <HourStepper
+          label={timeLabel}
+          onStep={(hourCount) => selectChoice(shiftTimeChoice(value, hourCount, clock.now))}
+        />
+      )}
       {isPickerOpen && (
         <DateTimePicker
           value={new Date(timestamp)}
@@ -85,7 +110,7 @@ export function TimeField<Values extends FieldValues>(props: TimeFieldProps<Valu
           maximumDate={moment.max(moment(clock.now), moment(timestamp)).endOf('day').toDate()}
           calendar={clock}
           colorScheme={scheme}
-          onChange={(date) => field.onChange({ source: 'picker', timestamp: date.toISOString() })}
+          onChange={(date) => onChange({ source: 'picker', timestamp: date.toISOString() })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

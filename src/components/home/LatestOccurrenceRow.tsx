@@ -8,7 +8,8 @@ import { useClock } from '@/contexts/ClockProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { LabeledOccurrence } from '@/types/aggregates';
 import { formatRecentTime } from '@/utils/format/formatDate';
-import { formatDuration, joinCaption } from '@/utils/format/formatNumber';
+import { formatDuration } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 interface LatestOccurrenceRowProps {
   occurrence: LabeledOccurrence;
@@ -31,7 +32,7 @@ export function LatestOccurrenceRow({
       isTitleClamped
       caption={caption}
       value={<AppText variant="labelStrong">{duration}</AppText>}
-      onPress={() => navigation.navigate('LogEvent', { occurrenceId: occurrence.id })}
+      onPress={() => navigation.navigate('OccurrenceForm', { occurrenceId: occurrence.id })}
       action={
         <IconButton
           icon="repeat"

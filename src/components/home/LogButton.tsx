@@ -13,7 +13,7 @@ export function LogButton(): ReactElement {
       label="Log"
       accessibilityLabel="Log event"
       icon="add"
-      onPress={() => navigation.navigate('LogEvent')}
+      onPress={() => navigation.navigate('OccurrenceForm')}
       style={styles.button}
     />
   );

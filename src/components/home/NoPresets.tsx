@@ -13,7 +13,7 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 /** Once there are occurrences it is compact, to keep their "Log again" buttons on screen. */
 export function NoPresets({ isCompact }: { isCompact: boolean }): ReactElement {
   const navigation = useRootNavigation();
-  const logAction = { label: 'Log an event', onPress: () => navigation.navigate('LogEvent') };
+  const logAction = { label: 'Log an event', onPress: () => navigation.navigate('OccurrenceForm') };
   const presetAction = { label: 'Create preset', onPress: () => navigation.navigate('PresetForm') };
 
   if (isCompact) {

@@ -21,7 +21,7 @@ export function PresetGrid({ presets, onLog }: PresetGridProps): ReactElement {
   const { isNarrow } = useLayoutMode();
 
   function openPrefilledForm({ problemId, minutes, severity, context }: HomePreset): void {
-    navigation.navigate('LogEvent', { template: { problemId, minutes, severity, context } });
+    navigation.navigate('OccurrenceForm', { template: { problemId, minutes, severity, context } });
   }
 
   return (

@@ -10,7 +10,8 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/metrics';
 import type { Occurrence } from '@/types/model';
 import { formatDateTime } from '@/utils/format/formatDate';
-import { formatDuration, joinCaption } from '@/utils/format/formatNumber';
+import { formatDuration } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 import { SeverityBars } from './SeverityBars';
 
@@ -34,7 +35,7 @@ export function OccurrenceRow(props: { occurrence: Occurrence }): ReactElement {
           </AppText>
         </Row>
       }
-      onPress={() => navigation.navigate('LogEvent', { occurrenceId: id })}
+      onPress={() => navigation.navigate('OccurrenceForm', { occurrenceId: id })}
     />
   );
 }

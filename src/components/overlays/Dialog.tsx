@@ -1,9 +1,10 @@
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '@gluestack-ui/themed';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Layout';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useBlockingOverlay } from '@/hooks/common/useBlockingOverlay';
@@ -15,23 +16,35 @@ interface DialogProps {
   message?: string;
   /** Called by the backdrop and by Android's back button. Without it, both do nothing. */
   onDismiss?: () => void;
-  children: ReactNode;
+  /** They stay in view while the title, the message and `children` scroll. */
+  buttons?: ButtonProps[];
+  children?: ReactNode;
 }
 
 /** Open while mounted. It is drawn by the `OverlayHost` of the current route. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog(props: DialogProps): ReactElement {
+  const { title, message, onDismiss, buttons = [], children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const maxHeight = frame.height - 2 * (Math.max(insets.top, insets.bottom) + spacing.xl);
   const isGuarded = useRepeatTapGuard();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const isScrollable = contentHeight > visibleHeight + 1;
   useBlockingOverlay();
 
   return (
     <AlertDialog isOpen onClose={onDismiss} closeOnOverlayClick={!isGuarded}>
       <AlertDialogBackdrop style={styles.backdrop} />
       <AlertDialogContent aria-label={title} style={[styles.dialog, { maxHeight }]}>
-        <ScrollView style={isGuarded && styles.inert} contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          style={isGuarded && styles.inert}
+          contentContainerStyle={styles.content}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+        >
           <Column gap="sm">
             <AppText variant="heading" role="heading" isCentered>
               {title}
@@ -44,6 +57,14 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps): Re
           </Column>
           {children}
         </ScrollView>
+        <Column
+          gap="sm"
+          style={[styles.buttons, isScrollable && styles.divided, isGuarded && styles.inert]}
+        >
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} />
+          ))}
+        </Column>
       </AlertDialogContent>
     </AlertDialog>
   );
@@ -59,5 +80,18 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   inert: { pointerEvents: 'none' },
-  content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.xl },
+  content: {
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
+  buttons: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.surface,
+  },
+  divided: { borderTopColor: colors.border },
 }));

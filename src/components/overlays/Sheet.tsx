@@ -6,12 +6,12 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AppText } from '@/components/common/AppText';
-import { IconButton } from '@/components/common/IconButton';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useEntryAnimation } from '@/hooks/common/useMotion';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { MOTION_DURATION_MS, radius, sizes, spacing } from '@/theme/metrics';
+
+import { SheetHeader } from './SheetHeader';
 
 interface SheetProps {
   title: string;
@@ -63,12 +63,7 @@ export function Sheet({ title, children }: SheetProps): ReactElement {
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <View style={styles.handle} />
-                <View style={styles.header}>
-                  <AppText variant="heading" role="heading" isCentered style={styles.title}>
-                    {title}
-                  </AppText>
-                  <IconButton icon="close" label="Close" color="textSecondary" onPress={goBack} />
-                </View>
+                <SheetHeader title={title} onClose={goBack} />
               </View>
             </GestureDetector>
             {children}
@@ -96,11 +91,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: sizes.touchTarget + spacing.sm,
-    paddingRight: spacing.sm,
-  },
-  title: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -9,7 +9,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { sizes } from '@/theme/metrics';
 import type { LabeledPreset } from '@/types/aggregates';
-import { formatDuration, joinCaption } from '@/utils/format/formatNumber';
+import { formatDuration } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 interface PresetRowProps {
   preset: LabeledPreset;

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { Caption } from '@/components/common/AppText';
 import { useContentPadding } from '@/hooks/common/useContentPadding';
-import { useReorderPresets } from '@/hooks/mutations';
+import { useReorderPresets } from '@/hooks/presets/usePresets';
 import { sizes, spacing } from '@/theme/metrics';
 import type { LabeledPreset } from '@/types/aggregates';
 
@@ -44,7 +44,7 @@ export function SortablePresetList({ presets }: { presets: LabeledPreset[] }): R
         data={presets}
         keyExtractor={(preset) => preset.id}
         renderItem={({ item }) => <PresetRow preset={item} onMove={movePreset} />}
-        onDragEnd={({ data }) => saveOrder(data)}
+        onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && saveOrder(data)}
         scrollableRef={scrollRef}
         rowGap={spacing.sm}
         customHandle

@@ -39,7 +39,7 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
         };
   const showAllAction = {
     label: `Show all ${formatNumber(problem.count)}`,
-    onPress: () => navigate('ProblemOccurrences', params),
+    onPress: () => navigate('History', params),
   };
 
   return (

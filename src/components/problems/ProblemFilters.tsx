@@ -15,7 +15,8 @@ import type { ProblemSummary } from '@/types/aggregates';
 import type { Category } from '@/types/model';
 import type { ProblemSort } from '@/types/preferences';
 import { sumTotals } from '@/utils/common/totals';
-import { formatCount, formatDuration, joinCaption } from '@/utils/format/formatNumber';
+import { formatCount, formatDuration } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 interface ProblemFiltersProps {
   visibleProblems: ProblemSummary[];

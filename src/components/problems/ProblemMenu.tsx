@@ -22,7 +22,7 @@ export function ProblemMenu({ detail }: { detail: ProblemDetail }): ReactElement
     {
       label: 'Merge into another problem',
       icon: 'git-merge-outline',
-      onPress: () => navigate('MergeProblem', params),
+      onPress: () => navigate('Merge', params),
     },
     {
       label: 'Save as preset',

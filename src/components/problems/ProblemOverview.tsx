@@ -13,12 +13,8 @@ import { useClock } from '@/contexts/ClockProvider';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
 import { spacing } from '@/theme/metrics';
 import { formatDate } from '@/utils/format/formatDate';
-import {
-  formatCount,
-  formatDuration,
-  formatNumber,
-  joinCaption,
-} from '@/utils/format/formatNumber';
+import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
   return (

@@ -10,12 +10,8 @@ import { Touchable } from '@/components/common/Touchable';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/metrics';
 import type { ProblemSummary } from '@/types/aggregates';
-import {
-  formatCount,
-  formatDuration,
-  formatNumber,
-  joinCaption,
-} from '@/utils/format/formatNumber';
+import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 interface ProblemRowProps {
   problem: ProblemSummary;

@@ -26,7 +26,7 @@ export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): 
         title="No problems logged"
         message="Log what slows you down, and the costliest problems rise to the top here."
       >
-        <Button label="Log an event" onPress={() => navigation.navigate('LogEvent')} />
+        <Button label="Log an event" onPress={() => navigation.navigate('OccurrenceForm')} />
       </EmptyState>
     );
   }

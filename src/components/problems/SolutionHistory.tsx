@@ -8,7 +8,7 @@ import { useClock } from '@/contexts/ClockProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { Solution } from '@/types/model';
 import { formatDate } from '@/utils/format/formatDate';
-import { joinCaption } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 /** `solutions` is latest first. */
 export function SolutionHistory({ solutions }: { solutions: Solution[] }): ReactElement {

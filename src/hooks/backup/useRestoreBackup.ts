@@ -1,10 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useDataContext } from '@/contexts/DataProvider';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useToast } from '@/contexts/ToastProvider';
 import { useLock } from '@/hooks/common/useLock';
 import { useWrite } from '@/hooks/common/useWrite';
 import { BackupError, type Backup } from '@/services/backup/backupFormat';
@@ -28,9 +26,7 @@ export function useRestoreBackup(): RestoreBackup {
   const { repository } = useDataContext();
   const { backupFiles } = useServices();
   const { showDialog } = useOverlays();
-  const { showToast } = useToast();
   const { runWithLock } = useLock();
-  const queryClient = useQueryClient();
   const performWrite = useWrite();
   const [step, setStep] = useState<RestoreStep | null>(null);
 
@@ -45,7 +41,7 @@ export function useRestoreBackup(): RestoreBackup {
     }
   }
 
-  async function checkFile(): Promise<void> {
+  async function chooseBackup(): Promise<void> {
     try {
       const backup = await pickBackup();
       if (!backup) return;
@@ -70,18 +66,18 @@ export function useRestoreBackup(): RestoreBackup {
     if (step?.kind !== 'confirming') return;
     const showProgress = (progress: number): void => setStep({ kind: 'restoring', progress });
     showProgress(0);
-    await performWrite(async (context) => {
-      await replaceDataset(context, step.backup.dataset, showProgress);
-      // Cached results would show the replaced data on each tab until its refetch completes.
-      void queryClient.resetQueries();
-      showToast({ title: 'Backup restored' });
-    }, 'Couldn’t restore the backup');
+    await performWrite({
+      write: (context) => replaceDataset(context, step.backup.dataset, showProgress),
+      describeResult: () => ({ title: 'Backup restored' }),
+      failureTitle: 'Couldn’t restore the backup',
+      isBulk: true,
+    });
     setStep(null);
   }
 
   return {
     step,
-    chooseFile: () => runWithLock(checkFile),
+    chooseFile: () => runWithLock(chooseBackup),
     confirmRestore: () => runWithLock(restoreBackup),
     cancelRestore: () => setStep(null),
   };

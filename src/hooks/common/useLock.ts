@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 
+import { reportHandledError } from '@/services/reportHandledError';
+
 interface Lock {
   isLocked: boolean;
-  /** Runs `task` unless an earlier one is still running, as after a double tap. */
+  /** Runs `task` unless an earlier one is still running, as after a double tap. Never rejects. */
   runWithLock: (task: () => Promise<unknown>) => Promise<void>;
 }
 
@@ -19,7 +21,9 @@ export function useLock(): Lock {
   async function runWithLock(task: () => Promise<unknown>): Promise<void> {
     if (isLockedRef.current) return;
     setLock(true);
-    await task().finally(() => setLock(false));
+    await task()
+      .catch((error) => reportHandledError('locked task', error))
+      .finally(() => setLock(false));
   }
 
   return { isLocked, runWithLock };

@@ -1,22 +1,31 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { STORAGE_FULL_MESSAGE } from '@/constants/messages';
 import { useDataContext } from '@/contexts/DataProvider';
-import { useToast } from '@/contexts/ToastProvider';
+import { useServices } from '@/contexts/ServicesContext';
+import { useToast, type Toast } from '@/contexts/ToastProvider';
 import { isDiskFullError, RecordNotFoundError } from '@/services/errors';
-import type { DataContext } from '@/types/repository';
+import { reportHandledError } from '@/services/reportHandledError';
+import type { DataContext, Repository } from '@/types/repository';
 
 /** Thrown by a write task to stop without an error toast, when the user cancels one of its prompts. */
 export class CancelledError extends Error {
   override readonly name = 'CancelledError';
 }
 
-/** Resolves to true when `task` completed, and never rejects. */
-export type PerformWrite = (
-  task: (context: DataContext) => Promise<unknown>,
-  failureTitle?: string,
-) => Promise<boolean>;
+export interface WriteRequest<Result> {
+  /** Runs one use case, after any prompts that it needs. */
+  write: (context: DataContext) => Promise<Result>;
+  /** Returns the toast that confirms the change. */
+  describeResult: (result: Result) => Pick<Toast, 'title' | 'detail'>;
+  onSuccess?: (result: Result) => void;
+  failureTitle?: string;
+  /** For a change to the whole database, which has no Undo and shows its own progress. */
+  isBulk?: boolean;
+}
+
+/** Resolves to whether the change was saved. A failure has been shown as a toast by then. */
+export type PerformWrite = <Result>(request: WriteRequest<Result>) => Promise<boolean>;
 
 function describeFailure(error: unknown): string {
   if (isDiskFullError(error)) return STORAGE_FULL_MESSAGE;
@@ -24,24 +33,56 @@ function describeFailure(error: unknown): string {
   return 'Nothing was changed. Please try again.';
 }
 
-/** Every write goes through this hook, which refreshes the queries or reports the failure. */
+/** Every write goes through this hook: it refreshes the queries, offers Undo and reports failure. */
 export function useWrite(): PerformWrite {
   const context = useDataContext();
   const queryClient = useQueryClient();
-  const { showToast } = useToast();
+  const { playTapHaptic } = useServices();
+  const { showToast, showProgressWhile } = useToast();
+  const { repository } = context;
 
-  return useCallback(
-    async (task, failureTitle = 'Couldn’t save') => {
-      try {
-        await task(context);
-      } catch (error) {
-        if (error instanceof CancelledError) return false;
-        showToast({ tone: 'error', title: failureTitle, detail: describeFailure(error) });
-        return false;
-      }
+  function showFailure(error: unknown, title: string, action?: Toast['action']): void {
+    reportHandledError('write', error);
+    showToast({ tone: 'error', title, detail: describeFailure(error), action });
+  }
+
+  function createUndoAction(undoId: string, changeTitle: string): Toast['action'] {
+    function handleResult(isUndone: boolean): void {
+      // False after a second tap or a later write, whose own toast is showing.
+      if (!isUndone) return;
+      playTapHaptic();
+      showToast({ title: 'Undone', detail: changeTitle });
       void queryClient.invalidateQueries();
-      return true;
-    },
-    [context, queryClient, showToast],
-  );
+    }
+    function undoWrite(): void {
+      showProgressWhile(repository.undo(undoId)).then(handleResult, (error) =>
+        showFailure(error, 'Couldn’t undo', { label: 'Try again', onPress: undoWrite }),
+      );
+    }
+    return { label: 'Undo', onPress: undoWrite };
+  }
+
+  function createUndoableContext(undoId: string): DataContext {
+    const write: Repository['write'] = (...parameters) =>
+      showProgressWhile(repository.write(...parameters));
+    return { ...context, undoId, repository: { ...repository, write } };
+  }
+
+  return ({ write, describeResult, onSuccess, failureTitle = 'Couldn’t save', isBulk }) => {
+    const undoId = context.createId();
+    return write(isBulk ? context : createUndoableContext(undoId)).then(
+      (result) => {
+        const toast = describeResult(result);
+        showToast({ ...toast, action: isBulk ? undefined : createUndoAction(undoId, toast.title) });
+        // After a bulk change, cached results would show deleted data until they are refetched.
+        void (isBulk ? queryClient.resetQueries() : queryClient.invalidateQueries());
+        onSuccess?.(result);
+        return true;
+      },
+      (error) => {
+        if (!(error instanceof CancelledError)) showFailure(error, failureTitle);
+        return false;
+      },
+    );
+  };
 }

@@ -3,7 +3,7 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 
 import { useDataContext } from '@/contexts/DataProvider';
 import type { Occurrence } from '@/types/model';
-import type { OccurrenceCursor } from '@/types/repository';
+import type { OccurrenceCursor } from '@/types/readers/searchReader';
 
 const OCCURRENCE_PAGE_SIZE = 50;
 
@@ -14,7 +14,7 @@ export function useProblemOccurrences(problemId: string): UseInfiniteQueryResult
     initialPageParam: undefined as OccurrenceCursor | undefined,
     queryFn: ({ pageParam }) =>
       repository.read((reader) =>
-        reader.listProblemOccurrences(problemId, OCCURRENCE_PAGE_SIZE, pageParam),
+        reader.listOccurrencePage(problemId, OCCURRENCE_PAGE_SIZE, pageParam),
       ),
     getNextPageParam: (page) => page[OCCURRENCE_PAGE_SIZE - 1],
     select: ({ pages }) => pages.flat(),

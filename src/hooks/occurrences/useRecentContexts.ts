@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useRepositoryQuery } from '@/hooks/common/useRepositoryQuery';
-import { loadRecentContexts } from '@/services/queries/problemList';
+import { loadRecentContexts } from '@/services/queries/formData';
 
 export function useRecentContexts(problemId: string): UseQueryResult<string[]> {
   return useRepositoryQuery({

@@ -1,63 +1,108 @@
-import { useMemo } from 'react';
-
-import { useToast } from '@/contexts/ToastProvider';
+import { TEXT_LENGTHS } from '@/constants/limits';
+import { useFormQuery, type QueryState } from '@/hooks/common/useRepositoryQuery';
+import { useField, useRouteForm, type RouteForm } from '@/hooks/common/useRouteForm';
 import { useWrite } from '@/hooks/common/useWrite';
-import { useEntryFields, type EntryFields } from '@/hooks/forms/useEntryFields';
-import { useValidatedForm, type ValidatedForm } from '@/hooks/forms/useValidatedForm';
-import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
+import { useSavePrompts } from '@/hooks/problems/useSavePrompts';
+import { useTemplateFields, type TemplateFields } from '@/hooks/problems/useTemplateFields';
+import { requireById } from '@/services/guards';
 import { addPreset, deletePreset, editPreset } from '@/services/presets';
+import { loadTemplateFormData, type TemplateFormData } from '@/services/queries/formData';
+import type { LabeledPreset } from '@/types/aggregates';
+import type { Field, FieldErrors } from '@/types/forms';
 import type { Preset } from '@/types/model';
-import { buildEntryInput, createEntryValues, type EntryOptions } from '@/utils/forms/entryFields';
+import type { RootStackParamList } from '@/types/navigation';
+import type { DataContext } from '@/types/repository';
+import { trimInput } from '@/utils/common/text';
+import { abbreviateText } from '@/utils/format/formatText';
+import { findTextError } from '@/utils/forms/fieldErrors';
 import {
-  createPresetFormSchema,
-  getDefaultPresetLabel,
-  type PresetFormValues,
-} from '@/utils/forms/presetForm';
+  createTemplateValues,
+  findTemplateErrors,
+  type TemplateValues,
+} from '@/utils/forms/templateFields';
+import { createPresetLabel } from '@/utils/presets/presetLabel';
 
-export interface PresetFormSource {
-  options: EntryOptions;
+interface PresetFormValues extends TemplateValues {
+  /** Null while it follows the problem's title. */
+  label: string | null;
+}
+
+export interface PresetFormData extends TemplateFormData {
   /** The preset being edited. */
-  preset?: Preset;
+  preset?: LabeledPreset;
 }
 
 interface PresetForm {
-  form: ValidatedForm<PresetFormValues>;
-  entry: EntryFields;
+  form: RouteForm<PresetFormValues>;
+  fields: TemplateFields & { label: Field<string> };
   handleSave: () => void;
   handleDelete: (preset: Preset) => void;
 }
 
-export function usePresetForm({ options, preset }: PresetFormSource): PresetForm {
-  const { showToast } = useToast();
-  const performWrite = useWrite();
-  const confirmDelete = useConfirmedDelete();
-  const schema = useMemo(() => createPresetFormSchema(options), [options]);
-  const entryValues = createEntryValues(options);
-  const defaultLabel = getDefaultPresetLabel(entryValues.problem, options.problems);
-  const customLabel = preset && preset.label !== defaultLabel ? preset.label : null;
-  const form = useValidatedForm(schema, { ...entryValues, label: customLabel });
-  const entry = useEntryFields(form, options);
+export function usePresetFormData({
+  presetId,
+  problemId,
+}: RootStackParamList['PresetForm'] = {}): QueryState<PresetFormData> {
+  return useFormQuery({
+    queryKey: ['presetForm', presetId, problemId],
+    async loadData(reader, now) {
+      const preset = presetId
+        ? requireById(await reader.listPresets(), 'preset', presetId)
+        : undefined;
+      return {
+        ...(await loadTemplateFormData(reader, now, preset?.problemId ?? problemId)),
+        preset,
+      };
+    },
+  });
+}
 
-  function savePreset(values: PresetFormValues): Promise<boolean> {
-    const label = values.label ?? getDefaultPresetLabel(values.problem, options.problems);
-    const input = { ...buildEntryInput(values, options), label };
-    return performWrite(async (context) => {
-      await (preset ? editPreset(context, preset.id, input) : addPreset(context, input));
-      showToast({ title: 'Preset saved', detail: 'Tap it on the Log tab to log it.' });
-    });
+function findErrors(values: PresetFormValues): FieldErrors<PresetFormValues> {
+  const { label } = values;
+  return {
+    ...findTemplateErrors(values),
+    label: label === null ? null : findTextError(label, TEXT_LENGTHS.presetLabel, 'Enter a label.'),
+  };
+}
+
+export function usePresetForm(data: PresetFormData): PresetForm {
+  const { preset } = data;
+  const hasOwnLabel = preset && preset.label !== createPresetLabel(preset.problemTitle);
+  const form = useRouteForm(
+    { ...createTemplateValues(data.problem, preset), label: hasOwnLabel ? preset.label : null },
+    findErrors,
+  );
+  const { fields, buildInput } = useTemplateFields(form, data);
+  const labelField = useField(form, 'label');
+  const { value: choice, search } = fields.problem;
+  const { confirmProblem } = useSavePrompts(search.catalog);
+  const performWrite = useWrite();
+  const title = search.problem?.title ?? ('title' in choice ? trimInput(choice.title) : '');
+  const label = labelField.value ?? createPresetLabel(title);
+
+  async function writePreset(context: DataContext): Promise<void> {
+    const input = { ...(await buildInput(await confirmProblem(choice))), label };
+    return preset ? editPreset(context, preset.id, input) : addPreset(context, input);
   }
 
   return {
     form,
-    entry,
-    handleSave: () => form.submit(savePreset, entry.confirmTitle),
-    handleDelete: ({ id, label }) =>
+    fields: { ...fields, label: { ...labelField, value: label } },
+    handleSave: () =>
+      form.submitForm(() =>
+        performWrite({
+          write: writePreset,
+          describeResult: () => ({ title: 'Preset saved', detail: abbreviateText(label) }),
+          onSuccess: form.closeForm,
+        }),
+      ),
+    handleDelete: ({ id, label: storedLabel }) =>
       form.runAction(() =>
-        confirmDelete({
-          noun: 'Preset',
-          title: `Delete the preset “${label}”?`,
-          message: 'The events you logged with it are kept.',
-          deleteRecord: (context) => deletePreset(context, id),
+        performWrite({
+          write: (context) => deletePreset(context, id),
+          describeResult: () => ({ title: 'Preset deleted', detail: abbreviateText(storedLabel) }),
+          failureTitle: 'Couldn’t delete',
+          onSuccess: form.closeForm,
         }),
       ),
   };

@@ -1,14 +1,12 @@
-import { useToast } from '@/contexts/ToastProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useQuickLog } from '@/hooks/occurrences/useQuickLog';
-import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { deleteProblem, reopenProblem } from '@/services/problems';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
-import { abbreviateText } from '@/utils/common/text';
 import { formatCount } from '@/utils/format/formatNumber';
+import { abbreviateText } from '@/utils/format/formatText';
 
-import { useProblemPrompts } from './useProblemPrompts';
+import { usePrompts } from './usePrompts';
 
 interface ProblemActions {
   handleLogAgain: () => void;
@@ -23,17 +21,15 @@ function describeDeletion({ problem, presetCount, solutions }: ProblemDetail): s
     solutions.length > 0
       ? `${events}, ${presets} and ${formatCount(solutions.length, 'solution')}`
       : `${events} and ${presets}`;
-  return `This also deletes ${contents}. It can’t be undone.`;
+  return `This also deletes ${contents}.`;
 }
 
 export function useProblemActions(detail: ProblemDetail): ProblemActions {
   const { problem, latestOccurrences } = detail;
   const navigation = useRootNavigation();
-  const { showToast } = useToast();
-  const { writeWithMergeOffer } = useProblemPrompts();
+  const { askQuestion, writeWithMergeOffer } = usePrompts();
   const performWrite = useWrite();
-  const logQuickly = useQuickLog();
-  const confirmDelete = useConfirmedDelete();
+  const logFromTemplate = useQuickLog();
 
   /** After a merge the problem on screen is gone, and its target takes its place. */
   function showProblem(problemId: string): void {
@@ -44,28 +40,34 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
     handleLogAgain() {
       const [latestOccurrence] = latestOccurrences;
       if (latestOccurrence)
-        logQuickly(latestOccurrence, (result) => showProblem(result.problem.id));
-      else navigation.navigate('LogEvent', { template: { problemId: problem.id } });
+        void logFromTemplate(latestOccurrence, (result) => showProblem(result.problem.id));
+      else navigation.navigate('OccurrenceForm', { template: { problemId: problem.id } });
     },
 
     handleReopen: () =>
-      performWrite(async (context) => {
-        const target = await writeWithMergeOffer(context, () => reopenProblem(context, problem.id));
-        showToast({
-          title: target ? 'Problems merged' : 'Problem reopened',
+      performWrite({
+        write: (context) =>
+          writeWithMergeOffer((canMerge) => reopenProblem(context, problem.id, canMerge)),
+        describeResult: ({ id }) => ({
+          title: id === problem.id ? 'Problem reopened' : 'Problems merged',
           detail: abbreviateText(problem.title),
-        });
-        if (target) showProblem(target.id);
+        }),
+        onSuccess: ({ id }) => showProblem(id),
       }),
 
-    async handleDelete() {
-      const isDeleted = await confirmDelete({
-        noun: 'Problem',
-        title: `Delete “${abbreviateText(problem.title)}”?`,
-        message: describeDeletion(detail),
-        deleteRecord: (context) => deleteProblem(context, problem.id),
-      });
-      if (isDeleted) navigation.popTo('Tabs');
-    },
+    handleDelete: () =>
+      performWrite({
+        async write(context) {
+          await askQuestion({
+            title: `Delete “${abbreviateText(problem.title)}”?`,
+            message: describeDeletion(detail),
+            choices: [{ value: true, label: 'Delete', variant: 'danger' }],
+          });
+          await deleteProblem(context, problem.id);
+        },
+        describeResult: () => ({ title: 'Problem deleted', detail: abbreviateText(problem.title) }),
+        failureTitle: 'Couldn’t delete',
+        onSuccess: () => navigation.popTo('Tabs'),
+      }),
   };
 }

@@ -1,7 +1,7 @@
 import type { Dataset, Timestamp } from '@/types/model';
 
 export const BACKUP_FORMAT = 'unsnag-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 export interface Backup {
   exportedAt: Timestamp;

@@ -10,6 +10,8 @@ const RECORD_NOUNS: Record<keyof Dataset, string> = {
   occurrences: 'Event',
   solutions: 'Solution',
   presets: 'Preset',
+  aliases: 'Other name',
+  distinctions: 'Pair of different problems',
 };
 
 export function describeBackupError(rejection: BackupRejection): string {

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
 import { MAX_BACKUP_BYTES } from '@/constants/limits';
+import type { PickedFile } from '@/types/backupFiles';
 import type { Dataset } from '@/types/model';
-import type { PickedFile } from '@/types/services';
 import {
-  categorySchema,
-  occurrenceSchema,
   parseRecord,
-  presetSchema,
-  problemSchema,
-  solutionSchema,
+  RECORD_SCHEMAS,
   timestampSchema,
   ValidationError,
 } from '@/utils/validation/recordSchemas';
@@ -19,7 +15,7 @@ import { validateRelations } from './validateRelations';
 
 const VALIDATION_BATCH_SIZE = 2000;
 
-const identitySchema = z.object({
+const identitySchema = z.looseObject({
   format: z.literal(BACKUP_FORMAT),
   version: z.unknown().optional(),
 });
@@ -32,6 +28,8 @@ const documentSchema = z.object({
   occurrences: recordListSchema,
   solutions: recordListSchema,
   presets: recordListSchema,
+  aliases: recordListSchema,
+  distinctions: recordListSchema,
 });
 
 function decodeText(bytes: Uint8Array): string {
@@ -54,6 +52,11 @@ function parseJson(text: string): unknown {
   }
 }
 
+function upgradeDocument(document: Record<string, unknown>): Record<string, unknown> {
+  if (document.version !== 1) return document;
+  return { ...document, version: 2, aliases: [], distinctions: [] };
+}
+
 function parseDocument(json: unknown): z.infer<typeof documentSchema> {
   const identity = identitySchema.safeParse(json);
   if (!identity.success) throw new BackupError({ kind: 'notBackup' });
@@ -62,7 +65,7 @@ function parseDocument(json: unknown): z.infer<typeof documentSchema> {
     throw new BackupError({ kind: 'newerVersion' });
   }
   try {
-    return parseRecord(documentSchema, json);
+    return parseRecord(documentSchema, upgradeDocument(identity.data));
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     throw new BackupError({ kind: 'invalidHeader', reason: error.message });
@@ -99,16 +102,22 @@ export async function readBackup(
   if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError({ kind: 'tooLarge' });
   const document = parseDocument(parseJson(decodeText(await file.readBytes())));
   const dataset: Dataset = {
-    categories: await parseTable('categories', document.categories, categorySchema),
-    problems: await parseTable('problems', document.problems, problemSchema),
+    categories: await parseTable('categories', document.categories, RECORD_SCHEMAS.categories),
+    problems: await parseTable('problems', document.problems, RECORD_SCHEMAS.problems),
     occurrences: await parseTable(
       'occurrences',
       document.occurrences,
-      occurrenceSchema,
+      RECORD_SCHEMAS.occurrences,
       onProgress,
     ),
-    solutions: await parseTable('solutions', document.solutions, solutionSchema),
-    presets: await parseTable('presets', document.presets, presetSchema),
+    solutions: await parseTable('solutions', document.solutions, RECORD_SCHEMAS.solutions),
+    presets: await parseTable('presets', document.presets, RECORD_SCHEMAS.presets),
+    aliases: await parseTable('aliases', document.aliases, RECORD_SCHEMAS.aliases),
+    distinctions: await parseTable(
+      'distinctions',
+      document.distinctions,
+      RECORD_SCHEMAS.distinctions,
+    ),
   };
   validateRelations(dataset);
   return { exportedAt: document.exportedAt, dataset };

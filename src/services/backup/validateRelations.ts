@@ -1,10 +1,9 @@
-import type { Dataset } from '@/types/model';
+import type { Dataset, TableRecord } from '@/types/model';
 import { createTextKey } from '@/utils/common/text';
+import { createPairKey } from '@/utils/problems/distinctions';
 import { formatReceivedValue } from '@/utils/validation/recordSchemas';
 
 import { BackupError } from './backupFormat';
-
-type TableRecord<Table extends keyof Dataset> = Dataset[Table][number];
 
 /** Returns the reason why a record is invalid, or null. */
 type Rule<Value> = (record: Value) => string | null;
@@ -74,4 +73,15 @@ export function validateRelations(dataset: Dataset): void {
         : null,
   ]);
   validateTable(dataset, 'presets', [hasProblem]);
+  validateTable(dataset, 'aliases', [
+    hasProblem,
+    createUniqueRule('title', ({ title }) => createTextKey(title)),
+  ]);
+  validateTable(dataset, 'distinctions', [
+    hasProblem,
+    createReferenceRule('otherProblemId', dataset.problems),
+    createUniqueRule('otherProblemId', createPairKey),
+    ({ problemId, otherProblemId }) =>
+      problemId === otherProblemId ? 'otherProblemId must differ from problemId' : null,
+  ]);
 }

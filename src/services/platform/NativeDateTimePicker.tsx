@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { DateTimePickerProps } from '@/types/services';
+import type { DateTimePickerProps } from '@/types/dateTimePicker';
 import { combineDateAndTime } from '@/utils/forms/timeChoice';
 
 const MINIMUM_DATE = new Date(2000, 0, 1);

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { BackupFiles, PickedFile } from '@/types/services';
+import type { BackupFiles, PickedFile } from '@/types/backupFiles';
 
 function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, 'backups');

@@ -1,35 +1,27 @@
 import { TABLE_NAMES } from '@/constants/tables';
-import { DAY_MS } from '@/constants/time';
 import type { OccurrenceBounds } from '@/types/aggregates';
-import type { AggregateReader } from '@/types/repository';
+import type { AggregateReader } from '@/types/readers/aggregateReader';
 
 import {
-  CATEGORY_COLUMNS,
   CATEGORY_LABEL_COLUMNS,
-  NEWEST_FIRST,
-  PROBLEM_COLUMNS,
+  IN_RANGE,
+  JOIN_LATEST_OCCURRENCE,
+  LAST_VALUE_COLUMNS,
+  OWN_OCCURRENCES,
+  OWN_TOTALS_COLUMNS,
+  TABLE_COLUMNS,
   TOTALS_COLUMNS,
 } from './columns';
 import type { SqlConnection } from './connection';
 
-const OWN_OCCURRENCES = 'FROM occurrences WHERE problem_id = problems.id';
-
-/** Takes `recentSince` as its parameter. Each subquery is a range scan of a covering index. */
+/** Takes `recentSince` as its parameter. */
 const SELECT_PROBLEM_SUMMARIES = `
-  SELECT ${PROBLEM_COLUMNS}, ${CATEGORY_LABEL_COLUMNS}, problems.title_key AS titleKey,
-    (SELECT count(*) ${OWN_OCCURRENCES}) AS count,
-    (SELECT coalesce(sum(minutes), 0) ${OWN_OCCURRENCES}) AS minutes,
-    (SELECT count(*) ${OWN_OCCURRENCES} AND occurred_at >= ?) AS recentCount,
-    latest.occurred_at AS lastOccurredAt,
-    latest.minutes AS lastMinutes,
-    latest.severity AS lastSeverity,
-    (SELECT max(solved_at) FROM solutions WHERE problem_id = problems.id) AS lastSolvedAt
+  SELECT ${TABLE_COLUMNS.problems}, ${CATEGORY_LABEL_COLUMNS}, problems.title_key AS titleKey,
+    ${OWN_TOTALS_COLUMNS}, ${LAST_VALUE_COLUMNS},
+    (SELECT count(*) ${OWN_OCCURRENCES} AND occurred_at >= ?) AS recentCount
   FROM problems
   CROSS JOIN categories ON categories.id = problems.category_id
-  LEFT JOIN occurrences AS latest
-    ON latest.rowid = (SELECT rowid ${OWN_OCCURRENCES} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
-
-const IN_RANGE = 'occurred_at >= ? AND occurred_at < ?';
+  ${JOIN_LATEST_OCCURRENCE}`;
 
 export function createAggregateReader(connection: SqlConnection): AggregateReader {
   return {
@@ -59,14 +51,6 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
       );
     },
 
-    sumProblemByDay: (problemId, { start, end }) =>
-      connection.selectRows(
-        `SELECT CAST(round(1000 * unixepoch(occurred_at, 'subsec')) - ? AS INTEGER) / ${DAY_MS}
-           AS dayIndex, ${TOTALS_COLUMNS}
-         FROM occurrences WHERE problem_id = ? AND ${IN_RANGE} GROUP BY dayIndex ORDER BY dayIndex`,
-        [Date.parse(start), problemId, start, end],
-      ),
-
     // Without INDEXED BY, the planner scans the whole problem index to avoid sorting the groups.
     sumByProblem: ({ start, end }) =>
       connection.selectRows(
@@ -84,6 +68,16 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
         [start, end],
       ),
 
+    async listProblemIdsInCategory(categoryId) {
+      const rows = await connection.selectRows<{ id: string }>(
+        `SELECT id FROM problems
+         WHERE category_id = ? OR id IN (SELECT problem_id FROM occurrences WHERE category_id = ?)
+         ORDER BY id`,
+        [categoryId, categoryId],
+      );
+      return rows.map(({ id }) => id);
+    },
+
     // min() and max() are index lookups only when each has its own SELECT.
     async findOccurrenceBounds(problemId) {
       const source = `FROM occurrences ${problemId ? 'WHERE problem_id = ?' : ''}`;
@@ -99,7 +93,7 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
 
     listCategoryUsage: () =>
       connection.selectRows(
-        `SELECT ${CATEGORY_COLUMNS},
+        `SELECT ${TABLE_COLUMNS.categories},
            (SELECT count(*) FROM problems WHERE category_id = categories.id) AS problemCount,
            (SELECT count(*) FROM occurrences WHERE category_id = categories.id) AS occurrenceCount
          FROM categories ORDER BY categories.created_at, categories.id`,
@@ -108,12 +102,6 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
     countRecords() {
       const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
       return connection.selectRow(`SELECT ${counts.join(', ')}`);
-    },
-
-    async countQuarantinedRows() {
-      const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table})`);
-      const sql = `SELECT ${counts.join(' + ')} AS rowCount`;
-      return (await connection.selectRow<{ rowCount: number }>(sql)).rowCount;
     },
   };
 }

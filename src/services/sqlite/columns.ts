@@ -1,4 +1,7 @@
 import { FALLBACK_CATEGORY_COLOR } from '@/constants/categoryColors';
+import { mapValues } from '@/utils/common/mapValues';
+
+import { ROW_MAPPINGS } from './rows';
 
 // Select lists that map rows to the model's field names.
 
@@ -6,28 +9,42 @@ export const CATEGORY_COLOR = `iif(
   categories.color GLOB '#${'[0-9A-Fa-f]'.repeat(6)}' AND typeof(categories.color) = 'text',
   categories.color, '${FALLBACK_CATEGORY_COLOR}')`;
 
-export const CATEGORY_COLUMNS = `categories.id, categories.name, ${CATEGORY_COLOR} AS color,
-  categories.created_at AS createdAt`;
+/** Expressions that are selected in place of a column whose damaged value has a fallback. */
+const FALLBACK_EXPRESSIONS: Record<string, string> = { 'categories.color': CATEGORY_COLOR };
+
+export const TABLE_COLUMNS = mapValues(ROW_MAPPINGS, ({ columnsByField }, table) =>
+  Object.entries(columnsByField)
+    .map(([field, column]) => {
+      const name = `${table}.${column}`;
+      return `${FALLBACK_EXPRESSIONS[name] ?? name} AS ${field}`;
+    })
+    .join(', '),
+);
 
 export const CATEGORY_LABEL_COLUMNS = `categories.name AS categoryName,
   ${CATEGORY_COLOR} AS categoryColor`;
-
-export const PROBLEM_COLUMNS = `problems.id, problems.title, problems.category_id AS categoryId,
-  problems.status, problems.created_at AS createdAt, problems.updated_at AS updatedAt`;
-
-export const OCCURRENCE_COLUMNS = `occurrences.id, occurrences.problem_id AS problemId,
-  occurrences.category_id AS categoryId, occurrences.minutes, occurrences.severity,
-  occurrences.context, occurrences.note, occurrences.occurred_at AS occurredAt,
-  occurrences.created_at AS createdAt`;
-
-export const SOLUTION_COLUMNS = `id, problem_id AS problemId, intervention, note,
-  solved_at AS solvedAt, reopened_at AS reopenedAt`;
-
-export const PRESET_COLUMNS = `presets.id, presets.label, presets.problem_id AS problemId,
-  presets.minutes, presets.severity, presets.context, presets.sort_order AS sortOrder`;
 
 export const TOTALS_COLUMNS = `count(*) AS count,
   coalesce(sum(occurrences.minutes), 0) AS minutes`;
 
 export const NEWEST_FIRST = `occurrences.occurred_at DESC, occurrences.created_at DESC,
   occurrences.id DESC`;
+
+/** With a bare parameter as its limit, SQLite recompiles a statement each time it is bound. */
+export const LIMIT = 'LIMIT CAST(? AS INTEGER)';
+
+export const OWN_OCCURRENCES = 'FROM occurrences WHERE problem_id = problems.id';
+
+/** The `last` fields of a problem. They need `JOIN_LATEST_OCCURRENCE`. */
+export const LAST_VALUE_COLUMNS = `latest.occurred_at AS lastOccurredAt,
+  latest.minutes AS lastMinutes, latest.severity AS lastSeverity,
+  (SELECT max(solved_at) FROM solutions WHERE problem_id = problems.id) AS lastSolvedAt`;
+
+export const JOIN_LATEST_OCCURRENCE = `LEFT JOIN occurrences AS latest
+  ON latest.rowid = (SELECT rowid ${OWN_OCCURRENCES} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
+
+/** Each subquery is a range scan of a covering index. */
+export const OWN_TOTALS_COLUMNS = `(SELECT count(*) ${OWN_OCCURRENCES}) AS count,
+  (SELECT coalesce(sum(minutes), 0) ${OWN_OCCURRENCES}) AS minutes`;
+
+export const IN_RANGE = 'occurred_at >= ? AND occurred_at < ?';

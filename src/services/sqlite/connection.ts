@@ -1,3 +1,5 @@
+import { createSerialQueue } from '@/utils/common/serialQueue';
+
 export type SqlValue = string | number | null;
 
 export interface SqlStatement {
@@ -13,7 +15,7 @@ export interface SqlDatabase {
   closeAsync(): Promise<void>;
 }
 
-/** Only different SELECT statements may run concurrently. Callers go through the repository's queue. */
+/** Runs one statement at a time, in the order of the calls. */
 export interface SqlConnection {
   /** Runs one or more statements that have no parameters. */
   runScript(sql: string): Promise<void>;
@@ -30,7 +32,15 @@ export function createConnection(database: SqlDatabase): SqlConnection {
   // its compilation and two asynchronous native calls.
   const statementsBySql = new Map<string, SqlStatement>();
 
-  async function withStatement<Result>(
+  // expo-sqlite throws when one prepared statement runs twice at once, and concurrent prepares race
+  // on Android (expo/expo#48995).
+  const enqueueStatement = createSerialQueue();
+
+  function runScript(sql: string): Promise<void> {
+    return enqueueStatement(() => database.execAsync(sql));
+  }
+
+  async function runPreparedStatement<Result>(
     sql: string,
     task: (statement: SqlStatement) => Promise<Result>,
   ): Promise<Result> {
@@ -46,6 +56,13 @@ export function createConnection(database: SqlDatabase): SqlConnection {
     }
   }
 
+  function withStatement<Result>(
+    sql: string,
+    task: (statement: SqlStatement) => Promise<Result>,
+  ): Promise<Result> {
+    return enqueueStatement(() => runPreparedStatement(sql, task));
+  }
+
   function selectRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
     return withStatement(sql, async (statement) =>
       (await statement.executeAsync<Row>(parameters)).getAllAsync(),
@@ -53,7 +70,7 @@ export function createConnection(database: SqlDatabase): SqlConnection {
   }
 
   return {
-    runScript: (sql) => database.execAsync(sql),
+    runScript,
 
     async runStatement(sql, parameters = []) {
       await withStatement(sql, (statement) => statement.executeAsync(parameters));
@@ -73,13 +90,14 @@ export function createConnection(database: SqlDatabase): SqlConnection {
     // expo-sqlite's withTransactionAsync always issues ROLLBACK. SQLite rolls back by itself on a
     // full disk, and the redundant ROLLBACK would then throw and mask the original error.
     async runInTransaction(task) {
-      await database.execAsync('BEGIN IMMEDIATE');
+      await runScript('BEGIN IMMEDIATE');
       try {
         const result = await task();
-        await database.execAsync('COMMIT');
+        await runScript('COMMIT');
         return result;
       } catch (error) {
-        if (await database.isInTransactionAsync()) await database.execAsync('ROLLBACK');
+        if (await enqueueStatement(() => database.isInTransactionAsync()))
+          await runScript('ROLLBACK');
         throw error;
       }
     },

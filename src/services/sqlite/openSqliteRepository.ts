@@ -3,9 +3,12 @@ import { createSerialQueue } from '@/utils/common/serialQueue';
 
 import { createAggregateReader } from './aggregateReader';
 import { createConnection, type SqlConnection, type SqlDatabase } from './connection';
+import { createFindingReader } from './findingReader';
 import { migrateDatabase } from './migrations';
-import { quarantineInvalidRows } from './quarantine';
+import { countQuarantinedRows, quarantineInvalidRows } from './quarantine';
 import { createRecordReader } from './recordReader';
+import { createSearchReader } from './searchReader';
+import { applyUndoLog, createUndoLog, startUndoLog } from './undoLog';
 import { createWriter } from './writer';
 
 /** An upper limit that holds the indexes of 100,000 occurrences. Pages are allocated on use. */
@@ -14,11 +17,13 @@ const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 async function prepareDatabase(connection: SqlConnection): Promise<void> {
   // These settings belong to the connection and leave the file untouched.
   await connection.runScript(`PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
-    PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}; PRAGMA foreign_keys = OFF`);
+    PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}; PRAGMA temp_store = MEMORY;
+    PRAGMA foreign_keys = OFF`);
   await migrateDatabase(connection);
   await quarantineInvalidRows(connection);
   // Switching to WAL rewrites the file header, so it waits until the file is known to be usable.
   await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await createUndoLog(connection);
 }
 
 /** Takes ownership of `database`, and closes it when it cannot be used. */
@@ -33,12 +38,26 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
 
   // Statements on one connection share its transaction, so concurrent tasks must not interleave.
   const enqueueTask = createSerialQueue();
-  const reader = { ...createRecordReader(connection), ...createAggregateReader(connection) };
+  const reader = {
+    ...createRecordReader(connection),
+    ...createAggregateReader(connection),
+    ...createFindingReader(connection),
+    ...createSearchReader(connection),
+    countQuarantinedRows: () => countQuarantinedRows(connection),
+  };
   const transaction = { ...reader, ...createWriter(connection) };
 
   return {
     read: (task) => enqueueTask(() => task(reader)),
-    write: (task) => enqueueTask(() => connection.runInTransaction(() => task(transaction))),
+    write: (task, undoId) =>
+      enqueueTask(() =>
+        connection.runInTransaction(async () => {
+          await startUndoLog(connection, undoId ?? null);
+          return task(transaction);
+        }),
+      ),
+    undo: (undoId) =>
+      enqueueTask(() => connection.runInTransaction(() => applyUndoLog(connection, undoId))),
     compact: () =>
       enqueueTask(() => connection.runScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
   };

@@ -1,5 +1,6 @@
 import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
-import { TABLE_NAMES, type TableName } from '@/constants/tables';
+import { TABLE_NAMES } from '@/constants/tables';
+import type { TableName } from '@/types/model';
 
 import type { SqlConnection } from './connection';
 
@@ -68,6 +69,8 @@ const ROW_RULES: Record<TableName, string[]> = {
     ...MEASUREMENT_RULES,
     "typeof(sort_order) = 'integer'",
   ],
+  aliases: [HAS_ID, HAS_PROBLEM, buildTextRule('title', TEXT_LENGTHS.problemTitle)],
+  distinctions: [HAS_ID, HAS_PROBLEM, 'other_problem_id IN (SELECT id FROM problems)'],
 };
 
 /**
@@ -86,4 +89,10 @@ export function quarantineInvalidRows(connection: SqlConnection): Promise<void> 
       await connection.runScript(`DELETE ${invalidRows}`);
     }
   });
+}
+
+export async function countQuarantinedRows(connection: SqlConnection): Promise<number> {
+  const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table})`);
+  const sql = `SELECT ${counts.join(' + ')} AS rowCount`;
+  return (await connection.selectRow<{ rowCount: number }>(sql)).rowCount;
 }

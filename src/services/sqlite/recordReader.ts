@@ -1,57 +1,78 @@
-import type { TableName } from '@/constants/tables';
-import type { Dataset } from '@/types/model';
-import type { RecordReader } from '@/types/repository';
+import type { TableRecord } from '@/types/model';
+import type { RecordReader } from '@/types/readers/recordReader';
 
 import {
   CATEGORY_COLOR,
-  CATEGORY_COLUMNS,
+  JOIN_LATEST_OCCURRENCE,
+  LAST_VALUE_COLUMNS,
+  LIMIT,
   NEWEST_FIRST,
-  OCCURRENCE_COLUMNS,
-  PRESET_COLUMNS,
-  PROBLEM_COLUMNS,
-  SOLUTION_COLUMNS,
+  OWN_OCCURRENCES,
+  OWN_TOTALS_COLUMNS,
+  TABLE_COLUMNS,
 } from './columns';
-import type { SqlConnection, SqlValue } from './connection';
-
-/** With a bare parameter as its limit, SQLite recompiles a statement each time it is bound. */
-const LIMIT = 'LIMIT CAST(? AS INTEGER)';
+import type { SqlConnection } from './connection';
 
 const EXPORT_BATCH_SIZE = 1000;
 
-const TABLE_COLUMNS: Record<TableName, string> = {
-  categories: CATEGORY_COLUMNS,
-  problems: PROBLEM_COLUMNS,
-  occurrences: OCCURRENCE_COLUMNS,
-  solutions: SOLUTION_COLUMNS,
-  presets: PRESET_COLUMNS,
-};
+const OPTION_COLUMNS = `problems.id, problems.title, problems.title_key AS titleKey,
+  problems.category_id AS categoryId, problems.status, ${CATEGORY_COLOR} AS categoryColor,
+  ${LAST_VALUE_COLUMNS}`;
+
+const OPTION_SOURCE = `problems CROSS JOIN categories ON categories.id = problems.category_id
+  ${JOIN_LATEST_OCCURRENCE}`;
 
 const LABEL_COLUMNS = `problems.title AS problemTitle, ${CATEGORY_COLOR} AS categoryColor`;
 
 export function createRecordReader(connection: SqlConnection): RecordReader {
-  async function selectProblemIds(condition: string, parameters: SqlValue[]): Promise<string[]> {
-    const sql = `SELECT id FROM problems WHERE ${condition} ORDER BY id`;
-    const rows = await connection.selectRows<{ id: string }>(sql, parameters);
-    return rows.map((row) => row.id);
-  }
-
   return {
     listCategories: () =>
-      connection.selectRows(`SELECT ${CATEGORY_COLUMNS} FROM categories ORDER BY created_at, id`),
+      connection.selectRows(
+        `SELECT ${TABLE_COLUMNS.categories} FROM categories ORDER BY created_at, id`,
+      ),
 
     findProblem: (id) =>
-      connection.selectOptionalRow(`SELECT ${PROBLEM_COLUMNS} FROM problems WHERE id = ?`, [id]),
-
-    findOccurrence: (id) =>
-      connection.selectOptionalRow(`SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE id = ?`, [
+      connection.selectOptionalRow(`SELECT ${TABLE_COLUMNS.problems} FROM problems WHERE id = ?`, [
         id,
       ]),
+
+    listProblemOptions: (titleKey) =>
+      connection.selectRows(
+        `SELECT ${OPTION_COLUMNS} FROM ${OPTION_SOURCE}
+         ${titleKey === undefined ? '' : 'WHERE problems.title_key = ?'} ORDER BY problems.id`,
+        titleKey === undefined ? [] : [titleKey],
+      ),
+
+    // The subquery selects the problems first, so that only their totals are computed.
+    listRecentProblems: (limit) =>
+      connection.selectRows(
+        `SELECT ${OPTION_COLUMNS}, ${OWN_TOTALS_COLUMNS} FROM ${OPTION_SOURCE}
+         WHERE problems.id IN (
+           SELECT id FROM problems WHERE status = 'open'
+           ORDER BY (SELECT max(occurred_at) ${OWN_OCCURRENCES}) DESC, title_key ${LIMIT})
+         ORDER BY lastOccurredAt DESC, titleKey`,
+        [limit],
+      ),
+
+    countProblemRecords: (problemId) =>
+      connection.selectRow(
+        `SELECT (SELECT count(*) FROM occurrences WHERE problem_id = ?) AS occurrences,
+           (SELECT count(*) FROM solutions WHERE problem_id = ?) AS solutions,
+           (SELECT count(*) FROM presets WHERE problem_id = ?) AS presets`,
+        [problemId, problemId, problemId],
+      ),
+
+    findOccurrence: (id) =>
+      connection.selectOptionalRow(
+        `SELECT ${TABLE_COLUMNS.occurrences} FROM occurrences WHERE id = ?`,
+        [id],
+      ),
 
     // The time index covers only the first sort term, and given a plain LIMIT the planner sorts the
     // whole table. The subquery first narrows the rows to the range of the newest ones.
     listLatestOccurrences: (limit) =>
       connection.selectRows(
-        `SELECT ${OCCURRENCE_COLUMNS}, ${LABEL_COLUMNS} FROM occurrences
+        `SELECT ${TABLE_COLUMNS.occurrences}, ${LABEL_COLUMNS} FROM occurrences
          CROSS JOIN problems ON problems.id = occurrences.problem_id
          CROSS JOIN categories ON categories.id = occurrences.category_id
          WHERE occurred_at >= (
@@ -61,12 +82,17 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
         [limit, limit],
       ),
 
-    listProblemOccurrences: (problemId, limit, cursor) =>
+    listLastInsertedOccurrences: (limit) =>
       connection.selectRows(
-        `SELECT ${OCCURRENCE_COLUMNS} FROM occurrences WHERE problem_id = ?
-         ${cursor ? 'AND (occurred_at, created_at, id) < (?, ?, ?)' : ''}
+        `SELECT ${TABLE_COLUMNS.occurrences} FROM occurrences ORDER BY rowid DESC ${LIMIT}`,
+        [limit],
+      ),
+
+    listProblemOccurrences: (problemId, limit) =>
+      connection.selectRows(
+        `SELECT ${TABLE_COLUMNS.occurrences} FROM occurrences WHERE problem_id = ?
          ORDER BY ${NEWEST_FIRST} ${LIMIT}`,
-        [problemId, ...(cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : []), limit],
+        [problemId, limit],
       ),
 
     async findLatestContext(problemId, excludedKeys) {
@@ -82,35 +108,35 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
 
     listSolutions: (problemId) =>
       connection.selectRows(
-        `SELECT ${SOLUTION_COLUMNS} FROM solutions WHERE problem_id = ?
+        `SELECT ${TABLE_COLUMNS.solutions} FROM solutions WHERE problem_id = ?
          ORDER BY solved_at DESC, id DESC`,
         [problemId],
       ),
 
     listPresets: () =>
       connection.selectRows(
-        `SELECT ${PRESET_COLUMNS}, ${LABEL_COLUMNS} FROM presets
+        `SELECT ${TABLE_COLUMNS.presets}, ${LABEL_COLUMNS}, problems.status AS problemStatus
+         FROM presets
          CROSS JOIN problems ON problems.id = presets.problem_id
          CROSS JOIN categories ON categories.id = problems.category_id
          ORDER BY presets.sort_order, presets.id`,
       ),
 
-    listProblemIdsByTitleKey: (titleKey) => selectProblemIds('title_key = ?', [titleKey]),
-
-    // instr() has no wildcard characters, unlike LIKE.
-    searchProblemIds: (key) =>
-      selectProblemIds(
-        `instr(title_key, ?)
-         OR id IN (
-           SELECT problem_id FROM occurrences WHERE context_key <> '' AND instr(context_key, ?))`,
-        [key, key],
+    findAlias: (titleKey) =>
+      connection.selectOptionalRow(
+        `SELECT ${TABLE_COLUMNS.aliases} FROM aliases WHERE title_key = ?`,
+        [titleKey],
       ),
 
-    listProblemIdsInCategory: (categoryId) =>
-      selectProblemIds(
-        'category_id = ? OR id IN (SELECT problem_id FROM occurrences WHERE category_id = ?)',
-        [categoryId, categoryId],
+    listAliases: (problemId) =>
+      connection.selectRows(
+        `SELECT ${TABLE_COLUMNS.aliases}, title_key AS titleKey FROM aliases
+         ${problemId ? 'WHERE problem_id = ?' : ''} ORDER BY title_key`,
+        problemId ? [problemId] : [],
       ),
+
+    listDistinctions: () =>
+      connection.selectRows(`SELECT ${TABLE_COLUMNS.distinctions} FROM distinctions ORDER BY id`),
 
     async exportTable(table, onBatch) {
       const nextRows = `FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${EXPORT_BATCH_SIZE}`;
@@ -123,7 +149,7 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
         const records = await connection.selectRows(`SELECT ${TABLE_COLUMNS[table]} ${nextRows}`, [
           afterRowId,
         ]);
-        onBatch(records as Dataset[typeof table]);
+        onBatch(records as TableRecord<typeof table>[]);
         afterRowId = lastRowId;
       }
     },

@@ -1,66 +1,94 @@
-import type { Category, Occurrence, Preset, Problem, Solution } from '@/types/model';
-import { createTextKey } from '@/utils/common/text';
+import type { TableName, TableRecord } from '@/types/model';
+import { createSearchKey, createTextKey } from '@/utils/common/text';
 
 import type { SqlValue } from './connection';
 
-export type Row = { id: string } & Record<string, SqlValue>;
-
-export function createCategoryRow(category: Category): Row {
-  return {
-    id: category.id,
-    name: category.name,
-    name_key: createTextKey(category.name),
-    color: category.color,
-    created_at: category.createdAt,
-  };
+interface RowMapping<Value> {
+  columnsByField: Record<keyof Value, string>;
+  /** Columns that are derived from the record, because SQLite folds the case of ASCII only. */
+  keysByColumn?: Record<string, (record: Value) => string>;
 }
 
-export function createProblemRow(problem: Problem): Row {
-  return {
-    id: problem.id,
-    title: problem.title,
-    title_key: createTextKey(problem.title),
-    category_id: problem.categoryId,
-    status: problem.status,
-    created_at: problem.createdAt,
-    updated_at: problem.updatedAt,
-  };
+/** The one mapping between records and rows. INSERT, UPDATE, SELECT and Undo are built from it. */
+export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>> } = {
+  categories: {
+    columnsByField: { id: 'id', name: 'name', color: 'color', createdAt: 'created_at' },
+    keysByColumn: { name_key: ({ name }) => createTextKey(name) },
+  },
+  problems: {
+    columnsByField: {
+      id: 'id',
+      title: 'title',
+      categoryId: 'category_id',
+      status: 'status',
+      createdAt: 'created_at',
+      updatedAt: 'updated_at',
+    },
+    keysByColumn: { title_key: ({ title }) => createTextKey(title) },
+  },
+  occurrences: {
+    columnsByField: {
+      id: 'id',
+      problemId: 'problem_id',
+      categoryId: 'category_id',
+      minutes: 'minutes',
+      severity: 'severity',
+      context: 'context',
+      note: 'note',
+      occurredAt: 'occurred_at',
+      createdAt: 'created_at',
+    },
+    keysByColumn: {
+      context_key: ({ context }) => createSearchKey(context),
+      note_key: ({ note }) => createSearchKey(note),
+    },
+  },
+  solutions: {
+    columnsByField: {
+      id: 'id',
+      problemId: 'problem_id',
+      intervention: 'intervention',
+      note: 'note',
+      solvedAt: 'solved_at',
+      reopenedAt: 'reopened_at',
+    },
+  },
+  presets: {
+    columnsByField: {
+      id: 'id',
+      label: 'label',
+      problemId: 'problem_id',
+      minutes: 'minutes',
+      severity: 'severity',
+      context: 'context',
+      sortOrder: 'sort_order',
+    },
+  },
+  aliases: {
+    columnsByField: { id: 'id', problemId: 'problem_id', title: 'title' },
+    keysByColumn: { title_key: ({ title }) => createTextKey(title) },
+  },
+  distinctions: {
+    columnsByField: { id: 'id', problemId: 'problem_id', otherProblemId: 'other_problem_id' },
+  },
+};
+
+/** Starts with `id`. */
+export function listColumns(table: TableName): string[] {
+  const { columnsByField, keysByColumn = {} } = ROW_MAPPINGS[table];
+  return [...Object.values(columnsByField), ...Object.keys(keysByColumn)];
 }
 
-export function createOccurrenceRow(occurrence: Occurrence): Row {
-  return {
-    id: occurrence.id,
-    problem_id: occurrence.problemId,
-    category_id: occurrence.categoryId,
-    minutes: occurrence.minutes,
-    severity: occurrence.severity,
-    context: occurrence.context,
-    context_key: createTextKey(occurrence.context),
-    note: occurrence.note,
-    occurred_at: occurrence.occurredAt,
-    created_at: occurrence.createdAt,
-  };
-}
-
-export function createSolutionRow(solution: Solution): Row {
-  return {
-    id: solution.id,
-    problem_id: solution.problemId,
-    intervention: solution.intervention,
-    note: solution.note,
-    solved_at: solution.solvedAt,
-    reopened_at: solution.reopenedAt,
-  };
-}
-
-export function createPresetRow(preset: Preset): Row {
-  return {
-    id: preset.id,
-    label: preset.label,
-    problem_id: preset.problemId,
-    minutes: preset.minutes,
-    severity: preset.severity,
-    context: preset.context,
-    sort_order: preset.sortOrder,
-  };
+/** Returns the values of each record in the order of `listColumns`. */
+export function createRows<Table extends TableName>(
+  table: Table,
+  records: TableRecord<Table>[],
+): SqlValue[][] {
+  const { columnsByField, keysByColumn = {} } = ROW_MAPPINGS[table];
+  const fields = Object.keys(columnsByField) as (keyof TableRecord<Table>)[];
+  const keyFunctions = Object.values(keysByColumn);
+  return records.map((record) => [
+    ...fields.map((field) => record[field] as SqlValue),
+    ...keyFunctions.map((createKey) => createKey(record)),
+  ]);
 }

@@ -1,39 +1,12 @@
-import { TABLE_NAMES, type TableName } from '@/constants/tables';
+import { TABLE_NAMES } from '@/constants/tables';
+import type { TableName } from '@/types/model';
 import type { Writer } from '@/types/repository';
 
 import type { SqlConnection } from './connection';
-import {
-  createCategoryRow,
-  createOccurrenceRow,
-  createPresetRow,
-  createProblemRow,
-  createSolutionRow,
-  type Row,
-} from './rows';
+import { createRows, listColumns } from './rows';
 
 export function createWriter(connection: SqlConnection): Writer {
   const { runStatement } = connection;
-
-  /** Binds all rows as one JSON array, so that any number of rows is a single native call. */
-  async function insertRows(table: TableName, rows: Row[]): Promise<void> {
-    if (!rows[0]) return;
-    const columns = Object.keys(rows[0]);
-    const values = columns.map((_, index) => `value ->> ${index}`);
-    await runStatement(
-      `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
-      [JSON.stringify(rows.map(Object.values))],
-    );
-  }
-
-  function updateRow(table: TableName, { id, ...values }: Row): Promise<void> {
-    const assignments = Object.keys(values).map((column) => `${column} = ?`);
-    const sql = `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`;
-    return runStatement(sql, [...Object.values(values), id]);
-  }
-
-  function deleteRow(table: TableName, id: string): Promise<void> {
-    return runStatement(`DELETE FROM ${table} WHERE id = ?`, [id]);
-  }
 
   async function reassignRows(
     tables: TableName[],
@@ -48,26 +21,38 @@ export function createWriter(connection: SqlConnection): Writer {
   }
 
   return {
-    insertCategories: (categories) => insertRows('categories', categories.map(createCategoryRow)),
-    insertProblems: (problems) => insertRows('problems', problems.map(createProblemRow)),
-    insertOccurrences: (occurrences) =>
-      insertRows('occurrences', occurrences.map(createOccurrenceRow)),
-    insertSolutions: (solutions) => insertRows('solutions', solutions.map(createSolutionRow)),
-    insertPresets: (presets) => insertRows('presets', presets.map(createPresetRow)),
+    // All rows are bound as one JSON array, so that any number of rows is a single native call.
+    async insertRecords(table, records) {
+      if (records.length === 0) return;
+      const columns = listColumns(table);
+      const values = columns.map((_, index) => `value ->> ${index}`);
+      await runStatement(
+        `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+        [JSON.stringify(createRows(table, records))],
+      );
+    },
 
-    updateCategory: (category) => updateRow('categories', createCategoryRow(category)),
-    updateProblem: (problem) => updateRow('problems', createProblemRow(problem)),
-    updateOccurrence: (occurrence) => updateRow('occurrences', createOccurrenceRow(occurrence)),
-    updateSolution: (solution) => updateRow('solutions', createSolutionRow(solution)),
-    updatePreset: (preset) => updateRow('presets', createPresetRow(preset)),
+    // `id` comes first and is left out: assigning it would make SQLite check every referring row.
+    updateRecord(table, record) {
+      const assignments = listColumns(table)
+        .slice(1)
+        .map((column) => `${column} = ?`);
+      const values = createRows(table, [record]).flat().slice(1);
+      return runStatement(`UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`, [
+        ...values,
+        record.id,
+      ]);
+    },
 
-    deleteCategory: (id) => deleteRow('categories', id),
-    deleteProblem: (id) => deleteRow('problems', id),
-    deleteOccurrence: (id) => deleteRow('occurrences', id),
-    deletePreset: (id) => deleteRow('presets', id),
+    deleteRecord: (table, id) => runStatement(`DELETE FROM ${table} WHERE id = ?`, [id]),
 
     reassignProblem: (sourceId, targetId) =>
-      reassignRows(['occurrences', 'solutions', 'presets'], 'problem_id', sourceId, targetId),
+      reassignRows(
+        ['occurrences', 'solutions', 'presets', 'aliases'],
+        'problem_id',
+        sourceId,
+        targetId,
+      ),
     reassignCategory: (sourceId, targetId) =>
       reassignRows(['problems', 'occurrences'], 'category_id', sourceId, targetId),
     setOccurrenceCategories: (problemId, categoryId) =>

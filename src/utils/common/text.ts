@@ -1,12 +1,39 @@
 import { caseFold } from 'unicode-case-folding';
 
 /**
- * Returns the key that uniqueness and search compare. Keys are stored in the database, so a change
+ * Returns the key that uniqueness compares. Keys are stored in the database, so a change
  * to this function requires a migration that recomputes them.
  */
 export function createTextKey(text: string): string {
   // Case folding can produce decomposed sequences (ǰ, ΐ), so NFKC is applied on both sides of it.
   return caseFold(text.normalize('NFKC')).normalize('NFKC').replace(/\s+/g, ' ').trim();
+}
+
+const APOSTROPHE_OR_HYPHEN_PATTERN = /['‘’ʼ`´\-\u00AD\u2010-\u2015]/g;
+// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks.
+const ACCENT_PATTERN = /[\u0300-\u036F\u05B0-\u05BC\u064B-\u0655]/g;
+const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
+/** Like `createTextKey`, and stored like it, but also without accents, apostrophes and hyphens. */
+export function createSearchKey(text: string): string {
+  if (text === '') return text;
+  return createTextKey(text.replace(APOSTROPHE_OR_HYPHEN_PATTERN, ''))
+    .normalize('NFD')
+    .replace(ACCENT_PATTERN, '')
+    .replace(/[øłđı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    .normalize('NFC');
+}
+
+// Not joiners or variation selectors, which can end an emoji.
+const PADDING = '\\s\\u00AD\\u200B\\u200E\\u200F\\u202A-\\u202E\\u2060-\\u2069';
+const LEADING_PADDING_PATTERN = new RegExp(`^[${PADDING}]+`);
+const TRAILING_PADDING_PATTERN = new RegExp(`([^${PADDING}])[${PADDING}]+$`);
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
+
+/** Trims typed text. Text with no visible character becomes empty. */
+export function trimInput(text: string): string {
+  if (!VISIBLE_CHARACTER_PATTERN.test(text)) return '';
+  return text.replace(LEADING_PADDING_PATTERN, '').replace(TRAILING_PADDING_PATTERN, '$1');
 }
 
 export function countCodePoints(text: string): number {
@@ -21,13 +48,6 @@ export function truncateText(text: string, maxLength: number): string {
   return `${prefix.trimEnd()}…`;
 }
 
-const MAX_QUOTED_LENGTH = 40;
-
-/** Shortens a user's text for a toast or a dialog, which must leave room for its own words. */
-export function abbreviateText(text: string): string {
-  return truncateText(text, MAX_QUOTED_LENGTH);
-}
-
 /** Compares by code unit, independent of the device locale. */
 export function compareText(left: string, right: string): number {
   if (left === right) return 0;
@@ -39,6 +59,6 @@ export function findByName<Item extends { name: string }>(
   items: Item[],
   name: string,
 ): Item | undefined {
-  const key = createTextKey(name);
+  const key = createTextKey(trimInput(name));
   return items.find((item) => createTextKey(item.name) === key);
 }

@@ -9,20 +9,22 @@ export interface DisplayClock {
 }
 
 const YEARLESS_DAYS = 120;
+/** Up to this age, a weekday's name cannot be taken for today's. */
+const WEEKDAY_NAME_DAYS = 6;
 
 /** Goes through `Date`, which parses an ISO string many times faster than moment does. */
 function formatTimestamp(timestamp: Timestamp, pattern: string): string {
   return moment(new Date(timestamp)).format(pattern);
 }
 
-function getRelativeDayName(timestamp: Timestamp, now: Date): 'Today' | 'Yesterday' | null {
+export function getRelativeDayName(timestamp: Timestamp, now: Date): 'Today' | 'Yesterday' | null {
   const day = new Date(timestamp).toDateString();
   if (day === now.toDateString()) return 'Today';
   const yesterdayNoon = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1, 12);
   return day === yesterdayNoon.toDateString() ? 'Yesterday' : null;
 }
 
-function formatTime(timestamp: Timestamp, { uses24HourClock }: DisplayClock): string {
+export function formatTime(timestamp: Timestamp, { uses24HourClock }: DisplayClock): string {
   return formatTimestamp(timestamp, uses24HourClock ? 'H:mm' : 'h:mm A');
 }
 
@@ -34,9 +36,19 @@ export function formatDate(timestamp: Timestamp, now: Date): string {
   return formatTimestamp(timestamp, isYearless ? 'D MMM' : 'D MMM YYYY');
 }
 
-/** "today", "yesterday" or a date, for the middle of a sentence. */
+/** "today", "yesterday" or "on 26 Dec", to follow a verb. */
 export function formatRelativeDate(timestamp: Timestamp, now: Date): string {
-  return getRelativeDayName(timestamp, now)?.toLowerCase() ?? formatDate(timestamp, now);
+  return getRelativeDayName(timestamp, now)?.toLowerCase() ?? `on ${formatDate(timestamp, now)}`;
+}
+
+/** "last at 9:41", "last one yesterday", "last on Friday" or "last on 26 Dec". */
+export function formatLastTime(timestamp: Timestamp, clock: DisplayClock): string {
+  const dayName = getRelativeDayName(timestamp, clock.now);
+  if (dayName === 'Today') return `last at ${formatTime(timestamp, clock)}`;
+  if (dayName === 'Yesterday') return 'last one yesterday';
+  const ageMs = clock.now.getTime() - Date.parse(timestamp);
+  const isThisWeek = ageMs > 0 && ageMs < WEEKDAY_NAME_DAYS * DAY_MS;
+  return `last on ${isThisWeek ? formatTimestamp(timestamp, 'dddd') : formatDate(timestamp, clock.now)}`;
 }
 
 /** "Today, 9:41" or "Fri 8 Jan, 14:05". */

@@ -1,5 +1,7 @@
 import type { Totals } from '@/types/aggregates';
 
+import { joinCaption } from './formatText';
+
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 export interface DurationPart {
@@ -36,18 +38,13 @@ export function formatChangePercent(changePercent: number | null): string {
   return `${changePercent < 0 ? '−' : '+'}${formatNumber(Math.abs(changePercent))}%`;
 }
 
-/** Joins the non-empty parts of a caption with middle dots. */
-export function joinCaption(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** "23 times, 2 h 41 min in total". */
+/** "23 events, 2 h 41 min". */
 export function describeTotals({ count, minutes }: Totals): string {
-  return `${formatCount(count, 'time')}, ${formatDuration(minutes)} in total`;
+  return `${formatCount(count, 'event')}, ${formatDuration(minutes)}`;
 }
 
-/** "23 times · 2 h 41 min". */
+/** "23 events · 2 h 41 min". */
 export function formatTotals({ count, minutes }: Totals): string {
   if (count === 0) return 'No events yet';
-  return joinCaption(formatCount(count, 'time'), formatDuration(minutes));
+  return joinCaption(formatCount(count, 'event'), formatDuration(minutes));
 }

@@ -1,11 +1,7 @@
 import type { ProblemSummary } from '@/types/aggregates';
 import type { ProblemSort } from '@/types/preferences';
-import { getTitleIndex } from '@/utils/matching/titleIndex';
-import { searchTitles } from '@/utils/matching/titleSearch';
 
 import { rankProblems } from './ranking';
-
-const SIMILAR_TARGET_COUNT = 10;
 
 export interface ProblemSelection {
   rankedProblems: ProblemSummary[];
@@ -27,16 +23,4 @@ export function selectProblems(
     rankedProblems: rankProblems(visible, sort),
     hiddenSolvedCount: matching.length - visible.length,
   };
-}
-
-/** Returns `candidates` with those most similar to `title` first, and the rest in their order. */
-export function sortBySimilarity(
-  candidates: ProblemSummary[],
-
-  title: string,
-): ProblemSummary[] {
-  const similar = searchTitles(getTitleIndex(candidates), title, SIMILAR_TARGET_COUNT).map(
-    (match) => match.item,
-  );
-  return [...new Set([...similar, ...candidates])];
 }

@@ -1,6 +1,6 @@
-import type { ProblemSummary } from '@/types/aggregates';
+import type { ProblemOption, ProblemSummary } from '@/types/aggregates';
 import type { ProblemSort } from '@/types/preferences';
-import { compareText, createTextKey } from '@/utils/common/text';
+import { compareText } from '@/utils/common/text';
 
 const METRIC_FIELDS = { time: 'minutes', count: 'count', recent: 'recentCount' } as const;
 
@@ -9,14 +9,14 @@ export function getSortMetric(problem: ProblemSummary, sort: ProblemSort): numbe
 }
 
 /** Latest occurrence first, then by title key. A problem with no occurrence sorts last. */
-function compareByRecency(left: ProblemSummary, right: ProblemSummary): number {
+function compareByRecency(left: ProblemOption, right: ProblemOption): number {
   return (
     compareText(right.lastOccurredAt ?? '', left.lastOccurredAt ?? '') ||
     compareText(left.titleKey, right.titleKey)
   );
 }
 
-export function sortByRecency(problems: ProblemSummary[]): ProblemSummary[] {
+export function sortByRecency<Item extends ProblemOption>(problems: Item[]): Item[] {
   return [...problems].sort(compareByRecency);
 }
 
@@ -25,18 +25,4 @@ export function rankProblems(problems: ProblemSummary[], sort: ProblemSort): Pro
     (left, right) =>
       getSortMetric(right, sort) - getSortMetric(left, sort) || compareByRecency(left, right),
   );
-}
-
-type JoinCandidate = Pick<ProblemSummary, 'titleKey' | 'status' | 'lastSolvedAt'>;
-
-/** Returns the problem that a typed title joins: the open one, else the one solved last. */
-export function findProblemByTitle<Candidate extends JoinCandidate>(
-  problems: Candidate[],
-  title: string,
-): Candidate | undefined {
-  const titleKey = createTextKey(title);
-  const matches = problems
-    .filter((problem) => problem.titleKey === titleKey)
-    .sort((left, right) => compareText(right.lastSolvedAt ?? '', left.lastSolvedAt ?? ''));
-  return matches.find((problem) => problem.status === 'open') ?? matches[0];
 }

@@ -1,14 +1,13 @@
 import { MINUTES_RANGE, type Bounds } from '@/constants/limits';
 import { FUTURE_TOLERANCE_MS } from '@/constants/time';
 import type { Timestamp } from '@/types/model';
-import { countCodePoints } from '@/utils/common/text';
+import { countCodePoints, trimInput } from '@/utils/common/text';
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 // With the `u` flag, the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
-// Arabic-Indic, Persian, Devanagari, Bengali, Thai and full-width digits.
-const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0xff10];
+const DIGIT_PATTERN = /\p{Nd}/u;
 
 export function isIntegerInRange(value: number, { min, max }: Bounds): boolean {
   return Number.isInteger(value) && value >= min && value <= max;
@@ -37,16 +36,23 @@ export function isTooFarInFuture(timestamp: Timestamp, now: Date): boolean {
   return Date.parse(timestamp) > now.getTime() + FUTURE_TOLERANCE_MS;
 }
 
-function convertToAsciiDigit(character: string): string {
-  const codePoint = character.charCodeAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero === undefined ? character : String(codePoint - zero);
+/** Unicode encodes each script's digits as a run from 0 to 9, and some runs are adjacent. */
+function getDigitValue(digit: string): number {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let offset = 0;
+  while (DIGIT_PATTERN.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
+  return offset % 10;
+}
+
+/** Returns null unless `text` is a whole number in the decimal digits of any script. */
+export function parseWholeNumber(text: string): number | null {
+  const digits = Array.from(trimInput(text));
+  if (digits.length === 0 || !digits.every((digit) => DIGIT_PATTERN.test(digit))) return null;
+  return digits.reduce((value, digit) => 10 * value + getDigitValue(digit), 0);
 }
 
 /** Returns null unless `text` is a whole number of minutes within `MINUTES_RANGE`. */
 export function parseMinutes(text: string): number | null {
-  const digits = text.trim().replace(/\D/g, convertToAsciiDigit);
-  if (!/^\d+$/.test(digits)) return null;
-  const minutes = Number(digits);
-  return isIntegerInRange(minutes, MINUTES_RANGE) ? minutes : null;
+  const minutes = parseWholeNumber(text);
+  return minutes !== null && isIntegerInRange(minutes, MINUTES_RANGE) ? minutes : null;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
+import type { TableName, TableRecord } from '@/types/model';
 import { truncateText } from '@/utils/common/text';
 
 import {
@@ -37,57 +38,58 @@ const COLOR_REQUIREMENT = 'must be a hex color such as #5B84B1';
 const id = createTextSchema(TEXT_LENGTHS.id);
 const minutes = createIntegerSchema(MINUTES_RANGE);
 const severity = createIntegerSchema(SEVERITY_RANGE);
+const title = createTextSchema(TEXT_LENGTHS.problemTitle);
 const context = createTextSchema(TEXT_LENGTHS.context);
 export const timestampSchema = z
   .string(TIMESTAMP_REQUIREMENT)
   .refine(isTimestamp, TIMESTAMP_REQUIREMENT);
 
-export const categorySchema = z.strictObject({
-  id,
-  name: createTextSchema(TEXT_LENGTHS.categoryName),
-  color: z.string(COLOR_REQUIREMENT).refine(isHexColor, COLOR_REQUIREMENT),
-  createdAt: timestampSchema,
-});
-
-export const problemSchema = z.strictObject({
-  id,
-  title: createTextSchema(TEXT_LENGTHS.problemTitle),
-  categoryId: id,
-  status: z.enum(['open', 'solved'], 'must be "open" or "solved"'),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
-
-export const occurrenceSchema = z.strictObject({
-  id,
-  problemId: id,
-  categoryId: id,
-  minutes,
-  severity,
-  context,
-  note: createTextSchema(TEXT_LENGTHS.occurrenceNote),
-  occurredAt: timestampSchema,
-  createdAt: timestampSchema,
-});
-
-export const solutionSchema = z.strictObject({
-  id,
-  problemId: id,
-  intervention: createTextSchema(TEXT_LENGTHS.intervention),
-  note: createTextSchema(TEXT_LENGTHS.solutionNote),
-  solvedAt: timestampSchema,
-  reopenedAt: timestampSchema.nullable(),
-});
-
-export const presetSchema = z.strictObject({
-  id,
-  label: createTextSchema(TEXT_LENGTHS.presetLabel),
-  problemId: id,
-  minutes,
-  severity,
-  context,
-  sortOrder: z.int('must be an integer'),
-});
+export const RECORD_SCHEMAS = {
+  categories: z.strictObject({
+    id,
+    name: createTextSchema(TEXT_LENGTHS.categoryName),
+    color: z.string(COLOR_REQUIREMENT).refine(isHexColor, COLOR_REQUIREMENT),
+    createdAt: timestampSchema,
+  }),
+  problems: z.strictObject({
+    id,
+    title,
+    categoryId: id,
+    status: z.enum(['open', 'solved'], 'must be "open" or "solved"'),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  }),
+  occurrences: z.strictObject({
+    id,
+    problemId: id,
+    categoryId: id,
+    minutes,
+    severity,
+    context,
+    note: createTextSchema(TEXT_LENGTHS.occurrenceNote),
+    occurredAt: timestampSchema,
+    createdAt: timestampSchema,
+  }),
+  solutions: z.strictObject({
+    id,
+    problemId: id,
+    intervention: createTextSchema(TEXT_LENGTHS.intervention),
+    note: createTextSchema(TEXT_LENGTHS.solutionNote),
+    solvedAt: timestampSchema,
+    reopenedAt: timestampSchema.nullable(),
+  }),
+  presets: z.strictObject({
+    id,
+    label: createTextSchema(TEXT_LENGTHS.presetLabel),
+    problemId: id,
+    minutes,
+    severity,
+    context,
+    sortOrder: z.int('must be an integer'),
+  }),
+  aliases: z.strictObject({ id, problemId: id, title }),
+  distinctions: z.strictObject({ id, problemId: id, otherProblemId: id }),
+} satisfies { [Table in TableName]: z.ZodType<TableRecord<Table>> };
 
 export function formatReceivedValue(value: unknown): string {
   const json = JSON.stringify(value) ?? 'nothing';

@@ -55,6 +55,8 @@ it('restores identical records after a save and a deletion of all data', async (
         ],
         solutions: [createSolution({ intervention: texts.intervention, note: texts.solutionNote })],
         presets: [createPreset({ minutes, label: texts.presetLabel, context: texts.context })],
+        aliases: [],
+        distinctions: [],
       };
       const context = await openSqliteContext(dataset);
       const { bytes } = await createBackup(context);
@@ -96,6 +98,9 @@ it('restores the version 1 fixture whole', async () => {
   expect(createBackupDocument(await readDataset(context), { exportedAt })).toEqual({
     exportedAt,
     ...expected,
+    version: 2,
+    aliases: [],
+    distinctions: [],
   });
 });
 

@@ -1,8 +1,5 @@
-import {
-  filterProblemIds,
-  loadProblemSummaries,
-  loadRecentContexts,
-} from '@/services/queries/problemList';
+import { loadRecentContexts } from '@/services/queries/formData';
+import { filterProblemIds, loadProblemSummaries } from '@/services/queries/problemList';
 import { rankProblems } from '@/utils/problems/ranking';
 
 import { REPOSITORIES, runQuery } from '../../support/dataContext';

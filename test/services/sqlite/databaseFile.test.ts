@@ -68,6 +68,8 @@ it('opens the version 1 fixture whole', async () => {
     occurrences,
     solutions,
     presets,
+    aliases: [],
+    distinctions: [],
   });
 });
 

@@ -26,7 +26,7 @@ const DAMAGED_IDS = {
   presets: 'jam',
 };
 /** A category takes its problem with it, and a problem its occurrence, solution and preset. */
-const EXPECTED_COUNTS = { categories: 5, problems: 4, occurrences: 1, solutions: 1, presets: 1 };
+const EXPECTED_COUNTS = { categories: 7, problems: 6, occurrences: 1, solutions: 1, presets: 1 };
 
 const DAMAGES = [
   ['categories', "name = x'00ff'"],
@@ -113,7 +113,9 @@ it('leaves an invalid occurrence out of lists and totals alike', async () => {
 it('keeps the same count after another start', async () => {
   const context = await openDamagedDatabase('problems', "status = ''");
   await context.connection.closeAsync();
-  expect(await countQuarantinedRows(await openDatabaseFile(context.path))).toBe(4);
+  expect(await countQuarantinedRows(await openDatabaseFile(context.path))).toBe(
+    EXPECTED_COUNTS.problems,
+  );
 });
 
 it.each(["color = 'red'", "color = x'23414141414141'"])(

@@ -1,6 +1,6 @@
-import type { Totals } from '@/types/aggregates';
+import type { TimeRange, Totals } from '@/types/aggregates';
 import type { Occurrence } from '@/types/model';
-import type { OccurrenceCursor } from '@/types/repository';
+import type { OccurrenceCursor } from '@/types/readers/searchReader';
 import { compareText } from '@/utils/common/text';
 
 export function sortById<Item extends { id: string }>(items: Item[]): Item[] {
@@ -41,4 +41,12 @@ export function groupOccurrences<Key>(
     else groups.set(key, [occurrence]);
   }
   return groups;
+}
+
+export function filterByRange(occurrences: Occurrence[], { start, end }: TimeRange): Occurrence[] {
+  return occurrences.filter(({ occurredAt }) => occurredAt >= start && occurredAt < end);
+}
+
+export function filterByProblem<Item extends { problemId: string }>(items: Item[], id: string) {
+  return items.filter(({ problemId }) => problemId === id);
 }

@@ -1,21 +1,11 @@
-import { DAY_MS } from '@/constants/time';
 import type { ProblemSummary, TimeRange } from '@/types/aggregates';
 import type { Dataset, Occurrence, Problem } from '@/types/model';
-import type { AggregateReader } from '@/types/repository';
-import { createTextKey } from '@/utils/common/text';
+import type { AggregateReader } from '@/types/readers/aggregateReader';
+import { mapValues } from '@/utils/common/mapValues';
 
-import {
-  compareNewestFirst,
-  getById,
-  groupOccurrences,
-  sortById,
-  sumOccurrences,
-} from './collections';
+import { filterByRange, getById, groupOccurrences, sortById, sumOccurrences } from './collections';
 import { createFakeRecordReader } from './fakeRecordReader';
-
-function filterByRange(occurrences: Occurrence[], { start, end }: TimeRange): Occurrence[] {
-  return occurrences.filter(({ occurredAt }) => occurredAt >= start && occurredAt < end);
-}
+import { createProblemOption } from './problemOptions';
 
 export function createFakeAggregateReader(data: Dataset): AggregateReader {
   function listOccurrences(problemId?: string): Occurrence[] {
@@ -44,22 +34,12 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
     occurrences: Occurrence[],
     recentSince: string,
   ): ProblemSummary {
-    const [latest] = occurrences.sort(compareNewestFirst);
-    const solutions = data.solutions.filter(({ problemId }) => problemId === problem.id);
     return {
       ...problem,
+      ...createProblemOption(data, problem, occurrences),
       ...getCategoryLabel(problem.categoryId),
       ...sumOccurrences(occurrences),
-      titleKey: createTextKey(problem.title),
       recentCount: occurrences.filter(({ occurredAt }) => occurredAt >= recentSince).length,
-      lastOccurredAt: latest?.occurredAt ?? null,
-      lastMinutes: latest?.minutes ?? null,
-      lastSeverity: latest?.severity ?? null,
-      lastSolvedAt:
-        solutions
-          .map(({ solvedAt }) => solvedAt)
-          .sort()
-          .at(-1) ?? null,
     };
   }
 
@@ -85,16 +65,6 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
       return ranges.map((range) => sumOccurrences(filterByRange(occurrences, range)));
     },
 
-    async sumProblemByDay(problemId, range) {
-      const groups = groupOccurrences(
-        filterByRange(listOccurrences(problemId), range),
-        ({ occurredAt }) => Math.floor((Date.parse(occurredAt) - Date.parse(range.start)) / DAY_MS),
-      );
-      return [...groups]
-        .map(([dayIndex, occurrences]) => ({ dayIndex, ...sumOccurrences(occurrences) }))
-        .sort((left, right) => left.dayIndex - right.dayIndex);
-    },
-
     sumByProblem: async (range) =>
       sumByField(range, 'problemId').map(({ id, totals }) => ({ problemId: id, ...totals })),
 
@@ -104,6 +74,13 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
         ...getCategoryLabel(id),
         ...totals,
       })),
+
+    async listProblemIdsInCategory(id) {
+      const records = [...data.problems, ...data.occurrences].filter(
+        ({ categoryId }) => categoryId === id,
+      );
+      return [...new Set(records.map((record) => record.problemId ?? record.id))].sort();
+    },
 
     async findOccurrenceBounds(problemId) {
       const times = listOccurrences(problemId).map(({ occurredAt }) => occurredAt);
@@ -123,15 +100,6 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
       }));
     },
 
-    countRecords: async () => ({
-      categories: data.categories.length,
-      problems: data.problems.length,
-      occurrences: data.occurrences.length,
-      solutions: data.solutions.length,
-      presets: data.presets.length,
-    }),
-
-    // Every write is validated and nothing else can reach the arrays.
-    countQuarantinedRows: async () => 0,
+    countRecords: async () => mapValues(data, (records) => records.length),
   };
 }

@@ -1,8 +1,17 @@
 import type { Dataset, Occurrence } from '@/types/model';
-import type { RecordReader } from '@/types/repository';
-import { compareText, createTextKey } from '@/utils/common/text';
+import type { RecordReader } from '@/types/readers/recordReader';
+import { compareText, createSearchKey, createTextKey } from '@/utils/common/text';
+import { sortByRecency } from '@/utils/problems/ranking';
 
-import { compareNewestFirst, getById, sortById } from './collections';
+import {
+  compareNewestFirst,
+  filterByProblem,
+  getById,
+  groupOccurrences,
+  sortById,
+  sumOccurrences,
+} from './collections';
+import { createProblemOption } from './problemOptions';
 
 export function createFakeRecordReader(data: Dataset): RecordReader {
   function listNewestFirst(problemId: string): Occurrence[] {
@@ -17,15 +26,39 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
     return { problemTitle: problem.title, categoryColor: category.color };
   }
 
-  function collectProblemIds(problems: { id: string }[], occurrences: Occurrence[] = []): string[] {
-    const ids = [...problems.map(({ id }) => id), ...occurrences.map(({ problemId }) => problemId)];
-    return [...new Set(ids)].sort();
+  function createOptions(problems) {
+    const groups = groupOccurrences(data.occurrences, ({ problemId }) => problemId);
+    return problems.map((problem) =>
+      createProblemOption(data, problem, groups.get(problem.id) ?? []),
+    );
   }
 
   return {
     listCategories: async () =>
       sortById(data.categories).sort((left, right) => compareText(left.createdAt, right.createdAt)),
     findProblem: async (id) => data.problems.find((problem) => problem.id === id) ?? null,
+
+    listProblemOptions: async (titleKey) =>
+      createOptions(
+        sortById(data.problems).filter(
+          ({ title }) => titleKey === undefined || createTextKey(title) === titleKey,
+        ),
+      ),
+
+    listRecentProblems: async (limit) =>
+      sortByRecency(createOptions(data.problems.filter(({ status }) => status === 'open')))
+        .slice(0, limit)
+        .map((option) => ({
+          ...option,
+          ...sumOccurrences(filterByProblem(data.occurrences, option.id)),
+        })),
+
+    countProblemRecords: async (problemId) => ({
+      occurrences: filterByProblem(data.occurrences, problemId).length,
+      solutions: filterByProblem(data.solutions, problemId).length,
+      presets: filterByProblem(data.presets, problemId).length,
+    }),
+
     findOccurrence: async (id) =>
       data.occurrences.find((occurrence) => occurrence.id === id) ?? null,
 
@@ -38,14 +71,13 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
           ...getLabels(occurrence.problemId, occurrence.categoryId),
         })),
 
-    listProblemOccurrences: async (problemId, limit, cursor) =>
-      listNewestFirst(problemId)
-        .filter((occurrence) => !cursor || compareNewestFirst(cursor, occurrence) < 0)
-        .slice(0, limit),
+    listLastInsertedOccurrences: async (limit) => data.occurrences.slice(-limit).reverse(),
+
+    listProblemOccurrences: async (problemId, limit) => listNewestFirst(problemId).slice(0, limit),
 
     findLatestContext: async (problemId, excludedKeys) =>
       listNewestFirst(problemId).find(
-        ({ context }) => context && !excludedKeys.includes(createTextKey(context)),
+        ({ context }) => context && !excludedKeys.includes(createSearchKey(context)),
       )?.context ?? null,
 
     listSolutions: async (problemId) =>
@@ -56,22 +88,21 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
     listPresets: async () =>
       sortById(data.presets)
         .sort((left, right) => left.sortOrder - right.sortOrder)
-        .map((preset) => ({ ...preset, ...getLabels(preset.problemId) })),
+        .map((preset) => ({
+          ...preset,
+          ...getLabels(preset.problemId),
+          problemStatus: getById(data.problems, preset.problemId).status,
+        })),
 
-    listProblemIdsByTitleKey: async (titleKey) =>
-      collectProblemIds(data.problems.filter(({ title }) => createTextKey(title) === titleKey)),
+    findAlias: async (titleKey) =>
+      data.aliases.find(({ title }) => createTextKey(title) === titleKey) ?? null,
 
-    searchProblemIds: async (key) =>
-      collectProblemIds(
-        data.problems.filter(({ title }) => createTextKey(title).includes(key)),
-        data.occurrences.filter(({ context }) => context && createTextKey(context).includes(key)),
-      ),
+    listAliases: async (problemId) =>
+      (problemId ? filterByProblem(data.aliases, problemId) : data.aliases)
+        .map((alias) => ({ ...alias, titleKey: createTextKey(alias.title) }))
+        .sort((left, right) => compareText(left.titleKey, right.titleKey)),
 
-    listProblemIdsInCategory: async (categoryId) =>
-      collectProblemIds(
-        data.problems.filter((problem) => problem.categoryId === categoryId),
-        data.occurrences.filter((occurrence) => occurrence.categoryId === categoryId),
-      ),
+    listDistinctions: async () => sortById(data.distinctions),
 
     async exportTable(table, onBatch) {
       if (data[table].length > 0) onBatch(data[table]);

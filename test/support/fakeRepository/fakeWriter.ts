@@ -1,24 +1,13 @@
+import { TABLE_NAMES } from '@/constants/tables';
 import type { Dataset } from '@/types/model';
 import type { Writer } from '@/types/repository';
-import {
-  categorySchema,
-  occurrenceSchema,
-  parseRecord,
-  presetSchema,
-  problemSchema,
-  solutionSchema,
-} from '@/utils/validation/recordSchemas';
+import { mapValues } from '@/utils/common/mapValues';
+import { parseRecord, RECORD_SCHEMAS } from '@/utils/validation/recordSchemas';
 
-const PROBLEM_CHILD_TABLES = ['occurrences', 'solutions', 'presets'] as const;
+const PROBLEM_CHILD_TABLES = ['occurrences', 'solutions', 'presets', 'aliases'] as const;
 
 // Stripping ignores the labels that a query adds to a record, as SQLite's writer does.
-const SCHEMAS = {
-  categories: categorySchema.strip(),
-  problems: problemSchema.strip(),
-  occurrences: occurrenceSchema.strip(),
-  solutions: solutionSchema.strip(),
-  presets: presetSchema.strip(),
-};
+const SCHEMAS = mapValues(RECORD_SCHEMAS, (schema) => schema.strip());
 
 /** Replaces the arrays of `data` and never mutates them, so a shallow copy is a snapshot. */
 export function createFakeWriter(data: Dataset): Writer {
@@ -48,23 +37,15 @@ export function createFakeWriter(data: Dataset): Writer {
   }
 
   return {
-    insertCategories: (records) => insertRecords('categories', records),
-    insertProblems: (records) => insertRecords('problems', records),
-    insertOccurrences: (records) => insertRecords('occurrences', records),
-    insertSolutions: (records) => insertRecords('solutions', records),
-    insertPresets: (records) => insertRecords('presets', records),
-    updateCategory: (record) => updateRecords('categories', 'id', record.id, record),
-    updateProblem: (record) => updateRecords('problems', 'id', record.id, record),
-    updateOccurrence: (record) => updateRecords('occurrences', 'id', record.id, record),
-    updateSolution: (record) => updateRecords('solutions', 'id', record.id, record),
-    updatePreset: (record) => updateRecords('presets', 'id', record.id, record),
-    deleteCategory: (id) => deleteRecords('categories', 'id', id),
-    deleteOccurrence: (id) => deleteRecords('occurrences', 'id', id),
-    deletePreset: (id) => deleteRecords('presets', 'id', id),
+    insertRecords,
+    updateRecord: (table, record) => updateRecords(table, 'id', record.id, record),
 
-    async deleteProblem(id) {
-      for (const table of PROBLEM_CHILD_TABLES) await deleteRecords(table, 'problemId', id);
-      await deleteRecords('problems', 'id', id);
+    async deleteRecord(table, id) {
+      await deleteRecords(table, 'id', id);
+      if (table !== 'problems') return;
+      for (const child of PROBLEM_CHILD_TABLES) await deleteRecords(child, 'problemId', id);
+      await deleteRecords('distinctions', 'problemId', id);
+      await deleteRecords('distinctions', 'otherProblemId', id);
     },
     async reassignProblem(sourceId, problemId) {
       for (const table of PROBLEM_CHILD_TABLES)
@@ -86,5 +67,5 @@ export function createFakeWriter(data: Dataset): Writer {
 }
 
 export function createEmptyDataset(): Dataset {
-  return { categories: [], problems: [], occurrences: [], solutions: [], presets: [] };
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, []]));
 }

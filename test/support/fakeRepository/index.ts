@@ -4,11 +4,13 @@ import type { Repository, Transaction } from '@/types/repository';
 import { createSerialQueue } from '@/utils/common/serialQueue';
 
 import { createFakeAggregateReader } from './fakeAggregateReader';
+import { createFakeFindingReader } from './fakeFindingReader';
 import { createFakeRecordReader } from './fakeRecordReader';
+import { createFakeSearchReader } from './fakeSearchReader';
 import { createEmptyDataset, createFakeWriter } from './fakeWriter';
 
 export interface FakeRepository extends Repository {
-  /** Makes the next write reject after its task has run, with nothing committed. */
+  /** Makes the next write or undo reject after its task has run, with nothing committed. */
   failNextWrite(): void;
   failNextRead(): void;
 }
@@ -17,7 +19,11 @@ export function createArrayTransaction(data: Dataset): Transaction {
   return {
     ...createFakeRecordReader(data),
     ...createFakeAggregateReader(data),
+    ...createFakeFindingReader(data),
+    ...createFakeSearchReader(data),
     ...createFakeWriter(data),
+    // Every write is validated and nothing else can reach the arrays.
+    countQuarantinedRows: async () => 0,
   };
 }
 
@@ -25,6 +31,7 @@ export function createFakeRepository(): FakeRepository {
   const enqueueTask = createSerialQueue();
   const pendingFailures = new Set<'read' | 'write'>();
   let data = createEmptyDataset();
+  let undoState: { undoId?: string; data: Dataset } | null = null;
 
   function throwPendingFailure(operation: 'read' | 'write'): void {
     if (pendingFailures.delete(operation)) throw new Error(`injected ${operation} failure`);
@@ -36,14 +43,23 @@ export function createFakeRepository(): FakeRepository {
         throwPendingFailure('read');
         return task(createArrayTransaction(data));
       }),
-    write: (task) =>
+    write: (task, undoId) =>
       enqueueTask(async () => {
         const draft = { ...data };
         const result = await task(createArrayTransaction(draft));
         validateRelations(draft);
         throwPendingFailure('write');
+        undoState = { undoId, data };
         data = draft;
         return result;
+      }),
+    undo: (undoId) =>
+      enqueueTask(async () => {
+        if (undoState?.undoId !== undoId) return false;
+        throwPendingFailure('write');
+        data = undoState.data;
+        undoState = null;
+        return true;
       }),
     // Deleted records leave nothing behind in an array.
     compact: async () => undefined,

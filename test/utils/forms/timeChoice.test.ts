@@ -2,6 +2,7 @@ import { formatDateTime } from '@/utils/format/formatDate';
 import { combineDateAndTime, createShortcutChoice } from '@/utils/forms/timeChoice';
 
 const DAY_AFTER_CHANGE = new Date('2026-03-29T19:15:00.000Z');
+const NOW_CHOICE = { source: 'now', timestamp: null };
 
 it('reads a time picked across a daylight-saving change back unchanged', () => {
   const picked = combineDateAndTime(new Date(2026, 2, 27), DAY_AFTER_CHANGE);
@@ -11,13 +12,13 @@ it('reads a time picked across a daylight-saving change back unchanged', () => {
 });
 
 it('keeps the local time for "Yesterday" across a daylight-saving change', () => {
-  expect(createShortcutChoice('yesterday', DAY_AFTER_CHANGE).timestamp).toBe(
+  expect(createShortcutChoice('yesterday', NOW_CHOICE, DAY_AFTER_CHANGE).timestamp).toBe(
     '2026-03-28T20:15:00.000Z',
   );
 });
 
 it('subtracts exactly one hour for "1 h ago"', () => {
-  expect(createShortcutChoice('hourAgo', DAY_AFTER_CHANGE).timestamp).toBe(
+  expect(createShortcutChoice('hourAgo', NOW_CHOICE, DAY_AFTER_CHANGE).timestamp).toBe(
     '2026-03-29T18:15:00.000Z',
   );
 });

@@ -1,4 +1,4 @@
-import { findTitleError } from '@/utils/forms/fieldSchemas';
+import { findTitleError } from '@/utils/forms/fieldErrors';
 import { parseMinutes } from '@/utils/validation/fieldRules';
 
 it.each([' 12 ', '012', '１２', '١٢', '۱۲', '१२'])('parses %j as 12 minutes', (text) => {

@@ -1,0 +1,21 @@
+import { showSolvedProblems } from '../../../e2e/support/app';
+import { LONGEST, SAMPLE, selectTab, tapButton, tapRadio, typeText, type State } from '../steps';
+
+export const ANALYTICS_STATES: State[] = [
+  ['problems-empty', '', selectTab('Problems')],
+  ['problems', SAMPLE, showSolvedProblems],
+  ['problems-many', 'scenario=medium', selectTab('Problems')],
+  ['problems-no-matches', SAMPLE, selectTab('Problems'), typeText('Search problems', 'vpn')],
+  ['problems-all-solved', 'scenario=solved', selectTab('Problems')],
+  ['problems-category', SAMPLE, selectTab('Analytics'), tapButton(/^Tech/)],
+  ['problems-longest', LONGEST, showSolvedProblems],
+  ['analytics-empty', '', selectTab('Analytics')],
+  ['analytics-quiet', 'scenario=solved', selectTab('Analytics')],
+  ['analytics', SAMPLE, selectTab('Analytics')],
+  ['analytics-weeks', SAMPLE, selectTab('Analytics'), tapRadio('90 days')],
+  ['analytics-single', 'scenario=single', selectTab('Analytics'), tapRadio('7 days')],
+  ['analytics-one-bucket', 'scenario=single', selectTab('Analytics'), tapRadio('All')],
+  ['analytics-outlier', 'scenario=outlier', selectTab('Analytics')],
+  ['analytics-ten-years', 'scenario=decade', selectTab('Analytics'), tapRadio('All')],
+  ['analytics-longest', LONGEST, selectTab('Analytics')],
+];

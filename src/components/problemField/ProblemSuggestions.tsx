@@ -1,0 +1,130 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppText, type AppTextProps } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { CardList } from '@/components/common/Card';
+import { ColorDot } from '@/components/common/ColorDot';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { Section } from '@/components/common/Section';
+import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
+import { useProblemTotals, type ProblemSearch } from '@/hooks/problems/useProblemSearch';
+import type { ProblemOption } from '@/types/aggregates';
+import { describeProblemOption } from '@/utils/format/describeProblemOption';
+import { BLANK_LINE, isolateText, quoteText } from '@/utils/format/formatText';
+import { findTitleError } from '@/utils/forms/fieldErrors';
+import type { ProblemChoice } from '@/utils/forms/templateFields';
+import { splitByMatch, type ProblemMatch } from '@/utils/matching/problemMatcher';
+
+interface ProblemSuggestionsProps {
+  /** The typed text, trimmed and not empty. */
+  title: string;
+  search: ProblemSearch;
+  onChoose: (choice: ProblemChoice) => void;
+  onOpenList: () => void;
+}
+
+interface SuggestionRowProps extends ProblemMatch<ProblemOption> {
+  typedText: string;
+  onPress: () => void;
+}
+
+function emphasizeMatches(text: string, typedText: string, props: AppTextProps): ReactNode[] {
+  return splitByMatch(text, typedText).map((segment, index) =>
+    segment.isMatch ? (
+      <AppText key={index} {...props}>
+        {segment.text}
+      </AppText>
+    ) : (
+      segment.text
+    ),
+  );
+}
+
+function SuggestionRow({ problem, alias, typedText, onPress }: SuggestionRowProps): ReactElement {
+  const clock = useClock();
+  const { isNarrow } = useLayoutMode();
+  const totals = useProblemTotals(problem.id);
+  const usage = totals ? describeProblemOption(problem, totals.count, clock) : BLANK_LINE;
+  const aliasCaption = alias && (
+    <>
+      {problem.status === 'solved' && 'Solved · '}Also called “
+      {emphasizeMatches(isolateText(alias), typedText, {
+        variant: 'captionStrong',
+        color: 'textSecondary',
+      })}
+      ”
+    </>
+  );
+  return (
+    <ListRow
+      leading={<ColorDot color={problem.categoryColor} />}
+      title={emphasizeMatches(problem.title, typedText, { variant: 'bodyStrong' })}
+      caption={aliasCaption ?? usage}
+      value={!isNarrow && <Badge label="Same thing" isLarge />}
+      onPress={onPress}
+    />
+  );
+}
+
+function QuietRow({
+  icon,
+  title,
+  onPress,
+}: {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <ListRow
+      leading={<Icon name={icon} />}
+      title={title}
+      titleVariant="label"
+      titleColor="textSecondary"
+      onPress={onPress}
+    />
+  );
+}
+
+export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement | null {
+  const { title, search, onChoose, onOpenList } = props;
+  const { catalog, matches, problem: joinedProblem, isJoinedByAlias } = search;
+  if (search.isError) {
+    return (
+      <CardList>
+        <QuietRow
+          icon="refresh"
+          title="Couldn’t load your problems. Try again"
+          onPress={search.loadCatalog}
+        />
+      </CardList>
+    );
+  }
+  if (!catalog?.problems.length || findTitleError(title)) return null;
+
+  const canCreate = !joinedProblem || isJoinedByAlias;
+  const distinctFromIds = joinedProblem ? [joinedProblem.id] : [];
+  const list = (
+    <CardList>
+      {matches.map((match) => (
+        <SuggestionRow
+          key={match.problem.id}
+          {...match}
+          typedText={title}
+          onPress={() => onChoose({ kind: 'existing', problem: match.problem })}
+        />
+      ))}
+      <QuietRow icon="list-outline" title="Another problem…" onPress={onOpenList} />
+      {canCreate && (
+        <QuietRow
+          icon="add"
+          title={`New problem ${quoteText(title)}`}
+          onPress={() => onChoose({ kind: 'new', title, distinctFromIds })}
+        />
+      )}
+    </CardList>
+  );
+  return <Section title="Happened before?">{list}</Section>;
+}

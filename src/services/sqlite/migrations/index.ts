@@ -1,0 +1,24 @@
+import { UnsupportedSchemaError } from '@/services/errors';
+import type { SqlConnection } from '@/services/sqlite/connection';
+
+import { migrateToVersion1 } from './version1';
+import { migrateToVersion2 } from './version2';
+
+/** Entry N upgrades `user_version` N to N + 1. A released entry is never edited: append one. */
+const MIGRATIONS = [migrateToVersion1, migrateToVersion2];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** Writes nothing when the schema is current or newer, or when the file is not a database. */
+export async function migrateDatabase(connection: SqlConnection): Promise<void> {
+  const { user_version: version } = await connection.selectRow<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  if (version === SCHEMA_VERSION) return;
+  if (version > SCHEMA_VERSION) throw new UnsupportedSchemaError(version, SCHEMA_VERSION);
+
+  await connection.runInTransaction(async () => {
+    for (const migrate of MIGRATIONS.slice(version)) await migrate(connection);
+    await connection.runScript(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+  });
+}

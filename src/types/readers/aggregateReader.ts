@@ -1,0 +1,30 @@
+import type {
+  CategoryTotals,
+  CategoryUsage,
+  OccurrenceBounds,
+  ProblemSummary,
+  ProblemTotals,
+  TimeRange,
+  Totals,
+} from '@/types/aggregates';
+import type { RecordCounts, Timestamp } from '@/types/model';
+
+export interface AggregateReader {
+  /** In ascending ID order. `recentCount` counts `occurredAt >= recentSince`. */
+  listProblemSummaries(recentSince: Timestamp): Promise<ProblemSummary[]>;
+  findProblemSummary(id: string, recentSince: Timestamp): Promise<ProblemSummary | null>;
+  /** Totals of one problem's occurrences, all of them or those with `occurredAt >= since`. */
+  sumProblem(problemId: string, since?: Timestamp): Promise<Totals>;
+  /** One zero-filled entry for each of the ascending `ranges`. */
+  sumByRange(ranges: TimeRange[]): Promise<Totals[]>;
+  /** Problems with an occurrence in `range`, in ascending ID order. */
+  sumByProblem(range: TimeRange): Promise<ProblemTotals[]>;
+  /** Categories with an occurrence in `range`, in ascending ID order. */
+  sumByCategory(range: TimeRange): Promise<CategoryTotals[]>;
+  /** IDs, in ascending order, of problems that have the category or an occurrence in it. */
+  listProblemIdsInCategory(categoryId: string): Promise<string[]>;
+  findOccurrenceBounds(problemId?: string): Promise<OccurrenceBounds | null>;
+  /** In the order of `listCategories`. */
+  listCategoryUsage(): Promise<CategoryUsage[]>;
+  countRecords(): Promise<RecordCounts>;
+}
