@@ -1,6 +1,6 @@
-import type { Dataset } from '@/types/model';
+import type { Dataset, Problem } from '@/types/model';
 
-import { createDatasetBuilder } from './datasetBuilder';
+import { createDatasetBuilder, type DatasetBuilder } from './datasetBuilder';
 import { generateTitles } from './generatedTitles';
 
 export interface DatasetSize {
@@ -32,7 +32,20 @@ const CONTEXTS = [
 ];
 const NOTES = ['', '', '', '', 'Restarted it twice before it worked again', 'Asked the help desk'];
 const PRESET_COUNT = 6;
-const SOLVED_INTERVAL = 7;
+const SOLVED_INTERVAL = 5;
+/** Leaves the first and the tenth problem open, because the write benchmarks log to them. */
+const FIRST_SOLVED_INDEX = 2;
+const SOLVED_DAYS_AGO = [3, 10, 20, 45, 45, 90, 200];
+const ALIASES_PER_PROBLEM = 2;
+
+function addAliases(builder: DatasetBuilder, problems: Problem[]): void {
+  const problemTitles = new Set(problems.map(({ title }) => title));
+  const aliasCount = ALIASES_PER_PROBLEM * problems.length;
+  const aliasTitles = generateTitles(aliasCount + problems.length, builder)
+    .filter((title) => !problemTitles.has(title))
+    .slice(0, aliasCount);
+  for (const title of aliasTitles) builder.addAlias(builder.pickRandom(problems), title);
+}
 
 /** Problem popularity follows Zipf's law: the first problem is the most frequent one. */
 export function createSkewedDataset(size: DatasetSize, now: Date, seed = 7): Dataset {
@@ -59,11 +72,11 @@ export function createSkewedDataset(size: DatasetSize, now: Date, seed = 7): Dat
   problems.forEach((problem, index) => {
     if (index < PRESET_COUNT)
       builder.addPreset(problem, 5, { label: problem.title.slice(0, 24).trim() });
-    if (index % SOLVED_INTERVAL !== 0) return;
-    // The most frequent problem has a solution, for Compare, and is open, for logging.
-    builder.addSolution(problem, 45, 'Replaced it', {
-      reopenedAt: index === 0 ? now.toISOString() : null,
-    });
+    if (index % SOLVED_INTERVAL === FIRST_SOLVED_INDEX)
+      builder.addSolution(problem, pickRandom(SOLVED_DAYS_AGO), 'Replaced it');
   });
+  // The most frequent problem has a solution, for Compare, and is open, for logging.
+  builder.addSolution(problems[0]!, 45, 'Replaced it', { reopenedAt: now.toISOString() });
+  addAliases(builder, problems);
   return builder.dataset;
 }
