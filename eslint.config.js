@@ -26,6 +26,27 @@ const releaseZone = {
   from: ['./dev', './test', './e2e', './bench', './scripts'],
 };
 
+const HERMES_MESSAGE = 'Hermes lacks this built-in, although tsc accepts it.';
+
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Iterator' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+/** A helper that is called on an iterator, as in `map.values().filter(…)`. */
+const ITERATOR_HELPER_CALL = [
+  'MemberExpression',
+  '[property.name=/^(map|filter|flatMap|reduce|forEach|find|some|every|take|drop|toArray)$/]',
+  '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]',
+  '[object.callee.object.name!="Object"]',
+].join('');
+
 const IMPORT_ORDER = {
   groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
   pathGroups: [{ pattern: '@/**', group: 'internal' }],
@@ -49,6 +70,16 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'App.tsx', 'index.ts'],
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_CALL, message: HERMES_MESSAGE },
+      ],
     },
   },
   {

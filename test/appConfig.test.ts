@@ -40,6 +40,33 @@ describe('a release build', () => {
     );
   });
 
+  it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(nativeConfig.ios.infoPlist.UIApplicationSceneManifest).toHaveProperty(
+      'UISceneConfigurations',
+    );
+  });
+
+  it('is not mirrored on a right-to-left iPhone', () => {
+    expect(nativeConfig.ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
+  it('is not mirrored on a right-to-left Android phone', () => {
+    expect(nativeConfig.android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
+  it('makes Android 15 break lines as React Native measures them', () => {
+    const theme = nativeConfig.android.styles.resources.style.find(
+      ({ $ }) => $.name === 'AppTheme',
+    );
+    expect(theme.item).toContainEqual({
+      $: { name: 'android:useBoundsForWidth', 'tools:targetApi': '35' },
+      _: 'false',
+    });
+  });
+
   it("gives Android's dialogs an accent for each color scheme", () => {
     const { colors, colorsNight } = nativeConfig.android;
     expect(colors.resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: '#3F6B53' });
@@ -54,4 +81,9 @@ it('keeps only INTERNET in a development build', () => {
   expect(listRequestedPermissions(introspectConfig('development'))).toEqual([
     'android.permission.INTERNET',
   ]);
+});
+
+it('installs a Reanimated that keeps settled styles after a pause', () => {
+  const { version } = require('react-native-reanimated/package.json');
+  expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
 });

@@ -4,6 +4,7 @@ import { createContext, useEffect, useState, type ReactElement, type ReactNode }
 import { AppState } from 'react-native';
 
 import { MINUTE_MS } from '@/constants/time';
+import { refreshTimeZone } from '@/services/platform/timeZone';
 import type { CalendarSettings } from '@/types/preferences';
 import { getLocalDayRange } from '@/utils/common/timeRanges';
 
@@ -39,6 +40,7 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
+      refreshTimeZone();
       setNow(new Date());
       void queryClient.invalidateQueries();
     });
