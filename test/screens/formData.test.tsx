@@ -11,7 +11,7 @@ it('lists the totals after a write, not those read before it', async () => {
   await pressButton('Close');
   await pressButton('Log again: Printer jam');
   await pressButton('Log event');
-  expect(getButton(/^2 times · 24 min/)).toBeOnTheScreen();
+  expect(getButton(/^2 events · last at/)).toBeOnTheScreen();
 });
 
 it('edits an event from its last saved values', async () => {

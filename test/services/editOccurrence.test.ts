@@ -7,6 +7,8 @@ import {
   createOccurrence,
   createOccurrenceInput,
   createPopulatedDataset,
+  createPreset,
+  createProblem,
   getDaysAgo,
 } from '../support/factories';
 
@@ -48,6 +50,31 @@ describe.each(REPOSITORIES)('editOccurrence on %s', (_name, openContext) => {
     expect((await readDataset(context)).problems[0].status).toBe('solved');
   });
 
+  it('deletes the problem whose only record moves away', async () => {
+    const problems = [createProblem(), createProblem({ id: 'typo', title: 'Primter jam' })];
+    const occurrences = [createOccurrence({ id: 'only', problemId: 'typo' })];
+    const context = await openContext(createDataset({ problems, occurrences }));
+    await editOccurrence(context, 'only', createOccurrenceInput());
+    expect((await readDataset(context)).problems).toEqual([createProblem()]);
+  });
+
+  it.each([
+    [1, 'commute'],
+    [2, 'office'],
+  ])(
+    'leaves a problem with %d occurrences in %s when one changes category',
+    async (count, expectedId) => {
+      const occurrences = Array.from({ length: count }, () => createOccurrence());
+      const context = await openContext({ ...createPopulatedDataset(), occurrences });
+      await editOccurrence(
+        context,
+        occurrences[0].id,
+        createOccurrenceInput({ category: { id: 'commute' } }),
+      );
+      expect((await readDataset(context)).problems[0].categoryId).toBe(expectedId);
+    },
+  );
+
   it('needs a solvedAction to move to a solved problem', async () => {
     const context = await openContext(createPopulatedDataset());
     await expect(editOccurrence(context, 'train-1', createOccurrenceInput())).rejects.toThrow(
@@ -57,6 +84,14 @@ describe.each(REPOSITORIES)('editOccurrence on %s', (_name, openContext) => {
 });
 
 describe.each(REPOSITORIES)('deleteOccurrence on %s', (_name, openContext) => {
+  it('keeps a problem that still has a preset', async () => {
+    const context = await openContext(
+      createDataset({ occurrences: [createOccurrence({ id: 'only' })], presets: [createPreset()] }),
+    );
+    await deleteOccurrence(context, 'only');
+    expect((await readDataset(context)).problems).toHaveLength(1);
+  });
+
   it('deletes the problem with its last record', async () => {
     const context = await openContext(
       createDataset({ occurrences: [createOccurrence({ id: 'only' })] }),

@@ -1,7 +1,7 @@
 import { addPreset, deletePreset, editPreset, reorderPresets } from '@/services/presets';
 
 import { readDataset, REPOSITORIES } from '../support/dataContext';
-import { createPopulatedDataset } from '../support/factories';
+import { createDataset, createPopulatedDataset, createPreset } from '../support/factories';
 
 const INPUT = { label: 'Quick', problem: { id: 'train' }, minutes: 8, severity: 2, context: '' };
 
@@ -43,6 +43,26 @@ describe.each(REPOSITORIES)('preset use cases on %s', (_name, openContext) => {
     await reorderPresets(context, ['late', 'jam']);
     expect(await listLabels()).toEqual(['Late', 'Jam']);
   });
+
+  it.each([
+    ['deleted', () => deletePreset(context, 'jam')],
+    [
+      'moved',
+      () =>
+        editPreset(context, 'jam', {
+          ...INPUT,
+          problem: { title: 'Other' },
+          category: { id: 'office' },
+        }),
+    ],
+  ])(
+    'deletes the problem whose only record is a preset that is %s',
+    async (_case, changePreset) => {
+      context = await openContext(createDataset({ presets: [createPreset()] }));
+      await changePreset();
+      expect((await readDataset(context)).problems.map(({ id }) => id)).not.toContain('printer');
+    },
+  );
 
   it('deletes a preset', async () => {
     await deletePreset(context, 'jam');

@@ -3,7 +3,6 @@ import { useFormQuery, type QueryState } from '@/hooks/common/useRepositoryQuery
 import { useField, useRouteForm, type RouteForm } from '@/hooks/common/useRouteForm';
 import { useWrite } from '@/hooks/common/useWrite';
 import { usePrompts } from '@/hooks/problems/usePrompts';
-import { useSavePrompts } from '@/hooks/problems/useSavePrompts';
 import { useTemplateFields, type TemplateFields } from '@/hooks/problems/useTemplateFields';
 import { requireRecord } from '@/services/guards';
 import {
@@ -85,10 +84,9 @@ export function useOccurrenceForm(data: OccurrenceFormData): OccurrenceForm {
     },
     findErrors,
   );
-  const { fields, buildInput } = useTemplateFields(form, data);
+  const { fields, buildInput, confirmProblem, confirmCorrection } = useTemplateFields(form, data);
   const time = useField(form, 'time');
   const note = useField(form, 'note');
-  const { confirmProblem, confirmCorrection } = useSavePrompts(fields.problem.search.catalog);
   const { writeWithReopenPrompt } = usePrompts();
   const performWrite = useWrite();
   const occurredAt = time.value.timestamp ?? undefined;

@@ -2,7 +2,6 @@ import { TEXT_LENGTHS } from '@/constants/limits';
 import { useFormQuery, type QueryState } from '@/hooks/common/useRepositoryQuery';
 import { useField, useRouteForm, type RouteForm } from '@/hooks/common/useRouteForm';
 import { useWrite } from '@/hooks/common/useWrite';
-import { useSavePrompts } from '@/hooks/problems/useSavePrompts';
 import { useTemplateFields, type TemplateFields } from '@/hooks/problems/useTemplateFields';
 import { requireById } from '@/services/guards';
 import { addPreset, deletePreset, editPreset } from '@/services/presets';
@@ -72,10 +71,9 @@ export function usePresetForm(data: PresetFormData): PresetForm {
     { ...createTemplateValues(data.problem, preset), label: hasOwnLabel ? preset.label : null },
     findErrors,
   );
-  const { fields, buildInput } = useTemplateFields(form, data);
+  const { fields, buildInput, confirmProblem } = useTemplateFields(form, data);
   const labelField = useField(form, 'label');
   const { value: choice, search } = fields.problem;
-  const { confirmProblem } = useSavePrompts(search.catalog);
   const performWrite = useWrite();
   const title = search.problem?.title ?? ('title' in choice ? trimInput(choice.title) : '');
   const label = labelField.value ?? createPresetLabel(title);

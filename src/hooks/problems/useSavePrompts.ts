@@ -14,7 +14,7 @@ import { findJoinedMatch } from './useProblemSearch';
 import { usePrompts } from './usePrompts';
 
 /** Each function rejects with `CancelledError` when the user dismisses its question. */
-interface SavePrompts {
+export interface SavePrompts {
   /** Returns the problem to save to. For a new title with plausible matches, it asks which it is. */
   confirmProblem: (choice: ProblemChoice, excludedId?: string) => Promise<ProblemReference>;
   /** Asks when the text looks like a correction of `problem`'s title, and otherwise returns `other`. */
@@ -27,7 +27,10 @@ interface SavePrompts {
 }
 
 /** The questions that Save asks in the occurrence form and the preset form. */
-export function useSavePrompts(loadedCatalog: ProblemCatalog | undefined): SavePrompts {
+export function useSavePrompts(
+  loadedCatalog: ProblemCatalog | undefined,
+  onChoose: (choice: ProblemChoice) => void,
+): SavePrompts {
   const { repository } = useDataContext();
   const { askQuestion } = usePrompts();
 
@@ -59,9 +62,11 @@ export function useSavePrompts(loadedCatalog: ProblemCatalog | undefined): SaveP
       choices: [{ value: false, label: 'No, it’s new', variant: 'plain' }],
       cancelLabel: null,
     });
-    return id
-      ? { id, alias: title }
-      : { title, distinctFromIds: candidates.map((problem) => problem.id) };
+    if (id) return { id, alias: title };
+    const distinctFromIds = candidates.map((problem) => problem.id);
+    // The form keeps the answer, so that Save does not ask again after a failed write.
+    onChoose({ kind: 'new', title, distinctFromIds });
+    return { title, distinctFromIds };
   }
 
   return {

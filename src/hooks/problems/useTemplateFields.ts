@@ -11,7 +11,7 @@ import {
 import { parseMinutes } from '@/utils/validation/fieldRules';
 
 import { useProblemSearch, type ProblemSearch } from './useProblemSearch';
-import { useSavePrompts } from './useSavePrompts';
+import { useSavePrompts, type SavePrompts } from './useSavePrompts';
 
 export interface TemplateFields {
   problem: Field<ProblemChoice> & {
@@ -29,7 +29,7 @@ type TemplateInput = Pick<
   'problem' | 'category' | 'minutes' | 'severity' | 'context'
 >;
 
-interface TemplateForm {
+interface TemplateForm extends Omit<SavePrompts, 'askForCategory'> {
   fields: TemplateFields;
   /** Returns the values on screen, for `problem`. It may ask for the first category. */
   buildInput: (problem: ProblemReference) => Promise<TemplateInput>;
@@ -48,7 +48,7 @@ export function useTemplateFields<Values extends TemplateValues>(
   const severity = useField(form, 'severity');
   const context = useField(form, 'context');
   const search = useProblemSearch(problem.value);
-  const { askForCategory } = useSavePrompts(search.catalog);
+  const { askForCategory, ...prompts } = useSavePrompts(search.catalog, problem.onChange);
   const defaults = getTemplateDefaults(
     search.problem,
     search.matches[0]?.problem.categoryId ?? data.lastCategoryId,
@@ -73,6 +73,7 @@ export function useTemplateFields<Values extends TemplateValues>(
   }
 
   return {
+    ...prompts,
     fields,
     buildInput: async (reference) => ({
       problem: reference,

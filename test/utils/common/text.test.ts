@@ -1,4 +1,4 @@
-import { createTextKey, truncateText } from '@/utils/common/text';
+import { createTextKey, truncateText, createSearchKey, trimInput } from '@/utils/common/text';
 
 it.each([
   ['École', 'ÉCOLE'],
@@ -22,4 +22,22 @@ it.each([
 
 it('truncates by code point', () => {
   expect(truncateText('😀😀😀😀', 3)).toBe('😀😀…');
+});
+
+it.each([
+  ['Wi-Fi', 'wifi'],
+  ['Café', 'cafe'],
+  ['Can’t', 'cant'],
+  ['Łódź', 'lodz'],
+  ['ドア', 'ドア'],
+])('gives %s the search key %s', (text, expected) => {
+  expect(createSearchKey(text)).toBe(expected);
+});
+
+it.each([
+  ['\u200B Printer jam\u200E\n', 'Printer jam'],
+  ['\u200B\u200D', ''],
+  ['Broken ❤️', 'Broken ❤️'],
+])('trims %j to %j', (text, expected) => {
+  expect(trimInput(text)).toBe(expected);
 });

@@ -1,0 +1,152 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createAlias,
+  createCategory,
+  createDataset,
+  createOccurrence,
+  createProblem,
+} from '../support/factories';
+import {
+  pressButton,
+  pressOverlayButton,
+  pressRadio,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
+
+const HISTORY = createDataset({
+  categories: [createCategory({ id: 'home', name: 'Home' }), createCategory()],
+  problems: [
+    createProblem({ id: 'keys', title: 'Lost keys', categoryId: 'home' }),
+    createProblem(),
+  ],
+  occurrences: [createOccurrence({ minutes: 12 })],
+  aliases: [createAlias()],
+});
+
+async function typeTitle(title, dataset = HISTORY) {
+  const app = await renderApp(dataset);
+  await pressButton('Log event');
+  await typeText('Problem', title);
+  return app;
+}
+
+async function readNewOccurrence(app) {
+  return (await app.readStored()).occurrences.find(({ id }) => id.startsWith('id-'));
+}
+
+describe("Save's question", () => {
+  async function answerQuestion(answer, title = 'Primter jam') {
+    const app = await typeTitle(title);
+    await pressButton('Save');
+    await pressOverlayButton(answer);
+    return app;
+  }
+
+  it('saves the minutes on screen to the chosen problem', async () => {
+    const app = await answerQuestion(/^Same as Printer jam/);
+    expect(await readNewOccurrence(app)).toMatchObject({ problemId: 'printer', minutes: 5 });
+  });
+
+  it('remembers the wording', async () => {
+    const app = await answerQuestion(/^Same as Printer jam/);
+    expect((await app.readStored()).aliases).toContainEqual(
+      expect.objectContaining({ problemId: 'printer', title: 'Primter jam' }),
+    );
+  });
+
+  it('remembers that a new problem is different', async () => {
+    const app = await answerQuestion('No, it’s new');
+    expect((await app.readStored()).distinctions).toMatchObject([{ otherProblemId: 'printer' }]);
+  });
+
+  it('keeps a category that the user chose', async () => {
+    const app = await typeTitle('Primter jam');
+    await pressRadio('Home');
+    await pressButton('Save');
+    await pressOverlayButton(/^Same as Printer jam/);
+    expect((await readNewOccurrence(app)).categoryId).toBe('home');
+  });
+
+  it('is not asked again when the write fails and is repeated', async () => {
+    const app = await typeTitle('Primter jam');
+    await pressButton('Save');
+    app.repository.failNextWrite();
+    await pressOverlayButton('No, it’s new');
+    await pressOverlayButton('Save');
+    expect((await app.readStored()).problems).toHaveLength(3);
+  });
+
+  it('is skipped after "New problem"', async () => {
+    const app = await typeTitle('Primter jam');
+    await pressButton('New problem “Primter jam”');
+    await pressButton('Save');
+    expect((await app.readStored()).problems).toHaveLength(3);
+  });
+});
+
+describe('a typed alias', () => {
+  it('names its problem', async () => {
+    await typeTitle('paper stuck');
+    expect(screen.getByText('Saves to “Printer jam”')).toBeOnTheScreen();
+  });
+
+  it('joins its problem without a question', async () => {
+    const app = await typeTitle('paper stuck');
+    await pressButton('Save');
+    expect(await readNewOccurrence(app)).toMatchObject({ problemId: 'printer', minutes: 12 });
+  });
+
+  it('stops being an alias after "New problem"', async () => {
+    const app = await typeTitle('paper stuck');
+    await pressButton(/^New problem/);
+    await pressButton('Save');
+    expect((await app.readStored()).aliases).toEqual([]);
+  });
+});
+
+it('remembers a wording that is assigned through "Another problem…"', async () => {
+  const app = await typeTitle('Locked out');
+  await pressButton('Another problem…');
+  await pressOverlayButton(/^Lost keys/);
+  await pressButton('Save');
+  expect((await app.readStored()).aliases).toContainEqual(
+    expect.objectContaining({ problemId: 'keys', title: 'Locked out' }),
+  );
+});
+
+it('does not remember the text that led to a tapped suggestion', async () => {
+  const app = await typeTitle('prin');
+  await pressButton(/^Printer jam/);
+  await pressButton('Save');
+  expect((await app.readStored()).aliases).toEqual(HISTORY.aliases);
+});
+
+describe("correcting the title of an event's own problem", () => {
+  async function correctTitle(title, answer) {
+    const problems = [createProblem({ title: 'late trian' })];
+    const app = await renderApp(createDataset({ problems, occurrences: [createOccurrence()] }));
+    await pressButton(/^Edit event/);
+    await pressButton(/^Change problem/);
+    await typeText('Problem', title);
+    await pressButton('Save');
+    await pressOverlayButton(answer);
+    return (await app.readStored()).problems;
+  }
+
+  it.each(['Late train', 'Late trian'])('renames it to %s', async (title) => {
+    expect(await correctTitle(title, 'Rename')).toMatchObject([{ id: 'printer', title }]);
+  });
+
+  it('can keep the old name', async () => {
+    expect(await correctTitle('Late train', 'Keep the old name')).toMatchObject([
+      { title: 'late trian' },
+    ]);
+  });
+
+  it('can move the event to a new problem', async () => {
+    const [problem] = await correctTitle('Late train', 'It’s another problem');
+    expect(problem.id).not.toBe('printer');
+  });
+});
