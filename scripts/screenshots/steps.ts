@@ -19,7 +19,7 @@ export const tapButton =
   (page) =>
     getButton(page, name).first().click();
 export const tapRadio =
-  (name: string): Step =>
+  (name: string | RegExp): Step =>
   (page) =>
     getRadio(page, name).click();
 export const typeText =

@@ -7,7 +7,7 @@ export async function collectPlanSteps(runOperation) {
   const context = await openSqliteContext(createPopulatedDataset());
   const steps = [];
   context.connection.onStatement = (sql, parameters) => {
-    if (!sql.trim().startsWith('SELECT')) return;
+    if (!/^\s*(SELECT|WITH)\b/.test(sql)) return;
     const plan = context.connection.database
       .prepare(`EXPLAIN QUERY PLAN ${sql}`)
       .all(convertParameters(parameters));

@@ -19,6 +19,7 @@ export interface WriteRequest<Result> {
   /** Returns the toast that confirms the change. */
   describeResult: (result: Result) => Pick<Toast, 'title' | 'detail'>;
   onSuccess?: (result: Result) => void;
+  onUndo?: () => void;
   failureTitle?: string;
   /** For a change to the whole database, which has no Undo and shows its own progress. */
   isBulk?: boolean;
@@ -46,13 +47,18 @@ export function useWrite(): PerformWrite {
     showToast({ tone: 'error', title, detail: describeFailure(error), action });
   }
 
-  function createUndoAction(undoId: string, changeTitle: string): Toast['action'] {
+  function createUndoAction(
+    undoId: string,
+    changeTitle: string,
+    onUndo?: () => void,
+  ): Toast['action'] {
     function handleResult(isUndone: boolean): void {
       // False after a second tap or a later write, whose own toast is showing.
       if (!isUndone) return;
       playTapHaptic();
       showToast({ title: 'Undone', detail: changeTitle });
       void queryClient.invalidateQueries();
+      onUndo?.();
     }
     function undoWrite(): void {
       showProgressWhile(repository.undo(undoId)).then(handleResult, (error) =>
@@ -68,12 +74,15 @@ export function useWrite(): PerformWrite {
     return { ...context, undoId, repository: { ...repository, write } };
   }
 
-  return ({ write, describeResult, onSuccess, failureTitle = 'Couldn’t save', isBulk }) => {
+  return ({ write, describeResult, onSuccess, onUndo, failureTitle = 'Couldn’t save', isBulk }) => {
     const undoId = context.createId();
     return write(isBulk ? context : createUndoableContext(undoId)).then(
       (result) => {
         const toast = describeResult(result);
-        showToast({ ...toast, action: isBulk ? undefined : createUndoAction(undoId, toast.title) });
+        showToast({
+          ...toast,
+          action: isBulk ? undefined : createUndoAction(undoId, toast.title, onUndo),
+        });
         // After a bulk change, cached results would show deleted data until they are refetched.
         void (isBulk ? queryClient.resetQueries() : queryClient.invalidateQueries());
         onSuccess?.(result);

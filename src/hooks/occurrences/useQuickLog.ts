@@ -9,6 +9,7 @@ import { describeLog } from '@/utils/format/describeLog';
 type QuickLog = (
   template: OccurrenceTemplate,
   onLogged?: (result: LogResult) => void,
+  onUndo?: () => void,
 ) => Promise<boolean>;
 
 /** One-tap logging, for presets and "Log again". */
@@ -17,7 +18,7 @@ export function useQuickLog(): QuickLog {
   const { writeWithReopenPrompt } = usePrompts();
   const performWrite = useWrite();
 
-  return ({ problemId, minutes, severity, context }, onLogged) => {
+  return ({ problemId, minutes, severity, context }, onLogged, onUndo) => {
     const input = { problem: { id: problemId }, minutes, severity, context, note: '' };
     return performWrite({
       write: (dataContext) =>
@@ -25,6 +26,7 @@ export function useQuickLog(): QuickLog {
           logOccurrence(dataContext, { ...input, solvedAction }),
         ),
       describeResult: describeLog,
+      onUndo,
       onSuccess(result) {
         playTapHaptic();
         onLogged?.(result);
