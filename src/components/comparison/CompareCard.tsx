@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText, Caption } from '@/components/common/AppText';
 import { Card, CardHeading } from '@/components/common/Card';
@@ -6,96 +6,96 @@ import { Column } from '@/components/common/Layout';
 import { Notice } from '@/components/common/Notice';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { QueryContent } from '@/components/states/QueryContent';
-import { useClock } from '@/contexts/ClockProvider';
-import { useTheme } from '@/contexts/ThemeProvider';
 import { useComparison } from '@/hooks/comparison/useComparison';
-import type { ProblemComparison } from '@/services/queries/comparison';
-import { WINDOW_DAY_CHOICES, type WindowDays } from '@/utils/comparison/comparison';
-import { describeChance, describeFinding, isTooEarly } from '@/utils/comparison/comparisonText';
-import { formatDate } from '@/utils/format/formatDate';
+import type { ComparisonChoice, FixComparison } from '@/services/queries/comparison';
+import { TONE_COLORS } from '@/theme/tones';
+import type { Solution } from '@/types/model';
+import { isChangeSignificant } from '@/utils/comparison/chance';
+import { explainHeadline, selectNote } from '@/utils/comparison/comparisonText';
+import { WINDOW_DAY_CHOICES } from '@/utils/comparison/windows';
 
 import { CompareChart } from './CompareChart';
-import { CompareTable, VERDICT_COLORS } from './CompareTable';
+import { ComparedFix } from './ComparedFix';
+import { CompareTable } from './CompareTable';
 
 interface ComparisonProps {
-  comparison: ProblemComparison;
+  comparison: FixComparison;
+}
+
+interface CompareCardProps {
+  problemId: string;
+  /** Latest first. */
+  solutions: Solution[];
+  choice: ComparisonChoice;
+  onChange: (choice: ComparisonChoice) => void;
 }
 
 const WINDOW_SEGMENTS = WINDOW_DAY_CHOICES.map((days) => ({ value: days, label: `${days} days` }));
 
-function ComparisonNotes({ comparison }: ComparisonProps): ReactElement {
-  const { count, average, isSignificant, isComplete, elapsedDays, windowDays } = comparison;
-  const hasOccurrences = average.before !== null || average.after !== null;
-  const significantTone = count.after < count.before ? 'positive' : 'negative';
+function ComparisonHeadline({ comparison }: ComparisonProps): ReactElement {
+  const { headline } = comparison;
+  const color = headline.tone === 'neutral' ? 'textPrimary' : TONE_COLORS[headline.tone].accent;
+  return (
+    <Column gap="xxs">
+      <AppText variant="heading" color={color} isCentered>
+        {headline.text}
+      </AppText>
+      <Caption isCentered>{explainHeadline(headline, comparison)}</Caption>
+    </Column>
+  );
+}
 
+function ChanceNotice({ comparison }: ComparisonProps): ReactElement {
+  if (!isChangeSignificant(comparison)) {
+    return <Notice icon="dice-outline">This could still be chance.</Notice>;
+  }
+  const { tone } = comparison.headline;
+  return (
+    <Notice icon={tone === 'positive' ? 'trending-down' : 'trending-up'} tone={tone}>
+      A {tone === 'positive' ? 'drop' : 'rise'} this large is unlikely to be chance.
+    </Notice>
+  );
+}
+
+function ComparisonDetails({ comparison }: ComparisonProps): ReactElement {
+  const { headline, laterCount, isComplete } = comparison;
+  const note = selectNote(headline, comparison, laterCount);
   return (
     <Column gap="sm">
-      {!isComplete && (
-        <Notice icon="time-outline">
-          <AppText variant="labelStrong">
-            {elapsedDays} of {windowDays} days elapsed.
-          </AppText>{' '}
-          “Before” is scaled down to match.
-        </Notice>
-      )}
-      {hasOccurrences && !isTooEarly(comparison) && (
-        <Notice
-          icon={isSignificant ? 'shield-checkmark-outline' : 'dice-outline'}
-          tone={isSignificant ? significantTone : 'neutral'}
-        >
-          {describeChance(comparison)}
-        </Notice>
+      <CompareTable comparison={comparison} />
+      {headline.kind === 'measured' && <ChanceNotice comparison={comparison} />}
+      {note !== null && (
+        <Notice icon={isComplete ? 'information-circle-outline' : 'time-outline'}>{note}</Notice>
       )}
     </Column>
   );
 }
 
-function ComparisonResult(
-  props: ComparisonProps & { onSelectWindow: (days: WindowDays) => void },
-): ReactElement {
-  const { comparison, onSelectWindow } = props;
-  const { colors } = useTheme();
-  const { now } = useClock();
-  const { verdict, headline, detail } = describeFinding(comparison);
+export function CompareCard(props: CompareCardProps): ReactElement {
+  const { problemId, solutions, choice, onChange } = props;
   return (
-    <Card role="region" aria-label="Compare">
-      <CardHeading icon="git-compare-outline" label="Compare" />
-      <Column gap="xxs">
-        <AppText
-          variant="heading"
-          color={verdict === 'neutral' ? 'textPrimary' : VERDICT_COLORS[verdict]}
-          isCentered
-        >
-          {headline}
-        </AppText>
-        <Caption isCentered>{detail}</Caption>
-      </Column>
-      {comparison.loggingBeganAt && (
-        <Notice icon="information-circle-outline">
-          Logging began on {formatDate(comparison.loggingBeganAt, now)}, so “Before” may be too low.
-        </Notice>
-      )}
-      <SegmentedControl
-        label="Window length"
-        segments={WINDOW_SEGMENTS}
-        value={comparison.windowDays}
-        onChange={onSelectWindow}
-      />
-      <CompareChart comparison={comparison} afterColor={colors[VERDICT_COLORS[verdict]]} />
-      <Column gap="xs">
-        <CompareTable comparison={comparison} />
-        <ComparisonNotes comparison={comparison} />
-      </Column>
-    </Card>
-  );
-}
-
-export function CompareCard({ problemId }: { problemId: string }): ReactElement {
-  const [windowDays, setWindowDays] = useState<WindowDays>();
-  return (
-    <QueryContent query={useComparison(problemId, windowDays)} isInline>
+    <QueryContent query={useComparison(problemId, choice)} isInline>
       {(comparison) =>
-        comparison && <ComparisonResult comparison={comparison} onSelectWindow={setWindowDays} />
+        comparison && (
+          <Card role="region" aria-label="Compare">
+            <CardHeading icon="git-compare-outline" label="Compare" />
+            <ComparedFix
+              solution={comparison.solution}
+              solutions={solutions}
+              onSelect={(solutionId) => onChange({ solutionId })}
+            />
+            {/* Above the headline, whose height depends on the window, so that it stays in place. */}
+            <SegmentedControl
+              label="Window length"
+              segments={WINDOW_SEGMENTS}
+              value={comparison.windowDays}
+              onChange={(windowDays) => onChange({ ...choice, windowDays })}
+            />
+            <ComparisonHeadline comparison={comparison} />
+            <CompareChart comparison={comparison} />
+            <ComparisonDetails comparison={comparison} />
+          </Card>
+        )
       }
     </QueryContent>
   );

@@ -4,16 +4,14 @@ import Svg, { Line, Rect } from 'react-native-svg';
 
 import { AppText, Caption } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Layout';
+import { useClock } from '@/contexts/ClockProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { useMeasuredWidth } from '@/hooks/common/useMeasuredWidth';
+import type { FixComparison } from '@/services/queries/comparison';
 import { spacing } from '@/theme/metrics';
-import type { Comparison } from '@/utils/comparison/comparison';
+import { TONE_COLORS } from '@/theme/tones';
+import { formatWindowDates } from '@/utils/comparison/comparisonText';
 import { formatDuration } from '@/utils/format/formatNumber';
-
-interface CompareChartProps {
-  comparison: Comparison;
-  afterColor: string;
-}
 
 const CHART_HEIGHT = 80;
 const MAX_BAR_HEIGHT = 68;
@@ -23,10 +21,12 @@ const BAR_WIDTH_RATIO = 0.72;
 const BAR_RADIUS = 3;
 const CENTER_GAP = spacing.md;
 
-export function CompareChart({ comparison, afterColor }: CompareChartProps): ReactElement {
+export function CompareChart({ comparison }: { comparison: FixComparison }): ReactElement {
   const { colors } = useTheme();
   const { width, handleLayout } = useMeasuredWidth();
-  const { dailyMinutes, windowDays, elapsedDays, isComplete } = comparison;
+  const { dailyMinutes, windowDays, elapsedDays, isComplete, headline } = comparison;
+  const dates = formatWindowDates(comparison, useClock().now);
+  const afterColor = colors[TONE_COLORS[headline.tone].accent];
   const maxMinutes = Math.max(...dailyMinutes);
   const slotWidth = (width - CENTER_GAP) / dailyMinutes.length;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
@@ -34,7 +34,8 @@ export function CompareChart({ comparison, afterColor }: CompareChartProps): Rea
   const describePeak = (days: number[]): string => formatDuration(Math.max(...days));
   const summary =
     `Time lost each day. The worst day cost ${describePeak(dailyMinutes.slice(0, windowDays))} ` +
-    `before the fix, and ${describePeak(dailyMinutes.slice(windowDays))} after it.`;
+    `before the fix (${dates.before}), and ${describePeak(dailyMinutes.slice(windowDays))} ` +
+    `after it (${dates.after}).`;
 
   const bars = dailyMinutes.map((minutes, index) => {
     const isAfter = index >= windowDays;
@@ -87,13 +88,13 @@ export function CompareChart({ comparison, afterColor }: CompareChartProps): Rea
       </View>
       <Row>
         <Caption variant="micro" style={styles.beforeLabel}>
-          {windowDays} days before
+          {dates.before}
         </Caption>
         <AppText variant="microStrong" color="primary">
           Fix
         </AppText>
         <Caption variant="micro" style={styles.afterLabel}>
-          {windowDays} days after
+          {dates.after}
         </Caption>
       </Row>
     </Column>

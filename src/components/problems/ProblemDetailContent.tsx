@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Caption } from '@/components/common/AppText';
 import type { ButtonProps } from '@/components/common/Button';
@@ -9,6 +9,7 @@ import { CompareCard } from '@/components/comparison/CompareCard';
 import { OccurrenceRow } from '@/components/occurrences/OccurrenceRow';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useProblemActions } from '@/hooks/problems/useProblemActions';
+import type { ComparisonChoice } from '@/services/queries/comparison';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
 import { formatNumber } from '@/utils/format/formatNumber';
 
@@ -19,6 +20,7 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
   const { navigate } = useRootNavigation();
   const { handleLogAgain, handleReopen } = useProblemActions(detail);
   const { problem, latestOccurrences, solutions } = detail;
+  const [choice, setChoice] = useState<ComparisonChoice>({});
   const params = { problemId: problem.id };
 
   const logButton: ButtonProps = {
@@ -65,7 +67,12 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
       {solutions[0] && (
         <>
           <SolutionHistory solutions={solutions} />
-          <CompareCard key={solutions[0].id} problemId={problem.id} />
+          <CompareCard
+            problemId={problem.id}
+            solutions={solutions}
+            choice={choice}
+            onChange={setChoice}
+          />
         </>
       )}
     </>

@@ -1,16 +1,19 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useRepositoryQuery } from '@/hooks/common/useRepositoryQuery';
-import { loadComparison, type ProblemComparison } from '@/services/queries/comparison';
-import type { WindowDays } from '@/utils/comparison/comparison';
+import {
+  loadComparison,
+  type ComparisonChoice,
+  type FixComparison,
+} from '@/services/queries/comparison';
 
 export function useComparison(
   problemId: string,
-  windowDays: WindowDays | undefined,
-): UseQueryResult<ProblemComparison | null> {
+  choice: ComparisonChoice,
+): UseQueryResult<FixComparison | null> {
   return useRepositoryQuery({
-    queryKey: ['comparison', problemId, windowDays],
-    loadData: (reader, now) => loadComparison(reader, now, problemId, windowDays),
+    queryKey: ['comparison', problemId, choice],
+    loadData: (reader, now) => loadComparison(reader, now, problemId, choice),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,37 +1,85 @@
-import type { Timestamp } from '@/types/model';
+import type { Solution, Timestamp } from '@/types/model';
 import type { Reader } from '@/types/repository';
-import { addExactDays } from '@/utils/common/timeRanges';
-import {
-  compareWindows,
-  selectDefaultWindow,
-  type Comparison,
-  type WindowDays,
-} from '@/utils/comparison/comparison';
+import type { DailyComparison } from '@/utils/comparison/chance';
+import { compareWindows, type Comparison } from '@/utils/comparison/comparison';
+import { createHeadline, type Headline } from '@/utils/comparison/headline';
+import { planWindows, type WindowDays, type WindowPlan } from '@/utils/comparison/windows';
 
-export interface ProblemComparison extends Comparison {
-  /** The first occurrence, when it is later than the start of the before window. */
-  loggingBeganAt: Timestamp | null;
+export interface FixHeadline extends Headline {
+  problemId: string;
+  problemTitle: string;
+  intervention: string;
+  solvedAt: Timestamp;
 }
 
-/** Compares the windows around the latest solution. Returns null when there is no solution. */
+export interface FixComparison extends DailyComparison {
+  solution: Solution;
+  headline: Headline;
+  /** The problem's occurrences after the end of the after window. */
+  laterCount: number;
+}
+
+/** What the user chose on the Compare card. An omitted field takes its preselection. */
+export interface ComparisonChoice {
+  solutionId?: string;
+  windowDays?: WindowDays;
+}
+
+async function loadWindowComparisons(reader: Reader, plans: WindowPlan[]): Promise<Comparison[]> {
+  const totals = await reader.sumFixWindows(
+    plans.map(({ problemId, start, anchor, end }) => ({ problemId, start, anchor, end })),
+  );
+  return plans.map((plan, index) => compareWindows(plan, totals[index]!));
+}
+
+/** The headline of each solved problem's current fix, latest first, in two statements. */
+export async function loadFixHeadlines(reader: Reader, now: Date): Promise<FixHeadline[]> {
+  const fixes = await reader.listCurrentFixes();
+  const plans = fixes.map((fix) => planWindows(fix, fix.firstOccurredAt, now));
+  const comparisons = await loadWindowComparisons(reader, plans);
+  return fixes.map(({ problemId, problemTitle, intervention, solvedAt, reopenedAt }, index) => ({
+    problemId,
+    problemTitle,
+    intervention,
+    solvedAt,
+    ...createHeadline(comparisons[index]!, reopenedAt),
+  }));
+}
+
+export async function loadFixComparison(
+  reader: Reader,
+  now: Date,
+  solution: Solution,
+  windowDays?: WindowDays,
+): Promise<FixComparison> {
+  const { problemId } = solution;
+  const bounds = await reader.findOccurrenceBounds(problemId);
+  const plan = planWindows(solution, bounds?.first ?? null, now, windowDays);
+  const [comparisons, dayTotals, laterTotals] = await Promise.all([
+    loadWindowComparisons(reader, [plan]),
+    reader.sumProblemByDay(problemId, plan),
+    reader.sumProblem(problemId, plan.end),
+  ]);
+  const comparison = comparisons[0]!;
+  const dailyMinutes = new Array<number>(2 * plan.windowDays).fill(0);
+  for (const { dayIndex, minutes } of dayTotals) dailyMinutes[dayIndex] = minutes;
+  return {
+    ...comparison,
+    dailyMinutes,
+    solution,
+    headline: createHeadline(comparison, solution.reopenedAt),
+    laterCount: laterTotals.count,
+  };
+}
+
+/** Measures the chosen solution, or else the latest. Returns null when there is no solution. */
 export async function loadComparison(
   reader: Reader,
   now: Date,
   problemId: string,
-  selectedWindowDays?: WindowDays,
-): Promise<ProblemComparison | null> {
-  const [solution] = await reader.listSolutions(problemId);
-  if (!solution) return null;
-  const anchor = solution.solvedAt;
-  const windowDays = selectedWindowDays ?? selectDefaultWindow(anchor, now);
-  const start = addExactDays(anchor, -windowDays);
-  const end = addExactDays(anchor, windowDays);
-  const [dayTotals, bounds] = await Promise.all([
-    reader.sumProblemByDay(problemId, { start, end }),
-    reader.findOccurrenceBounds(problemId),
-  ]);
-  return {
-    ...compareWindows({ anchor, now, windowDays, dayTotals }),
-    loggingBeganAt: bounds && bounds.first > start ? bounds.first : null,
-  };
+  { solutionId, windowDays }: ComparisonChoice = {},
+): Promise<FixComparison | null> {
+  const solutions = await reader.listSolutions(problemId);
+  const solution = solutions.find(({ id }) => id === solutionId) ?? solutions[0];
+  return solution ? loadFixComparison(reader, now, solution, windowDays) : null;
 }

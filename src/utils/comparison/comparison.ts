@@ -1,14 +1,7 @@
 import { DAY_MS } from '@/constants/time';
-import type { DayTotals, Totals } from '@/types/aggregates';
-import type { Timestamp } from '@/types/model';
-import { sumTotals } from '@/utils/common/totals';
+import type { FixWindowTotals } from '@/types/findings';
 
-import { computeBinomialCdf } from './binomial';
-
-export const WINDOW_DAY_CHOICES = [7, 14, 30] as const;
-export type WindowDays = (typeof WINDOW_DAY_CHOICES)[number];
-
-const SIGNIFICANCE_LEVEL = 0.025;
+import type { WindowPlan } from './windows';
 
 export interface MetricChange<Value = number> {
   before: Value;
@@ -17,114 +10,75 @@ export interface MetricChange<Value = number> {
   changePercent: number | null;
 }
 
-export interface Comparison {
-  windowDays: WindowDays;
+export interface Comparison extends WindowPlan {
+  /** Unscaled. */
+  totals: FixWindowTotals;
   /** Whole days since the anchor, at most `windowDays`. */
   elapsedDays: number;
+  /** The days of the before window, from the one that holds the problem's first occurrence. */
+  historyDays: number;
   isComplete: boolean;
   /** `before` is pro-rated by the elapsed share of the window, here and in `minutes`. */
   count: MetricChange;
   minutes: MetricChange;
   average: MetricChange<number | null>;
-  /** Whether the change in count is unlikely to be chance. */
-  isSignificant: boolean;
-  /** Unscaled, one entry per 24 hours of the before window and then of the after window. */
-  dailyMinutes: number[];
 }
 
-function getElapsedMs(anchor: Timestamp, now: Date): number {
-  return Math.max(0, now.getTime() - Date.parse(anchor));
-}
-
-export function selectDefaultWindow(anchor: Timestamp, now: Date): WindowDays {
-  const elapsedMs = getElapsedMs(anchor, now);
-  return WINDOW_DAY_CHOICES.filter((days) => days * DAY_MS <= elapsedMs).pop() ?? 7;
-}
-
+/** Both terms are integers. */
 interface Fraction {
   numerator: number;
   denominator: number;
 }
 
+const LOWEST_PARTIAL_CHANGE_PERCENT = -99;
+
 /**
- * Returns the change in whole percent, rounded half away from zero. Integer arithmetic keeps an
- * exact half, such as −62.5, from being rounded the wrong way by floating-point error.
+ * Returns the change in whole percent, rounded half away from zero, and −100 only when `after` is 0.
+ * Integer arithmetic keeps an exact half, such as −62.5, from being rounded by floating-point error.
  */
-function computeChangePercent(before: Fraction, after: Fraction): number | null {
+export function computeChangePercent(before: Fraction, after: Fraction): number | null {
   const baseline = BigInt(before.numerator) * BigInt(after.denominator);
   if (baseline === 0n) return null;
   const difference = BigInt(after.numerator) * BigInt(before.denominator) - baseline;
   const half = difference < 0n ? -baseline : baseline;
-  return Number((200n * difference + half) / (2n * baseline));
+  const percent = Number((200n * difference + half) / (2n * baseline));
+  return after.numerator === 0 ? percent : Math.max(percent, LOWEST_PARTIAL_CHANGE_PERCENT);
 }
 
-function compareRates(
-  before: number,
-  after: number,
-  windowMs: number,
-  elapsedMs: number,
-): MetricChange {
+function compareRates(before: number, after: number, plan: WindowPlan): MetricChange {
+  const windowMs = plan.windowDays * DAY_MS;
   return {
-    before: (before * elapsedMs) / windowMs,
+    before: (before * plan.elapsedMs) / windowMs,
     after,
     changePercent: computeChangePercent(
       { numerator: before, denominator: windowMs },
-      { numerator: after, denominator: elapsedMs },
+      { numerator: after, denominator: plan.elapsedMs },
     ),
   };
 }
 
-function compareAverages(before: Totals, after: Totals): MetricChange<number | null> {
+function compareAverages(totals: FixWindowTotals): MetricChange<number | null> {
+  const { beforeCount, beforeMinutes, afterCount, afterMinutes } = totals;
   return {
-    before: before.count === 0 ? null : before.minutes / before.count,
-    after: after.count === 0 ? null : after.minutes / after.count,
+    before: beforeCount === 0 ? null : beforeMinutes / beforeCount,
+    after: afterCount === 0 ? null : afterMinutes / afterCount,
     changePercent: computeChangePercent(
-      { numerator: before.minutes, denominator: before.count },
-      { numerator: after.minutes, denominator: after.count },
+      { numerator: beforeMinutes, denominator: beforeCount },
+      { numerator: afterMinutes, denominator: afterCount },
     ),
   };
 }
 
-function computeTailProbability(
-  beforeCount: number,
-  afterCount: number,
-  afterShare: number,
-): number {
-  if (afterShare === 0) return 1;
-  const trialCount = beforeCount + afterCount;
-  // An upper tail of the after count is the lower tail of the before count.
-  return afterCount <= trialCount * afterShare
-    ? computeBinomialCdf(afterCount, trialCount, afterShare)
-    : computeBinomialCdf(beforeCount, trialCount, 1 - afterShare);
-}
-
-interface ComparisonInput {
-  anchor: Timestamp;
-  now: Date;
-  windowDays: WindowDays;
-  /** Day 0 starts `windowDays` before the anchor. Days without occurrences are omitted. */
-  dayTotals: DayTotals[];
-}
-
-export function compareWindows(input: ComparisonInput): Comparison {
-  const { anchor, now, windowDays, dayTotals } = input;
-  const windowMs = windowDays * DAY_MS;
-  const elapsedMs = Math.min(getElapsedMs(anchor, now), windowMs);
-  const before = sumTotals(dayTotals.filter(({ dayIndex }) => dayIndex < windowDays));
-  const after = sumTotals(dayTotals.filter(({ dayIndex }) => dayIndex >= windowDays));
-  const dailyMinutes = new Array<number>(2 * windowDays).fill(0);
-  for (const { dayIndex, minutes } of dayTotals) dailyMinutes[dayIndex] = minutes;
-  const afterShare = elapsedMs / (windowMs + elapsedMs);
-  const tailProbability = computeTailProbability(before.count, after.count, afterShare);
-
+export function compareWindows(plan: WindowPlan, totals: FixWindowTotals): Comparison {
+  const elapsedDays = Math.floor(plan.elapsedMs / DAY_MS);
   return {
-    windowDays,
-    elapsedDays: Math.floor(elapsedMs / DAY_MS),
-    isComplete: elapsedMs === windowMs,
-    count: compareRates(before.count, after.count, windowMs, elapsedMs),
-    minutes: compareRates(before.minutes, after.minutes, windowMs, elapsedMs),
-    average: compareAverages(before, after),
-    isSignificant: tailProbability <= SIGNIFICANCE_LEVEL,
-    dailyMinutes,
+    ...plan,
+    totals,
+    elapsedDays,
+    historyDays: Math.min(Math.ceil(plan.historyMs / DAY_MS), plan.windowDays),
+    isComplete: elapsedDays === plan.windowDays,
+    count: compareRates(totals.beforeCount, totals.afterCount, plan),
+    minutes: compareRates(totals.beforeMinutes, totals.afterMinutes, plan),
+    average: compareAverages(totals),
   };
 }

@@ -1,56 +1,83 @@
-import { formatDuration, formatNumber } from '@/utils/format/formatNumber';
+import { DAY_MS } from '@/constants/time';
+import { formatDate } from '@/utils/format/formatDate';
+import { formatCount, formatDuration } from '@/utils/format/formatNumber';
 
 import type { Comparison } from './comparison';
+import { getDirectionWord, type Headline } from './headline';
+import { isCoveredByHistory } from './windows';
 
-export type Verdict = 'better' | 'worse' | 'neutral';
-
-export interface Finding {
-  verdict: Verdict;
-  headline: string;
-  detail: string;
+function formatMinutes(minutes: number): string {
+  return minutes > 0 && minutes < 1 ? 'under 1 min' : formatDuration(minutes);
 }
 
-export function isTooEarly(comparison: Comparison): boolean {
-  return comparison.elapsedDays < 1;
+function capitalizeSentence(sentence: string): string {
+  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
 }
 
-export function getVerdict(changePercent: number | null): Verdict {
-  if (!changePercent) return 'neutral';
-  return changePercent < 0 ? 'better' : 'worse';
+function describeDifference({ minutes, windowDays, isComplete }: Comparison): string {
+  const period = isComplete ? `in ${windowDays} days` : 'so far';
+  if (!minutes.changePercent) return `${formatDuration(minutes.after)} ${period}, as before`;
+  const amount = formatMinutes(Math.abs(minutes.after - minutes.before));
+  return capitalizeSentence(`${amount} ${getDirectionWord(minutes.changePercent)} ${period}`);
 }
 
-export function describeFinding(comparison: Comparison): Finding {
-  const { minutes, windowDays, isComplete } = comparison;
-  const beforeWindow = `the ${windowDays} days before the fix`;
+function describeEmptyBaseline({ totals, windowDays, isComplete }: Comparison): string {
+  const afterCount = totals.afterCount === 0 ? 'none' : formatCount(totals.afterCount, 'event');
+  const afterWindow = isComplete ? `in the ${windowDays} days after it` : 'after it so far';
+  return `No events in the ${windowDays} days before the fix, and ${afterCount} ${afterWindow}`;
+}
 
-  if (isTooEarly(comparison)) {
-    const detail = 'Keep logging, and check back a day after the fix.';
-    return { verdict: 'neutral', headline: 'Too early to tell', detail };
-  }
-  if (minutes.changePercent === null) {
-    const after =
-      minutes.after === 0 ? 'none since' : `${formatDuration(minutes.after)} lost since`;
-    const detail = `No events in ${beforeWindow}, and ${after}.`;
-    return { verdict: 'neutral', headline: 'Nothing to compare with', detail };
-  }
+function describeDailyRates({ totals, historyDays, elapsedMs }: Comparison): string {
+  const before = formatMinutes(totals.beforeMinutes / historyDays);
+  const after = formatMinutes(totals.afterMinutes / (elapsedMs / DAY_MS));
+  return capitalizeSentence(`${before} a day then, ${after} a day since`);
+}
 
-  const baseline = isComplete ? `in ${beforeWindow}` : `at the pace of ${beforeWindow}`;
-  const verdict = getVerdict(minutes.changePercent);
-  if (verdict === 'neutral') {
-    return { verdict, headline: 'No change in time lost', detail: `The same as ${baseline}` };
+/** The sentence under the headline. */
+export function explainHeadline({ kind }: Headline, comparison: Comparison): string {
+  switch (kind) {
+    case 'tooEarly':
+      return 'Keep logging, and check back a day after the fix';
+    case 'noBaseline':
+      return describeEmptyBaseline(comparison);
+    case 'loggingStopped':
+      return 'No other problem was logged either, so this says nothing about the fix';
+    case 'shortHistory':
+      return describeDailyRates(comparison);
+    case 'recurred':
+      return `${describeDifference(comparison)}, but the problem was reopened later`;
+    case 'measured':
+      return describeDifference(comparison);
   }
-  const direction = verdict === 'better' ? 'less' : 'more';
-  const difference = Math.abs(minutes.after - minutes.before);
-  const amount = difference < 1 ? 'Under a minute' : formatDuration(difference);
+}
+
+/** The one note that the card shows besides the chance line: the first that applies. */
+export function selectNote(
+  { kind }: Headline,
+  comparison: Comparison,
+  laterCount: number,
+): string | null {
+  const { elapsedDays, windowDays, historyDays, historyMs, isComplete } = comparison;
+  const progress = `${elapsedDays} of ${windowDays} days elapsed.`;
+  if (!isComplete) {
+    const isScaled = kind !== 'tooEarly' && kind !== 'noBaseline';
+    return isScaled ? `${progress} “Before” is scaled down to match.` : progress;
+  }
+  if (laterCount > 0) return `${formatCount(laterCount, 'more event')} since.`;
+  if (kind === 'measured' && !isCoveredByHistory(windowDays, historyMs)) {
+    return `Only ${formatCount(historyDays, 'day')} logged before the fix, so “Before” may be too low.`;
+  }
+  return null;
+}
+
+/** "14 Dec – 28 Dec" for each window. The day of the fix belongs to both. */
+export function formatWindowDates(
+  { start, anchor, end }: Comparison,
+  now: Date,
+): { before: string; after: string } {
+  const fixDate = formatDate(anchor, now);
   return {
-    verdict,
-    headline: `${formatNumber(Math.abs(minutes.changePercent))}% ${direction} time lost`,
-    detail: `${amount} ${direction} than ${baseline}`,
+    before: `${formatDate(start, now)} – ${fixDate}`,
+    after: `${fixDate} – ${formatDate(end, now)}`,
   };
-}
-
-export function describeChance({ count, isSignificant }: Comparison): string {
-  if (!isSignificant) return 'This could still be chance.';
-  const direction = count.after < count.before ? 'drop' : 'rise';
-  return `A ${direction} in events this large is unlikely to be chance.`;
 }

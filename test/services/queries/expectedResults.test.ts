@@ -59,7 +59,9 @@ describe.each(REPOSITORIES)('independently computed cases on %s', (_name, openCo
     const { preselectedDays, windowDays, elapsedDays, isComplete, count, minutes, average } =
       expected;
     expect((await runQuery(context, loadComparison, 'A')).windowDays).toBe(preselectedDays);
-    expect(await runQuery(context, loadComparison, 'A', input.windowDays)).toMatchObject({
+    expect(
+      await runQuery(context, loadComparison, 'A', { windowDays: input.windowDays }),
+    ).toMatchObject({
       windowDays,
       elapsedDays,
       isComplete,
