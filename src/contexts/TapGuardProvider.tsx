@@ -1,6 +1,9 @@
 import {
   createContext,
   useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -11,31 +14,68 @@ import { REPEAT_TAP_MS } from '@/constants/time';
 
 import { useRequiredContext } from './useRequiredContext';
 
-const StartContext = createContext<(() => void) | null>(null);
-const IsActiveContext = createContext(false);
+/** Measured from the bottom left corner, the only one that an iOS modal shares with the screen. */
+export interface TouchPoint {
+  left: number;
+  bottom: number;
+}
 
+interface TapGuardActions {
+  recordTouch: (point: TouchPoint) => void;
+  startTapGuard: () => void;
+}
+
+const ActionsContext = createContext<TapGuardActions | null>(null);
+const GuardedPointContext = createContext<TouchPoint | null>(null);
+
+/**
+ * Discards the second tap of a double tap when the first one moved or replaced controls. For
+ * `REPEAT_TAP_MS` after such a change, each route's `TapGuardLayer` covers the last touch point.
+ */
 export function TapGuardProvider({ children }: { children: ReactNode }): ReactElement {
-  const [isActive, setIsActive] = useState(false);
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const lastTouchRef = useRef<TouchPoint | null>(null);
+  const [guardedPoint, setGuardedPoint] = useState<TouchPoint | null>(null);
+
+  useEffect(() => {
+    if (!guardedPoint) return undefined;
+    const timer = setTimeout(() => setGuardedPoint(null), REPEAT_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [guardedPoint]);
+
+  function recordTouch(point: TouchPoint): void {
+    lastTouchRef.current = point;
+  }
 
   function startTapGuard(): void {
-    clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(() => setIsActive(false), REPEAT_TAP_MS);
-    setIsActive(true);
+    // A copy, so that a second change after the same touch restarts the timeout.
+    setGuardedPoint(lastTouchRef.current && { ...lastTouchRef.current });
   }
 
   return (
-    <StartContext value={startTapGuard}>
-      <IsActiveContext value={isActive}>{children}</IsActiveContext>
-    </StartContext>
+    <ActionsContext value={{ recordTouch, startTapGuard }}>
+      <GuardedPointContext value={guardedPoint}>{children}</GuardedPointContext>
+    </ActionsContext>
   );
 }
 
-/** Returns a function to call when a tap moves or replaces controls. It discards a second tap. */
-export function useStartTapGuard(): () => void {
-  return useRequiredContext(StartContext, 'TapGuardProvider');
+export function useRecordTouch(): (point: TouchPoint) => void {
+  return useRequiredContext(ActionsContext, 'TapGuardProvider').recordTouch;
 }
 
-export function useIsTapGuardActive(): boolean {
-  return useContext(IsActiveContext);
+/** Returns a function for a press handler that moves or replaces controls, as by collapsing a list. */
+export function useStartTapGuard(): () => void {
+  return useRequiredContext(ActionsContext, 'TapGuardProvider').startTapGuard;
+}
+
+/** Starts the guard, within the same frame, on mount, on unmount and when `contentKey` changes. */
+export function useTapGuard(contentKey?: unknown): void {
+  const startTapGuard = useEffectEvent(useStartTapGuard());
+  useLayoutEffect(() => {
+    startTapGuard();
+    return () => startTapGuard();
+  }, [contentKey]);
+}
+
+export function useGuardedPoint(): TouchPoint | null {
+  return useContext(GuardedPointContext);
 }

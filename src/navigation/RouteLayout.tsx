@@ -1,12 +1,13 @@
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { TapGuardLayer } from '@/components/overlays/TapGuardLayer';
 import { ToastViewport, type ToastPosition } from '@/components/overlays/ToastViewport';
-import { useIsTapGuardActive } from '@/contexts/TapGuardProvider';
+import { useTapGuard } from '@/contexts/TapGuardProvider';
 import { FLOATING_BUTTON_CLEARANCE, sizes, spacing } from '@/theme/metrics';
 
 interface RouteLayoutProps {
@@ -30,12 +31,13 @@ function getToastPosition({ route, options }: RouteLayoutProps, insets: EdgeInse
 /** Wraps every route, so that dialogs and toasts are drawn inside the topmost native screen. */
 export function RouteLayout(props: RouteLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isTapGuardActive = useIsTapGuardActive();
+  useTapGuard(getFocusedRouteNameFromRoute(props.route));
   return (
-    <OverlayHost>
-      {props.children}
-      <ToastViewport position={getToastPosition(props, insets)} />
-      {isTapGuardActive && <View style={StyleSheet.absoluteFill} />}
-    </OverlayHost>
+    <TapGuardLayer>
+      <OverlayHost>
+        {props.children}
+        <ToastViewport position={getToastPosition(props, insets)} />
+      </OverlayHost>
+    </TapGuardLayer>
   );
 }

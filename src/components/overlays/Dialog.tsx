@@ -8,7 +8,6 @@ import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Layout';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useBlockingOverlay } from '@/hooks/common/useBlockingOverlay';
-import { useRepeatTapGuard } from '@/hooks/common/useRepeatTapGuard';
 import { radius, sizes, spacing } from '@/theme/metrics';
 
 interface DialogProps {
@@ -28,19 +27,17 @@ export function Dialog(props: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const maxHeight = frame.height - 2 * (Math.max(insets.top, insets.bottom) + spacing.xl);
-  const isGuarded = useRepeatTapGuard();
   const [contentHeight, setContentHeight] = useState(0);
   const [visibleHeight, setVisibleHeight] = useState(0);
   const isScrollable = contentHeight > visibleHeight + 1;
   useBlockingOverlay();
 
   return (
-    <AlertDialog isOpen onClose={onDismiss} closeOnOverlayClick={!isGuarded}>
+    <AlertDialog isOpen onClose={onDismiss}>
       <AlertDialogBackdrop style={styles.backdrop} />
       <AlertDialogContent aria-label={title} style={[styles.dialog, { maxHeight }]}>
         <ScrollView
           persistentScrollbar
-          style={isGuarded && styles.inert}
           contentContainerStyle={styles.content}
           onContentSizeChange={(_width, height) => setContentHeight(height)}
           onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
@@ -57,10 +54,7 @@ export function Dialog(props: DialogProps): ReactElement {
           </Column>
           {children}
         </ScrollView>
-        <Column
-          gap="sm"
-          style={[styles.buttons, isScrollable && styles.divided, isGuarded && styles.inert]}
-        >
+        <Column gap="sm" style={[styles.buttons, isScrollable && styles.divided]}>
           {buttons.map((button) => (
             <Button key={button.label} {...button} />
           ))}
@@ -79,7 +73,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  inert: { pointerEvents: 'none' },
   content: {
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
 
 import { useOverlays } from '@/contexts/OverlayContext';
+import { useTapGuard } from '@/contexts/TapGuardProvider';
 
-/** Hides the screen behind a dialog or menu from assistive technology while it is mounted. */
+/**
+ * For a dialog or menu: hides the screen behind it from assistive technology while it is mounted,
+ * and guards against a double tap when it opens and closes.
+ */
 export function useBlockingOverlay(): void {
   const { registerOverlay } = useOverlays();
   useEffect(registerOverlay, [registerOverlay]);
+  useTapGuard();
 }
