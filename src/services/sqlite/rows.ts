@@ -9,6 +9,11 @@ interface RowMapping<Value> {
   keysByColumn?: Record<string, (record: Value) => string>;
 }
 
+const TITLE_KEYS: RowMapping<{ title: string }>['keysByColumn'] = {
+  title_key: ({ title }) => createTextKey(title),
+  search_key: ({ title }) => createSearchKey(title),
+};
+
 /** The one mapping between records and rows. INSERT, UPDATE, SELECT and Undo are built from it. */
 export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>> } = {
   categories: {
@@ -24,7 +29,7 @@ export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>
       createdAt: 'created_at',
       updatedAt: 'updated_at',
     },
-    keysByColumn: { title_key: ({ title }) => createTextKey(title) },
+    keysByColumn: TITLE_KEYS,
   },
   occurrences: {
     columnsByField: {
@@ -66,7 +71,7 @@ export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>
   },
   aliases: {
     columnsByField: { id: 'id', problemId: 'problem_id', title: 'title' },
-    keysByColumn: { title_key: ({ title }) => createTextKey(title) },
+    keysByColumn: TITLE_KEYS,
   },
   distinctions: {
     columnsByField: { id: 'id', problemId: 'problem_id', otherProblemId: 'other_problem_id' },
