@@ -1,4 +1,4 @@
-import type { BackupFiles, PickedFile } from '@/types/backupFiles';
+import type { BackupFiles, ExportFile, PickedFile } from '@/types/backupFiles';
 
 let downloadUrl: string | null = null;
 
@@ -7,9 +7,9 @@ function deleteCachedFiles(): void {
   downloadUrl = null;
 }
 
-async function downloadFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+function downloadFile({ fileName, bytes }: ExportFile): void {
   deleteCachedFiles();
-  downloadUrl = URL.createObjectURL(new Blob([bytes], { type: 'application/json' }));
+  downloadUrl = URL.createObjectURL(new Blob([bytes]));
   Object.assign(document.createElement('a'), { href: downloadUrl, download: fileName }).click();
 }
 
@@ -24,14 +24,21 @@ async function pickFile(): Promise<PickedFile | null> {
   if (!file) return null;
   return {
     byteCount: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readHead: async (byteCount) => new Uint8Array(await file.slice(0, byteCount).arrayBuffer()),
+    readText: () => file.text(),
     release: () => input.remove(),
   };
 }
 
-/** A download stands in for the share sheet, and a file input for the system's file picker. */
+const hasDirectoryPicker = new URLSearchParams(location.search).get('files') === 'android';
+
+/**
+ * A file input stands in for the system's file picker, and a download for the share sheet and, with
+ * `?files=android`, for the picked directory.
+ */
 export const browserBackupFiles: BackupFiles = {
-  shareFile: downloadFile,
   pickFile,
+  pickDirectory: hasDirectoryPicker ? async () => ({ writeFile: downloadFile }) : undefined,
+  shareFile: async (file) => downloadFile(file),
   deleteCachedFiles,
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ExportRow } from '@/components/backup/ExportRow';
 import { RestoreBackupRow } from '@/components/backup/RestoreBackupRow';
-import { SaveBackupRow } from '@/components/backup/SaveBackupRow';
 import { Caption } from '@/components/common/AppText';
 import { CardList } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
@@ -76,17 +76,20 @@ export function SettingsScreen(): ReactElement {
             </QueryContent>
           )}
           <CardList>
-            <SaveBackupRow />
+            <ExportRow kind="backup" />
             <RestoreBackupRow />
-            <SettingsRow
-              icon="trash-outline"
-              title="Delete all data"
-              isDestructive
-              onPress={() => navigate('DeleteAllData')}
-            />
+            <ExportRow kind="csv" />
           </CardList>
         </Section>
         <PrivacyCard />
+        <CardList>
+          <SettingsRow
+            icon="trash-outline"
+            title="Delete all data"
+            isDestructive
+            onPress={() => navigate('DeleteAllData')}
+          />
+        </CardList>
         <Caption isCentered>Unsnag {APP_VERSION}</Caption>
       </ScrollContent>
     </Screen>

@@ -1,6 +1,9 @@
 import { TABLE_NAMES } from '@/constants/tables';
-import type { Dataset } from '@/types/model';
-import type { DataContext } from '@/types/repository';
+import type { Dataset, RecordCounts } from '@/types/model';
+import type { DataContext, Writer } from '@/types/repository';
+
+import { selectAdditions } from './backup/selectAdditions';
+import { countRecords, readDataset } from './readDataset';
 
 const INSERT_BATCH_SIZE = 1000;
 
@@ -12,24 +15,48 @@ export function deleteAllData(context: Pick<DataContext, 'repository'>): Promise
   });
 }
 
+async function insertDataset(
+  writer: Writer,
+  dataset: Dataset,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    if (table !== 'occurrences') await writer.insertRecords(table, dataset[table]);
+  }
+  const { occurrences } = dataset;
+  for (let start = 0; start < occurrences.length; start += INSERT_BATCH_SIZE) {
+    const end = Math.min(start + INSERT_BATCH_SIZE, occurrences.length);
+    await writer.insertRecords('occurrences', occurrences.slice(start, end));
+    onProgress?.(end / occurrences.length);
+  }
+}
+
 /** Replaces every record. Quarantined rows are kept, because no backup contains them. */
 export function replaceDataset(
   context: Pick<DataContext, 'repository'>,
   dataset: Dataset,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const { occurrences } = dataset;
   return context.repository.write((transaction) =>
     transaction.runBulkChange(async () => {
       await transaction.deleteDataset();
-      for (const table of TABLE_NAMES) {
-        if (table !== 'occurrences') await transaction.insertRecords(table, dataset[table]);
-      }
-      for (let start = 0; start < occurrences.length; start += INSERT_BATCH_SIZE) {
-        const end = Math.min(start + INSERT_BATCH_SIZE, occurrences.length);
-        await transaction.insertRecords('occurrences', occurrences.slice(start, end));
-        onProgress?.(end / occurrences.length);
-      }
+      await insertDataset(transaction, dataset, onProgress);
     }),
   );
+}
+
+/** Inserts the records that only `dataset` has, and returns their counts. */
+export function addDataset(
+  context: Pick<DataContext, 'repository' | 'getNow'>,
+  dataset: Dataset,
+  onProgress?: (fraction: number) => void,
+): Promise<RecordCounts> {
+  return context.repository.write(async (transaction) => {
+    const stored = await readDataset(transaction);
+    const additions = selectAdditions(stored, dataset, context.getNow().toISOString());
+    const insertAdditions = (): Promise<void> => insertDataset(transaction, additions, onProgress);
+    const isBulk = additions.occurrences.length > stored.occurrences.length;
+    await (isBulk ? transaction.runBulkChange(insertAdditions) : insertAdditions());
+    return countRecords(additions);
+  });
 }

@@ -3,14 +3,32 @@ import type { ReactElement } from 'react';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { useRestoreBackup } from '@/hooks/backup/useRestoreBackup';
 
+import { ProgressDialog } from './ProgressDialog';
 import { RestoreDialog } from './RestoreDialog';
 
+const PROGRESS_TITLES = { checking: 'Checking the backup…', restoring: 'Restoring…' };
+
 export function RestoreBackupRow(): ReactElement {
-  const { step, chooseFile, confirmRestore, cancelRestore } = useRestoreBackup();
+  const { step, chooseFile, addBackup, replaceData, cancelRestore } = useRestoreBackup();
   return (
     <>
-      <SettingsRow icon="download-outline" title="Restore from a backup" onPress={chooseFile} />
-      {step && <RestoreDialog step={step} onConfirm={confirmRestore} onCancel={cancelRestore} />}
+      <SettingsRow
+        icon="refresh-outline"
+        title="Restore from a backup"
+        caption="You review it before anything changes"
+        onPress={chooseFile}
+      />
+      {step?.kind === 'confirming' ? (
+        <RestoreDialog
+          exportedAt={step.backup.exportedAt}
+          preview={step.preview}
+          onAdd={() => addBackup(step.backup)}
+          onReplace={() => replaceData(step.backup)}
+          onCancel={cancelRestore}
+        />
+      ) : (
+        step && <ProgressDialog title={PROGRESS_TITLES[step.kind]} progress={step.progress} />
+      )}
     </>
   );
 }

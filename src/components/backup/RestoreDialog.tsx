@@ -1,79 +1,87 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { DataTable } from '@/components/common/DataTable';
-import { ProportionBar } from '@/components/common/ProportionBar';
+import { Caption } from '@/components/common/AppText';
+import type { ButtonProps } from '@/components/common/Button';
+import { DataTable, type TableColumn } from '@/components/common/DataTable';
+import { Column } from '@/components/common/Layout';
 import { Dialog } from '@/components/overlays/Dialog';
 import { useClock } from '@/contexts/ClockProvider';
-import { useTheme } from '@/contexts/ThemeProvider';
-import type { RestoreStep } from '@/hooks/backup/useRestoreBackup';
-import type { Dataset } from '@/types/model';
-import { formatDateTime } from '@/utils/format/formatDate';
+import type { TableName, Timestamp } from '@/types/model';
+import type { RestorePreview } from '@/types/restorePreview';
+import { describeRestore, summarizeCounts } from '@/utils/backup/restoreText';
+import { formatRelativeDate, formatTime } from '@/utils/format/formatDate';
 import { formatNumber } from '@/utils/format/formatNumber';
 
 interface RestoreDialogProps {
-  step: RestoreStep;
-  onConfirm: () => void;
+  exportedAt: Timestamp;
+  preview: RestorePreview;
+  onAdd: () => void;
+  onReplace: () => void;
   onCancel: () => void;
 }
 
-const COLUMNS = [
-  { heading: 'This phone', weight: 1 },
-  { heading: 'Backup', weight: 0.8 },
-];
-
-const TABLE_LABELS: [keyof Dataset, string][] = [
+const TABLE_LABELS: [TableName, string][] = [
   ['occurrences', 'Events'],
   ['problems', 'Problems'],
-  ['solutions', 'Solutions'],
+  ['solutions', 'Fixes'],
   ['presets', 'Presets'],
   ['categories', 'Categories'],
 ];
 
-const PROGRESS_TITLES = { checking: 'Checking the backup…', restoring: 'Restoring…' };
+const RESTORE_COLUMNS: TableColumn[] = [
+  { heading: 'This phone', weight: 1 },
+  { heading: 'Backup', weight: 0.8 },
+];
+const ADD_COLUMNS: TableColumn[] = [
+  { heading: 'Phone', weight: 0.7 },
+  { heading: 'Backup', weight: 0.8 },
+  { heading: 'Together', weight: 0.9 },
+];
 
-export function RestoreDialog({ step, onConfirm, onCancel }: RestoreDialogProps): ReactElement {
-  const { colors } = useTheme();
+/** The last column, which is emphasized, is the result of the dialog's main button. */
+function CountsTable(props: { preview: RestorePreview; canAdd: boolean }): ReactElement {
+  const { preview, canAdd } = props;
+  const rows = TABLE_LABELS.map(([table, label]) => {
+    const counts = [preview.storedCounts[table], preview.backupCounts[table]];
+    if (canAdd) counts.push(preview.storedCounts[table] + preview.addedCounts[table]);
+    const cells = counts.map((count, index) => ({
+      text: formatNumber(count),
+      color: index === counts.length - 1 ? ('textPrimary' as const) : undefined,
+    }));
+    return { label, cells };
+  });
+  return <DataTable columns={canAdd ? ADD_COLUMNS : RESTORE_COLUMNS} rows={rows} />;
+}
+
+export function RestoreDialog(props: RestoreDialogProps): ReactElement {
+  const { exportedAt, preview, onAdd, onReplace, onCancel } = props;
   const clock = useClock();
+  const deletedSummary = summarizeCounts(preview.deletedCounts);
+  const canAdd = deletedSummary !== null;
+  const actions: ButtonProps[] = canAdd
+    ? [
+        { label: 'Add to this phone', onPress: onAdd },
+        {
+          label: 'Replace my data',
+          variant: 'dangerSubtle',
+          onPress: onReplace,
+        },
+      ]
+    : [{ label: 'Restore', onPress: onReplace }];
 
-  if (step.kind !== 'confirming') {
-    const title = PROGRESS_TITLES[step.kind];
-    const percent = Math.round(100 * step.progress);
-    return (
-      <Dialog title={title} message="Keep Unsnag open until this finishes.">
-        <View
-          accessible
-          role="progressbar"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-        >
-          <ProportionBar percent={percent} color={colors.primary} />
-        </View>
-      </Dialog>
-    );
-  }
-
-  const { backup, currentCounts } = step;
-  const rows = TABLE_LABELS.map(([table, label]) => ({
-    label,
-    cells: [
-      { text: formatNumber(currentCounts[table]) },
-      { text: formatNumber(backup.dataset[table].length), color: 'textPrimary' as const },
-    ],
-  }));
   return (
     <Dialog
       title="Restore this backup?"
-      message={`Saved: ${formatDateTime(backup.exportedAt, clock)}. It replaces what is on this phone, and that can’t be undone.`}
+      message={describeRestore(preview)}
       onDismiss={onCancel}
-      buttons={[
-        { label: 'Replace my data', variant: 'danger', onPress: onConfirm },
-        { label: 'Cancel', variant: 'plain', onPress: onCancel },
-      ]}
+      buttons={[...actions, { label: 'Cancel', variant: 'plain', onPress: onCancel }]}
     >
-      <DataTable columns={COLUMNS} rows={rows} />
+      <Column gap="xs">
+        <CountsTable preview={preview} canAdd={canAdd} />
+        <Caption isCentered>
+          Saved {formatRelativeDate(exportedAt, clock.now)} at {formatTime(exportedAt, clock)}
+        </Caption>
+      </Column>
     </Dialog>
   );
 }

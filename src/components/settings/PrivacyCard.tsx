@@ -20,7 +20,7 @@ export function PrivacyCard(): ReactElement {
           never goes online.
         </AppText>
         <Caption isCentered>
-          {DEVICE_BACKUP_NOTE} A backup file that you save is not encrypted.
+          {DEVICE_BACKUP_NOTE} Files that you save or export are not encrypted.
         </Caption>
       </Column>
     </Card>

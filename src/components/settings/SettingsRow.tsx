@@ -8,17 +8,18 @@ import { ListRow } from '@/components/common/ListRow';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { formatNumber } from '@/utils/format/formatNumber';
 
-interface SettingsRowProps {
+export interface SettingsRowProps {
   icon: IconName;
   title: string;
   onPress: () => void;
+  caption?: string;
   count?: number;
   isDestructive?: boolean;
   isBusy?: boolean;
 }
 
 export function SettingsRow(props: SettingsRowProps): ReactElement {
-  const { icon, title, onPress, count, isDestructive, isBusy } = props;
+  const { icon, title, caption, onPress, count, isDestructive, isBusy } = props;
   const { colors } = useTheme();
   const countLabel = count !== undefined && (
     <Caption variant="label">{formatNumber(count)}</Caption>
@@ -27,6 +28,8 @@ export function SettingsRow(props: SettingsRowProps): ReactElement {
     <ListRow
       leading={<IconTile icon={icon} tone={isDestructive ? 'negative' : 'positive'} />}
       title={title}
+      caption={caption}
+      aria-label={caption ? title : undefined}
       titleColor={isDestructive ? 'danger' : 'textPrimary'}
       value={isBusy ? <ActivityIndicator color={colors.primary} /> : countLabel}
       hasChevron={!isBusy}

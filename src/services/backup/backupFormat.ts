@@ -1,22 +1,45 @@
-import type { Dataset, Timestamp } from '@/types/model';
+import type { Dataset, TableName, TableRecord, Timestamp } from '@/types/model';
 
 export const BACKUP_FORMAT = 'unsnag-backup';
 export const BACKUP_VERSION = 2;
+
+/** The first characters of every file that the app writes. */
+export const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 
 export interface Backup {
   exportedAt: Timestamp;
   dataset: Dataset;
 }
 
+export type FieldName = { [Table in TableName]: keyof TableRecord<Table> }[TableName];
+
+export type RecordDefect =
+  | { kind: 'notObject' | 'duplicate' | 'activeSolutionOfOpenProblem' }
+  | { kind: 'invalidField'; field: FieldName; requirement: string }
+  | { kind: 'brokenReference'; targetTable: TableName };
+
 export type BackupRejection =
-  | { kind: 'tooLarge' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' | 'newerVersion' }
-  | { kind: 'invalidHeader'; reason: string }
-  | { kind: 'invalidRecord'; table: keyof Dataset; index: number; reason: string };
+  | { kind: 'tooLarge' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' }
+  | { kind: 'newerVersion' | 'invalidVersion' | 'invalidExportTime' }
+  | { kind: 'missingTable'; table: TableName }
+  | { kind: 'invalidRecord'; table: TableName; index: number; defect: RecordDefect };
 
 export class BackupError extends Error {
   override readonly name = 'BackupError';
 
   constructor(readonly rejection: BackupRejection) {
     super(`backup rejected: ${JSON.stringify(rejection)}`);
+  }
+}
+
+/** A failure of the system's picker, share sheet or storage, as opposed to the data or the database. */
+export class FileAccessError extends Error {
+  override readonly name = 'FileAccessError';
+
+  constructor(
+    readonly operation: 'pick' | 'write' | 'share',
+    cause: unknown,
+  ) {
+    super(`file operation "${operation}" failed: ${String(cause)}`, { cause });
   }
 }

@@ -1,31 +1,16 @@
-import moment from 'moment';
-
 import { MAX_BACKUP_BYTES } from '@/constants/limits';
 import { TABLE_NAMES } from '@/constants/tables';
+import type { ExportFile } from '@/types/backupFiles';
 import type { DataContext } from '@/types/repository';
 
-import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './backupFormat';
-
-export interface BackupFile {
-  fileName: string;
-  bytes: Uint8Array<ArrayBuffer>;
-}
-
-function concatenateBytes(chunks: Uint8Array[], byteCount: number): Uint8Array<ArrayBuffer> {
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
+import { BACKUP_FORMAT, BACKUP_PREFIX, BACKUP_VERSION, BackupError } from './backupFormat';
+import { createExportFile } from './exportFile';
 
 /**
  * Encodes one batch at a time, so that years of records never sit in memory as objects or as one
  * string. Rejects rather than produce a file that is too large to be restored.
  */
-export async function createBackup({ repository, getNow }: DataContext): Promise<BackupFile> {
+export async function createBackup({ repository, getNow }: DataContext): Promise<ExportFile> {
   const now = getNow();
   const encoder = new TextEncoder();
   const chunks: Uint8Array[] = [];
@@ -38,9 +23,7 @@ export async function createBackup({ repository, getNow }: DataContext): Promise
     if (byteCount > MAX_BACKUP_BYTES) throw new BackupError({ kind: 'tooLarge' });
   }
 
-  appendText(
-    `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${now.toISOString()}"`,
-  );
+  appendText(`${BACKUP_PREFIX},"version":${BACKUP_VERSION},"exportedAt":"${now.toISOString()}"`);
   await repository.read(async (reader) => {
     for (const table of TABLE_NAMES) {
       let separator = '';
@@ -55,6 +38,5 @@ export async function createBackup({ repository, getNow }: DataContext): Promise
   });
   appendText('}');
 
-  const fileName = `${BACKUP_FORMAT}-${moment(now).format('YYYY-MM-DD')}.json`;
-  return { fileName, bytes: concatenateBytes(chunks, byteCount) };
+  return createExportFile(BACKUP_FORMAT, 'json', now, chunks);
 }

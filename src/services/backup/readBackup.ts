@@ -1,124 +1,92 @@
-import { z } from 'zod';
+import type { Dataset, TableName, TableRecord } from '@/types/model';
 
-import { MAX_BACKUP_BYTES } from '@/constants/limits';
-import type { PickedFile } from '@/types/backupFiles';
-import type { Dataset } from '@/types/model';
 import {
-  parseRecord,
-  RECORD_SCHEMAS,
-  timestampSchema,
-  ValidationError,
-} from '@/utils/validation/recordSchemas';
-
-import { BACKUP_FORMAT, BACKUP_VERSION, BackupError, type Backup } from './backupFormat';
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  BackupError,
+  type Backup,
+  type FieldName,
+  type RecordDefect,
+} from './backupFormat';
+import { FIELD_PARSERS, type FieldParser } from './fieldParsers';
+import { joinDuplicates } from './joinDuplicates';
+import { parseTimestamp } from './parseTimestamp';
+import { readJson, type ReadableFile } from './readJson';
 import { validateRelations } from './validateRelations';
 
-const VALIDATION_BATCH_SIZE = 2000;
+type JsonObject = Record<string, unknown>;
 
-const identitySchema = z.looseObject({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.unknown().optional(),
-});
-const recordListSchema = z.custom<unknown[]>(Array.isArray, 'must be a list');
-const documentSchema = z.object({
-  version: z.literal(BACKUP_VERSION, `must be ${BACKUP_VERSION}`),
-  exportedAt: timestampSchema,
-  categories: recordListSchema,
-  problems: recordListSchema,
-  occurrences: recordListSchema,
-  solutions: recordListSchema,
-  presets: recordListSchema,
-  aliases: recordListSchema,
-  distinctions: recordListSchema,
-});
+const PROGRESS_INTERVAL = 5000;
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    // `stream` tolerates a final character that was cut off, so that file is reported as incomplete.
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw new BackupError({ kind: 'notUtf8' });
-  }
+/** Converts a document of any supported version to `BACKUP_VERSION`. */
+function upgradeDocument(document: JsonObject): JsonObject {
+  const { format, version } = document;
+  if (format !== BACKUP_FORMAT) throw new BackupError({ kind: 'notBackup' });
+  if (version === BACKUP_VERSION) return document;
+  if (version === 1) return { ...document, version: 2, aliases: [], distinctions: [] };
+  const isNewer = typeof version === 'number' && version > BACKUP_VERSION;
+  throw new BackupError({ kind: isNewer ? 'newerVersion' : 'invalidVersion' });
 }
 
-function parseJson(text: string): unknown {
-  if (text.trim() === '') throw new BackupError({ kind: 'empty' });
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new BackupError({
-      kind: text.trimStart().startsWith('{') ? 'malformedJson' : 'notBackup',
+/** The returned function copies the fields of `table` and ignores every other key. */
+function createRecordParser<Table extends TableName>(
+  table: Table,
+): (element: unknown, index: number) => TableRecord<Table> {
+  const fields = Object.entries<FieldParser<unknown>>(FIELD_PARSERS[table]).map(
+    ([field, parser]) => ({ field: field as FieldName, ...parser }),
+  );
+  const createError = (index: number, defect: RecordDefect): BackupError =>
+    new BackupError({ kind: 'invalidRecord', table, index, defect });
+
+  return (element, index) => {
+    if (typeof element !== 'object' || !element) throw createError(index, { kind: 'notObject' });
+    const record: JsonObject = {};
+    fields.forEach(({ field, parse, requirement }) => {
+      const value = parse((element as JsonObject)[field]);
+      if (value === undefined)
+        throw createError(index, { kind: 'invalidField', field, requirement });
+      record[field] = value;
     });
-  }
+    return record as unknown as TableRecord<Table>;
+  };
 }
 
-function upgradeDocument(document: Record<string, unknown>): Record<string, unknown> {
-  if (document.version !== 1) return document;
-  return { ...document, version: 2, aliases: [], distinctions: [] };
-}
-
-function parseDocument(json: unknown): z.infer<typeof documentSchema> {
-  const identity = identitySchema.safeParse(json);
-  if (!identity.success) throw new BackupError({ kind: 'notBackup' });
-  const { version } = identity.data;
-  if (typeof version === 'number' && version > BACKUP_VERSION) {
-    throw new BackupError({ kind: 'newerVersion' });
-  }
-  try {
-    return parseRecord(documentSchema, upgradeDocument(identity.data));
-  } catch (error) {
-    if (!(error instanceof ValidationError)) throw error;
-    throw new BackupError({ kind: 'invalidHeader', reason: error.message });
-  }
-}
-
-async function parseTable<Output>(
-  table: keyof Dataset,
-  records: unknown[],
-  schema: z.ZodType<Output>,
+async function parseTable<Table extends TableName>(
+  document: JsonObject,
+  table: Table,
   onProgress?: (fraction: number) => void,
-): Promise<Output[]> {
-  const parsedRecords: Output[] = [];
-  for (const [index, record] of records.entries()) {
-    try {
-      parsedRecords.push(parseRecord(schema, record));
-    } catch (error) {
-      if (!(error instanceof ValidationError)) throw error;
-      throw new BackupError({ kind: 'invalidRecord', table, index, reason: error.message });
-    }
-    if (parsedRecords.length % VALIDATION_BATCH_SIZE !== 0) continue;
-    onProgress?.(parsedRecords.length / records.length);
+): Promise<TableRecord<Table>[]> {
+  const elements = document[table];
+  if (!Array.isArray(elements)) throw new BackupError({ kind: 'missingTable', table });
+  const parseRecord = createRecordParser(table);
+  const records: TableRecord<Table>[] = [];
+  for (const element of elements) {
+    records.push(parseRecord(element, records.length));
+    if (records.length % PROGRESS_INTERVAL !== 0) continue;
+    onProgress?.(records.length / elements.length);
     // Yields to the event loop, so that the progress bar can be drawn.
     await new Promise((resolve) => setTimeout(resolve));
   }
-  return parsedRecords;
+  return records;
 }
 
 /** Validates a whole backup file without touching the database. Rejects with a `BackupError`. */
 export async function readBackup(
-  file: Pick<PickedFile, 'byteCount' | 'readBytes'>,
+  file: ReadableFile,
   onProgress?: (fraction: number) => void,
 ): Promise<Backup> {
-  if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError({ kind: 'tooLarge' });
-  const document = parseDocument(parseJson(decodeText(await file.readBytes())));
-  const dataset: Dataset = {
-    categories: await parseTable('categories', document.categories, RECORD_SCHEMAS.categories),
-    problems: await parseTable('problems', document.problems, RECORD_SCHEMAS.problems),
-    occurrences: await parseTable(
-      'occurrences',
-      document.occurrences,
-      RECORD_SCHEMAS.occurrences,
-      onProgress,
-    ),
-    solutions: await parseTable('solutions', document.solutions, RECORD_SCHEMAS.solutions),
-    presets: await parseTable('presets', document.presets, RECORD_SCHEMAS.presets),
-    aliases: await parseTable('aliases', document.aliases, RECORD_SCHEMAS.aliases),
-    distinctions: await parseTable(
-      'distinctions',
-      document.distinctions,
-      RECORD_SCHEMAS.distinctions,
-    ),
-  };
+  const document = upgradeDocument(await readJson(file));
+  const exportedAt = parseTimestamp(document.exportedAt);
+  if (!exportedAt) throw new BackupError({ kind: 'invalidExportTime' });
+  const dataset: Dataset = joinDuplicates({
+    categories: await parseTable(document, 'categories'),
+    problems: await parseTable(document, 'problems'),
+    occurrences: await parseTable(document, 'occurrences', onProgress),
+    solutions: await parseTable(document, 'solutions'),
+    presets: await parseTable(document, 'presets'),
+    aliases: await parseTable(document, 'aliases'),
+    distinctions: await parseTable(document, 'distinctions'),
+  });
   validateRelations(dataset);
-  return { exportedAt: document.exportedAt, dataset };
+  return { exportedAt, dataset };
 }

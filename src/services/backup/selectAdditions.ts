@@ -1,0 +1,104 @@
+import type { Alias, Dataset, Preset, Solution, Timestamp } from '@/types/model';
+import { createTextKey } from '@/utils/common/text';
+import { createPairKey } from '@/utils/problems/distinctions';
+
+import { joinProblems } from './joinProblems';
+import { redirectReferences, type JoinedIds } from './redirectReferences';
+import { selectUnique } from './selectUnique';
+
+function getTitleKey({ title }: { title: string }): string {
+  return createTextKey(title);
+}
+
+function excludeStoredIds<Value extends { id: string }>(
+  records: Value[],
+  storedRecords: { id: string }[],
+): Value[] {
+  const storedIds = new Set(storedRecords.map(({ id }) => id));
+  return records.filter(({ id }) => !storedIds.has(id));
+}
+
+function joinCategories(stored: Dataset, backup: Dataset): JoinedIds {
+  const storedIdsByKey = new Map(
+    stored.categories.map(({ id, name }) => [createTextKey(name), id]),
+  );
+  const joinedIds: JoinedIds = new Map();
+  for (const { id, name } of excludeStoredIds(backup.categories, stored.categories)) {
+    const targetId = storedIdsByKey.get(createTextKey(name));
+    if (targetId) joinedIds.set(id, targetId);
+  }
+  return joinedIds;
+}
+
+/** Returns the IDs of the problems that have an occurrence, a solution or a preset. */
+function collectUsedProblemIds(
+  tables: Pick<Dataset, 'occurrences' | 'solutions' | 'presets'>,
+): Set<string> {
+  const records = [...tables.occurrences, ...tables.solutions, ...tables.presets];
+  return new Set(records.map(({ problemId }) => problemId));
+}
+
+/** As in a merge, the title of a joined problem becomes an alias, unless two problems share it. */
+function createJoinAliases({ problems }: Dataset, problemIds: JoinedIds): Alias[] {
+  const titleKeys = problems.map(getTitleKey);
+  return problems.flatMap(({ id, title }) => {
+    const problemId = problemIds.get(id);
+    if (!problemId) return [];
+    const key = createTextKey(title);
+    return titleKeys.indexOf(key) === titleKeys.lastIndexOf(key) ? [{ id, problemId, title }] : [];
+  });
+}
+
+/** An open problem has no active solution, so one that is added to it ends at `now`. */
+function endActiveSolutions(solutions: Solution[], stored: Dataset, now: Timestamp): Solution[] {
+  const openProblems = stored.problems.filter(({ status }) => status === 'open');
+  const openIds = new Set(openProblems.map(({ id }) => id));
+  return solutions.map((solution) =>
+    openIds.has(solution.problemId)
+      ? { ...solution, reopenedAt: solution.reopenedAt ?? now }
+      : solution,
+  );
+}
+
+function orderAfter(presets: Preset[], storedPresets: Preset[]): Preset[] {
+  const firstOrder = Math.max(-1, ...storedPresets.map(({ sortOrder }) => sortOrder)) + 1;
+  return [...presets]
+    .sort((left, right) => left.sortOrder - right.sortOrder)
+    .map((preset, index) => ({ ...preset, sortOrder: firstOrder + index }));
+}
+
+/** Returns the records to insert so that `stored` also holds `backup`. No stored record changes. */
+export function selectAdditions(stored: Dataset, backup: Dataset, now: Timestamp): Dataset {
+  const problemIds = joinProblems(stored, backup);
+  const joined = redirectReferences(backup, joinCategories(stored, backup), problemIds);
+  const occurrences = excludeStoredIds(joined.occurrences, stored.occurrences);
+  const solutions = excludeStoredIds(joined.solutions, stored.solutions);
+  const presets = excludeStoredIds(joined.presets, stored.presets);
+
+  // A problem whose records are all stored under other problems would come back empty.
+  const usedIds = collectUsedProblemIds(joined);
+  const neededIds = collectUsedProblemIds({ occurrences, solutions, presets });
+  const problems = excludeStoredIds(joined.problems, stored.problems).filter(
+    ({ id }) => neededIds.has(id) || !usedIds.has(id),
+  );
+
+  const allProblems = [...stored.problems, ...problems];
+  const allProblemIds = new Set(allProblems.map(({ id }) => id));
+  const aliases = excludeStoredIds(
+    [...createJoinAliases(backup, problemIds), ...joined.aliases],
+    stored.aliases,
+  ).filter(({ problemId }) => allProblemIds.has(problemId));
+  const distinctions = excludeStoredIds(joined.distinctions, stored.distinctions).filter(
+    (pair) => allProblemIds.has(pair.problemId) && allProblemIds.has(pair.otherProblemId),
+  );
+
+  return {
+    categories: excludeStoredIds(joined.categories, stored.categories),
+    problems,
+    occurrences,
+    solutions: endActiveSolutions(solutions, stored, now),
+    presets: orderAfter(presets, stored.presets),
+    aliases: selectUnique(aliases, getTitleKey, [...stored.aliases, ...allProblems]),
+    distinctions: selectUnique(distinctions, createPairKey, stored.distinctions),
+  };
+}

@@ -1,0 +1,30 @@
+import { TABLE_NAMES } from '@/constants/tables';
+import type { RecordCounts, TableName } from '@/types/model';
+import type { RestorePreview } from '@/types/restorePreview';
+import { formatCount } from '@/utils/format/formatNumber';
+
+import { RECORD_NOUNS } from './recordNouns';
+
+const TABLES_BY_IMPORTANCE: TableName[] = ['occurrences', 'solutions', 'presets', ...TABLE_NAMES];
+
+/** "12 events" or, without any, the count of the next kind of record. Null when all counts are 0. */
+export function summarizeCounts(counts: RecordCounts): string | null {
+  const table = TABLES_BY_IMPORTANCE.find((name) => counts[name] > 0);
+  if (!table) return null;
+  return formatCount(counts[table], RECORD_NOUNS[table].singular, RECORD_NOUNS[table].plural);
+}
+
+/** Says what the dialog's main button does. */
+export function describeRestore(preview: RestorePreview): string {
+  const deleted = summarizeCounts(preview.deletedCounts);
+  const added = summarizeCounts(preview.addedCounts);
+  if (deleted) {
+    const effect = added
+      ? `Adding keeps everything and brings in ${added}.`
+      : 'It has nothing new.';
+    return `The backup lacks ${deleted} from this phone. ${effect}`;
+  }
+  if (preview.overwrittenCount === 0) return 'Nothing on this phone will be lost.';
+  const overwritten = formatCount(preview.overwrittenCount, 'record differs', 'records differ');
+  return `${overwritten} on this phone, and will get the backup’s version.`;
+}
