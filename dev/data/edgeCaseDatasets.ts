@@ -33,6 +33,25 @@ export function createOutlierDataset(now: Date): Dataset {
   return builder.dataset;
 }
 
+/** Long but ordinary names, and two fixes: one that did not help and one made today. */
+export function createLongNamesDataset(now: Date): Dataset {
+  const builder = createDatasetBuilder(now);
+  const commute = builder.addCategory('Commute and public transport');
+  const administration = builder.addCategory('Administration');
+  const train = builder.addProblem('Replacement bus instead of the train', commute);
+  const approval = builder.addProblem('Reimbursement approval', administration);
+  const timesheet = builder.addProblem('Timesheet', administration);
+  for (let daysAgo = 0; daysAgo < 100; daysAgo += 1) {
+    builder.addOccurrence(train, daysAgo, { minutes: builder.pickRandom([12, 25, 47]) });
+    if (daysAgo % 2 === 1) builder.addOccurrence(approval, daysAgo, { minutes: 101 - daysAgo });
+    if (daysAgo % 7 === 2) builder.addOccurrence(timesheet, daysAgo, { minutes: 20 });
+  }
+  builder.addSolution(approval, 20, 'Send the receipts on the same day');
+  builder.addSolution(timesheet, 0.1, 'A template');
+  builder.addAlias(train, 'Rail works');
+  return builder.dataset;
+}
+
 /** Every text at its maximum length, both as words and as one unbreakable word. */
 export function createLongestTextDataset(now: Date): Dataset {
   const builder = createDatasetBuilder(now);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { CategoryBars } from '@/components/analytics/CategoryBars';
-import { TrendChart } from '@/components/analytics/TrendChart';
+import { CostliestProblems } from '@/components/analytics/CostliestProblems';
+import { FixesCard } from '@/components/analytics/FixesCard';
+import { TotalCard } from '@/components/analytics/TotalCard';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { DurationFigure } from '@/components/common/DurationFigure';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SegmentedControl, type Segment } from '@/components/forms/SegmentedControl';
@@ -15,20 +15,15 @@ import { useAnalytics } from '@/hooks/analytics/useAnalytics';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { Analytics } from '@/services/queries/analytics';
 import type { AnalyticsPeriod } from '@/types/preferences';
-import { formatCount } from '@/utils/format/formatNumber';
+import { PERIOD_NAMES } from '@/utils/analytics/periodText';
 
 const PERIOD_SEGMENTS: Segment<AnalyticsPeriod>[] = [
-  { value: '7d', label: '7 days', shortLabel: '7 d', weight: 7 },
-  { value: '30d', label: '30 days', shortLabel: '30 d', weight: 8 },
-  { value: '90d', label: '90 days', shortLabel: '90 d', weight: 8 },
-  { value: '12m', label: '12 months', shortLabel: '12 mo', weight: 10.5 },
+  { value: '7d', label: PERIOD_NAMES['7d'], shortLabel: '7 d', weight: 7 },
+  { value: '30d', label: PERIOD_NAMES['30d'], shortLabel: '30 d', weight: 8 },
+  { value: '90d', label: PERIOD_NAMES['90d'], shortLabel: '90 d', weight: 8 },
+  { value: '12m', label: PERIOD_NAMES['12m'], shortLabel: '12 mo', weight: 10.5 },
   { value: 'all', label: 'All', weight: 6.5 },
 ];
-
-function describePeriod(period: AnalyticsPeriod): string {
-  const segment = PERIOD_SEGMENTS.find(({ value }) => value === period);
-  return period === 'all' ? 'all time' : `last ${segment?.label}`;
-}
 
 function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElement {
   const navigation = useRootNavigation();
@@ -55,20 +50,13 @@ function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElem
   );
 }
 
-function AnalyticsResult({ analytics }: { analytics: Analytics }): ReactElement {
-  const { period, totals, buckets, bucketUnit, categories, hasHistory } = analytics;
-  if (totals.count === 0) return <NoOccurrences hasHistory={hasHistory} />;
+function PeriodCards({ analytics }: { analytics: Analytics }): ReactElement {
+  if (analytics.totals.count === 0) return <NoOccurrences hasHistory={analytics.hasHistory} />;
   return (
     <>
-      <Card>
-        <DurationFigure
-          label={`Time lost, ${describePeriod(period)}`}
-          minutes={totals.minutes}
-          caption={formatCount(totals.count, 'event')}
-        />
-        <TrendChart key={period} buckets={buckets} unit={bucketUnit} />
-      </Card>
-      <CategoryBars categories={categories} />
+      <TotalCard analytics={analytics} />
+      <CategoryBars analytics={analytics} />
+      <CostliestProblems analytics={analytics} />
     </>
   );
 }
@@ -86,7 +74,12 @@ export function AnalyticsScreen(): ReactElement {
           onChange={(value) => updatePreferences({ analyticsPeriod: value })}
         />
         <QueryContent query={query} isInline>
-          {(analytics) => <AnalyticsResult analytics={analytics} />}
+          {(analytics) => (
+            <>
+              <PeriodCards analytics={analytics} />
+              {analytics.fixes.length > 0 && <FixesCard fixes={analytics.fixes} />}
+            </>
+          )}
         </QueryContent>
       </ScrollContent>
     </Screen>

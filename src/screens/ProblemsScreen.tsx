@@ -6,11 +6,14 @@ import { VirtualCardList } from '@/components/common/VirtualCardList';
 import { ProblemFilters } from '@/components/problems/ProblemFilters';
 import { ProblemRow } from '@/components/problems/ProblemRow';
 import { ProblemsEmptyState } from '@/components/problems/ProblemsEmptyState';
+import { StillHappeningNotice } from '@/components/problems/StillHappeningNotice';
 import { QueryContent } from '@/components/states/QueryContent';
+import { RECENT_DAYS } from '@/constants/time';
 import { usePreferences } from '@/contexts/PreferencesProvider';
 import { useProblemList, type ProblemListData } from '@/hooks/problems/useProblemList';
 import type { TabParamList } from '@/types/navigation';
 import { computeBarPercent } from '@/utils/analytics/chartScale';
+import { PERIOD_DAYS } from '@/utils/common/timeRanges';
 import { getSortMetric } from '@/utils/problems/ranking';
 
 export function ProblemsScreen({
@@ -18,43 +21,50 @@ export function ProblemsScreen({
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Problems'>): ReactElement {
   const { problemsSort: sort } = usePreferences();
-  const { query, category, searchText, setSearchText } = useProblemList(route.params);
+  const { query, searchText, setSearchText } = useProblemList(route.params);
 
-  function clearCategory(): void {
-    // Keeps the text on screen rather than one typed before the category was chosen.
+  function clearFilter(): void {
+    // Keeps the text on screen rather than one typed before the bar was tapped.
     setSearchText(searchText);
-    navigation.setParams({ categoryId: undefined });
+    navigation.setParams({ categoryId: undefined, period: undefined });
   }
 
   function renderList(data: ProblemListData): ReactElement {
-    const [topProblem] = data.rankedProblems;
-    const maxMetric = topProblem ? getSortMetric(topProblem, sort) : 0;
+    const [topItem] = data.items;
+    const maxMetric = topItem ? getSortMetric(topItem.problem, sort) : 0;
+    // The occurrences behind a 7-day bar do not span the whole recent window.
+    const recentDays = data.filter?.period === '7d' ? PERIOD_DAYS['7d'] : RECENT_DAYS;
     const filters = (
       <ProblemFilters
-        visibleProblems={data.rankedProblems}
+        data={data}
         searchText={searchText}
         onSearch={setSearchText}
-        category={category}
-        onClearCategory={clearCategory}
+        onClearFilter={clearFilter}
       />
     );
     return (
       <VirtualCardList
-        items={data.rankedProblems}
-        renderRow={(problem, index) => (
+        items={data.items}
+        renderRow={({ problem, headline, matchedText }, index) => (
           <ProblemRow
             problem={problem}
+            headline={headline}
+            matchedText={matchedText}
             rank={index + 1}
+            sort={sort}
             percent={computeBarPercent(getSortMetric(problem, sort), maxMetric)}
+            recentDays={recentDays}
           />
         )}
         ListHeaderComponent={data.hasProblems ? filters : null}
         ListEmptyComponent={
           <ProblemsEmptyState
             data={data}
-            onClear={searchText ? () => setSearchText('') : clearCategory}
+            onClearSearch={() => setSearchText('')}
+            onClearFilter={clearFilter}
           />
         }
+        ListFooterComponent={<StillHappeningNotice count={data.stillHappeningCount} />}
       />
     );
   }

@@ -19,6 +19,9 @@ function createTextStyle(fontFamily: string, fontSize: number, lineHeight?: numb
 }
 
 export const FIGURE_FONT_SIZE = 44;
+export const MICRO_LINE_HEIGHT = 16;
+/** In ems. Slightly above Noto Sans's average for words and digits. */
+const CHARACTER_WIDTH = 0.62;
 
 // Variants in MAX_FONT_SCALES keep the font's own line height: Android scales an explicit one past the limit.
 const TEXT_STYLES = {
@@ -32,8 +35,8 @@ const TEXT_STYLES = {
   labelStrong: createTextStyle(fontFamilies.semibold, 14, 20),
   caption: createTextStyle(fontFamilies.regular, 13, 18),
   captionStrong: createTextStyle(fontFamilies.semibold, 13, 18),
-  micro: createTextStyle(fontFamilies.regular, 11),
-  microStrong: createTextStyle(fontFamilies.semibold, 11),
+  micro: createTextStyle(fontFamilies.regular, 11, MICRO_LINE_HEIGHT),
+  microStrong: createTextStyle(fontFamilies.semibold, 11, MICRO_LINE_HEIGHT),
   tab: createTextStyle(fontFamilies.regular, 11),
   tabStrong: createTextStyle(fontFamilies.semibold, 11),
 };
@@ -41,13 +44,11 @@ const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 export type TextStyles = Record<TextVariant, TextStyle>;
 
-/** Text that is already large, or that labels a chart or a tab, follows the phone's text size this far. */
+/** Text that is already large, or that labels a tab, follows the phone's text size this far. */
 export const MAX_FONT_SCALES = {
   figure: 1.3,
   title: 1.5,
   heading: 1.6,
-  micro: 1.25,
-  microStrong: 1.25,
   tab: 1,
   tabStrong: 1,
 };
@@ -68,6 +69,15 @@ export function createTextStyles(textScale: number): TextStyles {
       lineHeight: lineHeight && scale * lineHeight,
     };
   });
+}
+
+/** The approximate width of `characterCount` characters, for layout that cannot wait for a measurement. */
+export function estimateTextWidth(
+  characterCount: number,
+  variant: TextVariant,
+  fontScale: number,
+): number {
+  return characterCount * CHARACTER_WIDTH * (TEXT_STYLES[variant].fontSize ?? 0) * fontScale;
 }
 
 /** The regular and strong variants for labels that have to fit side by side. */

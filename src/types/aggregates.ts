@@ -57,6 +57,17 @@ export interface ProblemTotals extends Totals {
   problemId: string;
 }
 
+export interface LabeledProblemTotals extends ProblemTotals {
+  title: string;
+  categoryColor: string;
+}
+
+/** The fields of a `ProblemSummary` that depend on which of its occurrences are counted. */
+export interface ProblemActivity extends ProblemTotals {
+  recentCount: number;
+  lastOccurredAt: Timestamp;
+}
+
 export interface DayTotals extends Totals {
   dayIndex: number;
 }

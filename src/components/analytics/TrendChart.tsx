@@ -2,132 +2,106 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Caption } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { Column } from '@/components/common/Layout';
 import { useClock } from '@/contexts/ClockProvider';
-import { useLayoutMode } from '@/contexts/LayoutModeProvider';
-import { useMeasuredWidth } from '@/hooks/common/useMeasuredWidth';
+import { useTrendLayout } from '@/hooks/analytics/useTrendLayout';
 import { useEntryAnimation } from '@/hooks/common/useMotion';
-import type { TrendBucket } from '@/services/queries/analytics';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/metrics';
-import {
-  computeAxisTicks,
-  findNearestBucketIndex,
-  getBucketPosition,
-  selectLabelIndexes,
-} from '@/utils/analytics/chartScale';
+import { getBucketPosition } from '@/utils/analytics/chartScale';
+import { findNearestBucketIndex } from '@/utils/analytics/plotFrame';
+import { getLatestInstant, type TrendBucket } from '@/utils/analytics/trend';
 import type { BucketUnit } from '@/utils/common/timeRanges';
-import { formatBucket, formatBucketStart } from '@/utils/format/formatBucket';
+import { formatBucket } from '@/utils/format/formatBucket';
 import { formatDuration } from '@/utils/format/formatNumber';
 import { joinCaption } from '@/utils/format/formatText';
 
-import { PLOT_HEIGHT, PLOT_INSET, TrendPlot } from './TrendPlot';
+import { TimeLabels, ValueLabels } from './TrendAxes';
+import { TrendPlot } from './TrendPlot';
+import { TrendReadout } from './TrendReadout';
 
 interface TrendChartProps {
+  /** At least one of them holds an occurrence. */
   buckets: TrendBucket[];
   unit: BucketUnit;
 }
 
-function AxisLabel({ children }: { children: string }): ReactElement {
-  return <Caption variant="micro">{children}</Caption>;
-}
-
-/** Up to 90 minutes the axis counts minutes, so that one axis never mixes units. */
-function formatTick(minutes: number, maxTick: number): string {
-  if (minutes === 0) return '0';
-  return maxTick <= 90 ? `${minutes} min` : formatDuration(minutes);
-}
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
   const { now } = useClock();
-  const { isStacked } = useLayoutMode();
+  const navigation = useRootNavigation();
   const entryAnimation = useEntryAnimation(spacing.xs);
-  const { width, handleLayout } = useMeasuredWidth();
-  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
+  const { ticks, timeAxis, frame, height, handleLayout } = useTrendLayout(buckets, unit);
+  const [requestedIndex, setRequestedIndex] = useState<number | null>(null);
 
-  const values = buckets.map((bucket) => bucket.minutes);
-  const peakMinutes = values.reduce((max, value) => Math.max(max, value), 0);
-  const peakIndex = values.lastIndexOf(peakMinutes);
-  const ticks = computeAxisTicks(peakMinutes);
-  const selectedIndex = Math.min(touchedIndex ?? peakIndex, buckets.length - 1);
-  const position = getBucketPosition(selectedIndex, buckets.length);
-  const labelIndexes = selectLabelIndexes(buckets.length, !isStacked);
+  const values = buckets.map(({ minutes }) => minutes);
+  const peakIndex = values.lastIndexOf(Math.max(...values));
+  const firstIndex = buckets.findIndex(({ coverage }) => coverage !== 'unlogged');
+  const lastIndex = buckets.length - 1;
+  const selectedIndex = Math.min(Math.max(requestedIndex ?? peakIndex, firstIndex), lastIndex);
 
   function describeBucket(index: number): string {
     const bucket = buckets[index];
-    return bucket
-      ? joinCaption(formatBucket(bucket, unit, now), formatDuration(bucket.minutes))
-      : '';
+    if (!bucket) return '';
+    const suffix = bucket.coverage === 'unfinished' && unit !== 'day' ? ' so far' : '';
+    return joinCaption(formatBucket(bucket, unit, now), formatDuration(bucket.minutes) + suffix);
   }
 
   function selectTouchedBucket({ nativeEvent }: GestureResponderEvent): void {
-    const touchPosition = (nativeEvent.locationX - PLOT_INSET) / (width - 2 * PLOT_INSET);
-    setTouchedIndex(findNearestBucketIndex(touchPosition, buckets.length));
+    if (frame) setRequestedIndex(findNearestBucketIndex(frame, nativeEvent.locationX));
+  }
+
+  // History lists the newest day first, so a week or a month starts at its last day.
+  function openHistory(): void {
+    const bucket = buckets[selectedIndex];
+    if (bucket) navigation.navigate('History', { day: getLatestInstant(bucket, now) });
   }
 
   return (
-    <Animated.View
-      accessible
-      role="img"
-      aria-label={`Time lost per ${unit}. Highest: ${describeBucket(peakIndex)}. Latest: ${describeBucket(buckets.length - 1)}.`}
-      style={[styles.chart, entryAnimation]}
-    >
-      <View style={styles.valueAxis}>
-        {ticks.map((tick) => (
-          <AxisLabel key={tick}>{formatTick(tick, Math.max(...ticks))}</AxisLabel>
-        ))}
+    <Animated.View style={entryAnimation}>
+      <TrendReadout
+        label={describeBucket(selectedIndex)}
+        position={getBucketPosition(selectedIndex, buckets.length)}
+        onPress={openHistory}
+      />
+      <View style={styles.axes}>
+        <ValueLabels ticks={ticks} height={height} />
+        <Column fill>
+          <View
+            testID="trend-plot"
+            accessible
+            accessibilityRole="adjustable"
+            aria-label={`Time lost per ${unit}. Highest: ${describeBucket(peakIndex)}. Latest: ${describeBucket(lastIndex)}.`}
+            aria-valuetext={describeBucket(selectedIndex)}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+              setRequestedIndex(selectedIndex + (actionName === 'increment' ? 1 : -1))
+            }
+            style={[styles.plot, { height }]}
+            onLayout={handleLayout}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={selectTouchedBucket}
+            onResponderMove={selectTouchedBucket}
+          >
+            {frame && (
+              <TrendPlot
+                frame={frame}
+                buckets={buckets}
+                ticks={ticks}
+                selectedIndex={selectedIndex}
+              />
+            )}
+          </View>
+          <TimeLabels axis={timeAxis} frame={frame} />
+        </Column>
       </View>
-      <Column fill>
-        {/* The spacers keep the badge over its marker without letting it leave the chart. */}
-        <View style={styles.readout}>
-          <View style={{ flexGrow: position }} />
-          <Badge label={describeBucket(selectedIndex)} />
-          <View style={{ flexGrow: 1 - position }} />
-        </View>
-        <View
-          testID="trend-plot"
-          style={styles.plot}
-          onLayout={handleLayout}
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={selectTouchedBucket}
-          onResponderMove={selectTouchedBucket}
-        >
-          {width > 0 && (
-            <TrendPlot width={width} values={values} ticks={ticks} selectedIndex={selectedIndex} />
-          )}
-        </View>
-        <View style={[styles.timeAxis, buckets.length === 1 && styles.centered]}>
-          {buckets
-            .filter((_, index) => labelIndexes.includes(index))
-            .map((bucket) => (
-              <AxisLabel key={bucket.start}>{formatBucketStart(bucket, unit, now)}</AxisLabel>
-            ))}
-        </View>
-      </Column>
     </Animated.View>
   );
 }
 
-const TIME_AXIS_HEIGHT = 22;
-
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-end' },
-  valueAxis: {
-    height: PLOT_HEIGHT,
-    marginBottom: TIME_AXIS_HEIGHT,
-    flexDirection: 'column-reverse',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
-  readout: { flexDirection: 'row' },
+  axes: { flexDirection: 'row' },
   // `box-only` makes the plot the touch target, so that `locationX` is relative to it.
-  plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
-  timeAxis: {
-    minHeight: TIME_AXIS_HEIGHT,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: PLOT_INSET,
-  },
-  centered: { justifyContent: 'center' },
+  plot: { pointerEvents: 'box-only' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -11,7 +11,7 @@ import { Column, Row } from './Layout';
 interface DurationFigureProps {
   label: string;
   minutes: number;
-  caption?: string;
+  caption?: ReactNode;
 }
 
 /** The headline of a card: a small label over one large duration. */

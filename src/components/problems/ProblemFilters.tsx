@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Caption } from '@/components/common/AppText';
-import { Column, SplitRow } from '@/components/common/Layout';
+import { Column, Row } from '@/components/common/Layout';
 import { Chip } from '@/components/forms/Chip';
 import { SegmentedControl, type Segment } from '@/components/forms/SegmentedControl';
 import { TextField } from '@/components/forms/TextField';
@@ -10,20 +10,19 @@ import { Toggle } from '@/components/forms/Toggle';
 import { RECENT_DAYS } from '@/constants/time';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { usePreferences } from '@/contexts/PreferencesProvider';
+import type { ProblemListData } from '@/hooks/problems/useProblemList';
 import { spacing } from '@/theme/metrics';
-import type { ProblemSummary } from '@/types/aggregates';
-import type { Category } from '@/types/model';
 import type { ProblemSort } from '@/types/preferences';
+import { PERIOD_NAMES } from '@/utils/analytics/periodText';
 import { sumTotals } from '@/utils/common/totals';
 import { formatCount, formatDuration } from '@/utils/format/formatNumber';
 import { joinCaption } from '@/utils/format/formatText';
 
 interface ProblemFiltersProps {
-  visibleProblems: ProblemSummary[];
+  data: ProblemListData;
   searchText: string;
   onSearch: (text: string) => void;
-  category: Category | undefined;
-  onClearCategory: () => void;
+  onClearFilter: () => void;
 }
 
 const SORT_SEGMENTS: Segment<ProblemSort>[] = [
@@ -33,12 +32,13 @@ const SORT_SEGMENTS: Segment<ProblemSort>[] = [
 ];
 
 export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
-  const { visibleProblems, searchText, onSearch, category, onClearCategory } = props;
+  const { data, searchText, onSearch, onClearFilter } = props;
+  const { items, filter } = data;
   const { problemsSort, showSolved, updatePreferences } = usePreferences();
-  const { isNarrow } = useLayoutMode();
-  const summaryParts = [formatCount(visibleProblems.length, 'problem')];
-  if (visibleProblems.length > 0)
-    summaryParts.push(formatDuration(sumTotals(visibleProblems).minutes));
+  const { isNarrow, isStacked } = useLayoutMode();
+  const { minutes } = sumTotals(items.map(({ problem }) => problem));
+  const summaryParts = [formatCount(items.length, 'problem')];
+  if (items.length > 0) summaryParts.push(formatDuration(minutes));
 
   return (
     <Column gap="xs">
@@ -60,17 +60,17 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
           onChange={(value) => updatePreferences({ problemsSort: value })}
         />
       </Column>
-      <SplitRow style={styles.summary}>
+      <Row wrap style={styles.summary}>
         <Caption>{isNarrow ? summaryParts.join('\n') : joinCaption(...summaryParts)}</Caption>
-        {category ? (
+        {filter ? (
           <Chip
             role="button"
-            aria-label={`Remove filter: ${category.name}`}
-            label={category.name}
-            dotColor={category.color}
+            aria-label={`Remove filter: ${filter.category.name}, ${PERIOD_NAMES[filter.period]}`}
+            label={joinCaption(filter.category.name, PERIOD_NAMES[filter.period])}
+            dotColor={isStacked ? undefined : filter.category.color}
             trailingIcon="close"
             isSelected
-            onPress={onClearCategory}
+            onPress={onClearFilter}
           />
         ) : (
           <Toggle
@@ -79,11 +79,11 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
             onChange={(value) => updatePreferences({ showSolved: value })}
           />
         )}
-      </SplitRow>
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { marginBottom: -spacing.sm },
+  summary: { justifyContent: 'space-between', rowGap: 0, marginBottom: -spacing.sm },
 });

@@ -4,64 +4,85 @@ import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { ColorDot } from '@/components/common/ColorDot';
-import { Column, Row, SplitRow } from '@/components/common/Layout';
+import { LabelValueRow } from '@/components/common/LabelValueRow';
+import { Column, Row } from '@/components/common/Layout';
 import { ProportionBar } from '@/components/common/ProportionBar';
 import { Touchable } from '@/components/common/Touchable';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/metrics';
-import type { ProblemSummary } from '@/types/aggregates';
+import { TONE_COLORS } from '@/theme/tones';
+import type { ProblemSort } from '@/types/preferences';
+import type { MatchedText } from '@/types/readers/searchReader';
+import type { Headline } from '@/utils/comparison/headline';
 import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
-import { joinCaption } from '@/utils/format/formatText';
+import { joinCaption, quoteText } from '@/utils/format/formatText';
+import type { ProblemListItem } from '@/utils/problems/problemSelection';
 
-interface ProblemRowProps {
-  problem: ProblemSummary;
+interface ProblemRowProps extends Omit<ProblemListItem, 'id'> {
   rank: number;
+  sort: ProblemSort;
   /** The sorted metric relative to the first row's. */
   percent: number;
+  /** The number of days that `problem.recentCount` covers. */
+  recentDays: number;
+}
+
+function describeMatch({ kind, text }: MatchedText): string {
+  return `${kind === 'alias' ? 'Also called' : 'Context'} ${quoteText(text)}`;
+}
+
+function describeHeadline({ kind, text }: Headline): string {
+  return kind === 'measured' ? `${text} after the fix` : text;
 }
 
 export function ProblemRow(props: ProblemRowProps): ReactElement {
-  const { problem, rank, percent } = props;
+  const { problem, headline, matchedText, rank, sort, percent, recentDays } = props;
   const navigation = useRootNavigation();
+  const { isStacked } = useLayoutMode();
   const isSolved = problem.status === 'solved';
-  const duration = formatDuration(problem.minutes);
-  const counts = [
-    formatCount(problem.count, 'time'),
-    `${formatNumber(problem.recentCount)} recent`,
-  ];
+  const figures: Record<ProblemSort, string> = {
+    time: formatDuration(problem.minutes),
+    count: formatCount(problem.count, 'event'),
+    recent: `${formatNumber(problem.recentCount)} in ${recentDays} days`,
+  };
+  const sortedFigure = figures[sort];
+  const otherFigures = Object.values(figures).filter((figure) => figure !== sortedFigure);
   const nameParts = [
     problem.title,
     isSolved && 'Solved',
     problem.categoryName,
-    duration,
-    ...counts,
+    sortedFigure,
+    ...otherFigures,
+    headline && describeHeadline(headline),
+    matchedText && describeMatch(matchedText),
   ];
 
   return (
     <Touchable
       aria-label={`${rank}. ${nameParts.filter(Boolean).join(', ')}`}
       onPress={() => navigation.navigate('ProblemDetail', { problemId: problem.id })}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
     >
       <Caption style={styles.rank}>{rank}</Caption>
-      <Column fill gap="xs">
-        <SplitRow style={styles.heading}>
-          <Row wrap style={styles.title}>
-            <AppText>{problem.title}</AppText>
-            {isSolved && <Badge label="Solved" />}
-          </Row>
-          <AppText variant="bodyStrong" style={styles.fixed}>
-            {duration}
-          </AppText>
-        </SplitRow>
+      <Column fill={!isStacked} gap="xs">
+        <LabelValueRow label={problem.title} badge={isSolved && <Badge label="Solved" />}>
+          <AppText variant="bodyStrong">{sortedFigure}</AppText>
+        </LabelValueRow>
         <ProportionBar percent={percent} color={problem.categoryColor} />
-        <SplitRow>
+        <Row wrap style={styles.details}>
           <Row>
             <ColorDot color={problem.categoryColor} />
-            <Caption numberOfLines={1}>{problem.categoryName}</Caption>
+            <Caption>{problem.categoryName}</Caption>
           </Row>
-          <Caption style={styles.fixed}>{joinCaption(...counts)}</Caption>
-        </SplitRow>
+          <Caption>{isStacked ? otherFigures.join('\n') : joinCaption(...otherFigures)}</Caption>
+        </Row>
+        {headline && (
+          <AppText variant="captionStrong" color={TONE_COLORS[headline.tone].accent}>
+            {describeHeadline(headline)}
+          </AppText>
+        )}
+        {matchedText && <Caption>{describeMatch(matchedText)}</Caption>}
       </Column>
     </Touchable>
   );
@@ -74,8 +95,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
+  // With the rank above it, the title has the card's whole width.
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   rank: { minWidth: spacing.lg, flexShrink: 0, paddingTop: spacing.xxs },
-  heading: { alignItems: 'flex-start' },
-  title: { rowGap: spacing.xxs },
-  fixed: { flexShrink: 0 },
+  details: { justifyContent: 'space-between', rowGap: 0 },
 });

@@ -5,17 +5,30 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { usePreferences } from '@/contexts/PreferencesProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { ProblemListData } from '@/hooks/problems/useProblemList';
+import { describePeriod } from '@/utils/analytics/periodText';
 import { formatCount } from '@/utils/format/formatNumber';
+import { quoteText } from '@/utils/format/formatText';
 
 interface ProblemsEmptyStateProps {
   data: ProblemListData;
-  onClear: () => void;
+  onClearSearch: () => void;
+  onClearFilter: () => void;
 }
 
-export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): ReactElement {
+function explainNoMatches({ filter, hiddenSolvedCount }: ProblemListData): string {
+  if (filter) return 'Remove the filter to search all your problems.';
+  if (hiddenSolvedCount === 0) {
+    return 'Search looks in titles, their other names and contexts. Try a shorter word.';
+  }
+  const matches = formatCount(hiddenSolvedCount, 'solved problem matches', 'solved problems match');
+  return `${matches}, but solved problems are hidden.`;
+}
+
+export function ProblemsEmptyState(props: ProblemsEmptyStateProps): ReactElement {
+  const { data, onClearSearch, onClearFilter } = props;
   const navigation = useRootNavigation();
   const { updatePreferences } = usePreferences();
-  const { hasProblems, isFiltered, hiddenSolvedCount } = data;
+  const { hasProblems, filter, isSearching, hiddenSolvedCount } = data;
   const showSolvedButton = (
     <Button label="Show solved problems" onPress={() => updatePreferences({ showSolved: true })} />
   );
@@ -30,7 +43,19 @@ export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): 
       </EmptyState>
     );
   }
-  if (!isFiltered) {
+  if (filter && !isSearching) {
+    const periodText = filter.period === 'all' ? '' : ` in the ${describePeriod(filter.period)}`;
+    return (
+      <EmptyState
+        drawing="straightened"
+        title="No events in this category"
+        message={`Nothing is logged under ${quoteText(filter.category.name)}${periodText}.`}
+      >
+        <Button label="Remove filter" onPress={onClearFilter} />
+      </EmptyState>
+    );
+  }
+  if (!isSearching) {
     return (
       <EmptyState
         drawing="straightened"
@@ -41,23 +66,11 @@ export function ProblemsEmptyState({ data, onClear }: ProblemsEmptyStateProps): 
       </EmptyState>
     );
   }
-  const hiddenMatches = formatCount(
-    hiddenSolvedCount,
-    'solved problem matches',
-    'solved problems match',
-  );
   return (
-    <EmptyState
-      drawing="dotted"
-      title="No matches"
-      message={
-        hiddenSolvedCount > 0
-          ? `${hiddenMatches}, but solved problems are hidden.`
-          : 'Search looks in titles and contexts. Try a shorter word.'
-      }
-    >
+    <EmptyState drawing="dotted" title="No matches" message={explainNoMatches(data)}>
       {hiddenSolvedCount > 0 && showSolvedButton}
-      <Button label="Clear search" variant="secondary" onPress={onClear} />
+      {filter && <Button label="Remove filter" onPress={onClearFilter} />}
+      <Button label="Clear search" variant="secondary" onPress={onClearSearch} />
     </EmptyState>
   );
 }

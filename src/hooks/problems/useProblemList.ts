@@ -2,80 +2,74 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { usePreferences } from '@/contexts/PreferencesProvider';
-import { useCategories } from '@/hooks/categories/useCategories';
 import { useRepositoryQuery, type QueryState } from '@/hooks/common/useRepositoryQuery';
-import {
-  filterProblemIds,
-  loadProblemSummaries,
-  type ProblemFilter,
-} from '@/services/queries/problemList';
-import type { ProblemSummary } from '@/types/aggregates';
-import type { Category } from '@/types/model';
+import { loadProblemList, type ProblemList } from '@/services/queries/problemList';
+import { searchProblems } from '@/services/queries/search';
 import type { TabParamList } from '@/types/navigation';
+import type { ProblemMatch } from '@/types/readers/searchReader';
 import { selectProblems, type ProblemSelection } from '@/utils/problems/problemSelection';
 
-export interface ProblemListData extends ProblemSelection {
-  hasProblems: boolean;
-  /** Whether a search or a category restricts the list. */
-  isFiltered: boolean;
+export interface ProblemListData
+  extends ProblemSelection, Pick<ProblemList, 'filter' | 'hasProblems'> {
+  isSearching: boolean;
 }
 
-interface ProblemList {
+interface ProblemListState {
   query: QueryState<ProblemListData>;
-  /** The category that the list is filtered by. */
-  category: Category | undefined;
   searchText: string;
   setSearchText: (text: string) => void;
 }
 
-export function useProblemList(params: TabParamList['Problems']): ProblemList {
-  const { problemsSort, showSolved } = usePreferences();
+function useListQuery(params: TabParamList['Problems']): UseQueryResult<ProblemList> {
+  const { categoryId, period = 'all' } = params ?? {};
+  const bar = categoryId ? { categoryId, period } : undefined;
+  return useRepositoryQuery({
+    queryKey: ['problemList', bar],
+    loadData: (reader, now) => loadProblemList(reader, now, bar),
+    placeholderData: keepPreviousData,
+  });
+}
+
+function useSearchQuery(searchText: string): UseQueryResult<ProblemMatch[] | null> {
+  return useRepositoryQuery({
+    queryKey: ['problemMatches', searchText],
+    loadData: (reader) => searchProblems(reader, searchText),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+}
+
+export function useProblemList(params: TabParamList['Problems']): ProblemListState {
+  const { problemsSort: sort, showSolved } = usePreferences();
   // Each tap on an Analytics bar delivers new params, which discards the text typed before it.
   const [search, setSearch] = useState({ params, text: '' });
   const searchText = params?.categoryId && params !== search.params ? '' : search.text;
 
-  const problemsQuery = useProblemSummaries();
-  const categoriesQuery = useCategories();
-  const category = categoriesQuery.data?.find(({ id }) => id === params?.categoryId);
-  const idsQuery = useFilteredProblemIds({ searchText, categoryId: category?.id });
-  const queries = [problemsQuery, categoriesQuery, idsQuery];
+  const listQuery = useListQuery(params);
+  const searchQuery = useSearchQuery(searchText);
+  const list = listQuery.data;
+  const matches = searchQuery.data;
 
-  const problems = problemsQuery.data;
   // Without problems the search field is hidden, and its text would filter the next ones.
-  if (problems?.length === 0 && search.text !== '') setSearch({ params, text: '' });
+  if (list?.hasProblems === false && search.text !== '') setSearch({ params, text: '' });
 
-  const matchingIds = idsQuery.data;
-  const includesSolved = showSolved || category !== undefined;
   const data =
-    problems === undefined || matchingIds === undefined
+    list === undefined || matches === undefined
       ? undefined
       : {
-          ...selectProblems(problems, matchingIds, problemsSort, includesSolved),
-          hasProblems: problems.length > 0,
-          isFiltered: matchingIds !== null,
+          ...selectProblems(list, { matches, sort, includesSolved: showSolved || !!list.filter }),
+          filter: list.filter,
+          hasProblems: list.hasProblems,
+          isSearching: matches !== null,
         };
 
   return {
     query: {
       data,
-      isError: queries.some((query) => query.isError),
-      refetch: () => queries.forEach((query) => query.refetch()),
+      isError: listQuery.isError || searchQuery.isError,
+      refetch: () => Promise.all([listQuery.refetch(), searchQuery.refetch()]),
     },
-    category,
     searchText,
     setSearchText: (text) => setSearch({ params, text }),
   };
-}
-
-function useProblemSummaries(): UseQueryResult<ProblemSummary[]> {
-  return useRepositoryQuery({ queryKey: ['problemSummaries'], loadData: loadProblemSummaries });
-}
-
-function useFilteredProblemIds(filter: ProblemFilter): UseQueryResult<string[] | null> {
-  return useRepositoryQuery({
-    queryKey: ['problemIds', filter],
-    loadData: (reader) => filterProblemIds(reader, filter),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
 }

@@ -1,21 +1,47 @@
-import type { CategoryTotals, TimeRange, Totals } from '@/types/aggregates';
+import type { CategoryTotals, LabeledProblemTotals, Totals } from '@/types/aggregates';
+import type { Timestamp } from '@/types/model';
 import type { AnalyticsPeriod } from '@/types/preferences';
 import type { Reader } from '@/types/repository';
+import { getBucketCoverage, type TrendBucket } from '@/utils/analytics/trend';
 import { compareText } from '@/utils/common/text';
-import { planBuckets, type BucketUnit } from '@/utils/common/timeRanges';
+import {
+  getLocalDayRange,
+  getPreviousPeriodRange,
+  planBuckets,
+  type BucketUnit,
+} from '@/utils/common/timeRanges';
 import { sumTotals } from '@/utils/common/totals';
 
-export type TrendBucket = TimeRange & Totals;
+import { loadFixHeadlines, type FixHeadline } from './comparison';
 
 export interface Analytics {
   period: AnalyticsPeriod;
   totals: Totals;
+  /** The previous period up to the same point in it, or null when the history does not cover it. */
+  previousTotals: Totals | null;
   bucketUnit: BucketUnit;
   buckets: TrendBucket[];
   /** Most minutes first. */
   categories: CategoryTotals[];
+  /** Most minutes first. */
+  costliestProblems: LabeledProblemTotals[];
+  /** Of every solved problem, whatever the period. Latest fix first. */
+  fixes: FixHeadline[];
   /** Whether any occurrence exists, in this period or another. */
   hasHistory: boolean;
+}
+
+const COSTLIEST_PROBLEM_COUNT = 3;
+
+async function loadPreviousTotals(
+  reader: Reader,
+  now: Date,
+  period: AnalyticsPeriod,
+  historyStart: Timestamp,
+): Promise<Totals | null> {
+  if (period === 'all') return null;
+  const range = getPreviousPeriodRange(period, now);
+  return historyStart <= range.start ? sumTotals(await reader.sumByRange([range])) : null;
 }
 
 export async function loadAnalytics(
@@ -25,23 +51,31 @@ export async function loadAnalytics(
   firstWeekday: number,
 ): Promise<Analytics> {
   const occurrenceBounds = await reader.findOccurrenceBounds();
-  const plan = planBuckets(period, { now, firstWeekday, occurrenceBounds });
-  const [bucketTotals, categories] = await Promise.all([
-    reader.sumByRange(plan.buckets),
-    reader.sumByCategory(plan.range),
+  const historyStart = getLocalDayRange(new Date(occurrenceBounds?.first ?? now)).start;
+  const { unit, range, buckets } = planBuckets(period, { now, firstWeekday, occurrenceBounds });
+  const [bucketTotals, previousTotals, categories, costliestProblems, fixes] = await Promise.all([
+    reader.sumByRange(buckets),
+    loadPreviousTotals(reader, now, period, historyStart),
+    reader.sumByCategory(range),
+    reader.listCostliestProblems(range, COSTLIEST_PROBLEM_COUNT),
+    loadFixHeadlines(reader, now),
   ]);
   return {
     period,
     totals: sumTotals(bucketTotals),
-    bucketUnit: plan.unit,
-    buckets: plan.buckets.map((range, index) => ({
-      ...range,
+    previousTotals,
+    bucketUnit: unit,
+    buckets: buckets.map((bucket, index) => ({
+      ...bucket,
       ...(bucketTotals[index] ?? { count: 0, minutes: 0 }),
+      coverage: getBucketCoverage(bucket, { unit, now, historyStart }),
     })),
     categories: categories.sort(
       (left, right) =>
         right.minutes - left.minutes || compareText(left.categoryName, right.categoryName),
     ),
+    costliestProblems,
+    fixes,
     hasHistory: occurrenceBounds !== null,
   };
 }

@@ -3,10 +3,12 @@ import type { OccurrenceBounds } from '@/types/aggregates';
 import type { AggregateReader } from '@/types/readers/aggregateReader';
 
 import {
+  CATEGORY_COLOR,
   CATEGORY_LABEL_COLUMNS,
   IN_RANGE,
   JOIN_LATEST_OCCURRENCE,
   LAST_VALUE_COLUMNS,
+  LIMIT,
   OWN_OCCURRENCES,
   OWN_TOTALS_COLUMNS,
   TABLE_COLUMNS,
@@ -68,15 +70,26 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
         [start, end],
       ),
 
-    async listProblemIdsInCategory(categoryId) {
-      const rows = await connection.selectRows<{ id: string }>(
-        `SELECT id FROM problems
-         WHERE category_id = ? OR id IN (SELECT problem_id FROM occurrences WHERE category_id = ?)
-         ORDER BY id`,
-        [categoryId, categoryId],
-      );
-      return rows.map(({ id }) => id);
-    },
+    // One covering range scan per problem, which for a long range is faster than `sumByProblem`.
+    listCostliestProblems: ({ start, end }, limit) =>
+      connection.selectRows(
+        `SELECT problems.id AS problemId, problems.title AS title, ${TOTALS_COLUMNS},
+           (SELECT ${CATEGORY_COLOR} FROM categories WHERE id = problems.category_id)
+             AS categoryColor
+         FROM problems CROSS JOIN occurrences ON problem_id = problems.id
+         WHERE ${IN_RANGE} GROUP BY problems.id
+         ORDER BY minutes DESC, max(occurred_at) DESC, problems.title_key, problems.id ${LIMIT}`,
+        [start, end, limit],
+      ),
+
+    sumCategoryByProblem: (categoryId, { start, end }, recentSince) =>
+      connection.selectRows(
+        `SELECT problem_id AS problemId, ${TOTALS_COLUMNS},
+           sum(occurred_at >= ?) AS recentCount, max(occurred_at) AS lastOccurredAt
+         FROM occurrences WHERE category_id = ? AND ${IN_RANGE}
+         GROUP BY problem_id ORDER BY problem_id`,
+        [recentSince, categoryId, start, end],
+      ),
 
     // min() and max() are index lookups only when each has its own SELECT.
     async findOccurrenceBounds(problemId) {

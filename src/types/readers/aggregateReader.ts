@@ -1,7 +1,9 @@
 import type {
   CategoryTotals,
   CategoryUsage,
+  LabeledProblemTotals,
   OccurrenceBounds,
+  ProblemActivity,
   ProblemSummary,
   ProblemTotals,
   TimeRange,
@@ -21,8 +23,14 @@ export interface AggregateReader {
   sumByProblem(range: TimeRange): Promise<ProblemTotals[]>;
   /** Categories with an occurrence in `range`, in ascending ID order. */
   sumByCategory(range: TimeRange): Promise<CategoryTotals[]>;
-  /** IDs, in ascending order, of problems that have the category or an occurrence in it. */
-  listProblemIdsInCategory(categoryId: string): Promise<string[]>;
+  /** Most minutes in `range` first, then by latest occurrence in it, then by title key and ID. */
+  listCostliestProblems(range: TimeRange, limit: number): Promise<LabeledProblemTotals[]>;
+  /** Divides one entry of `sumByCategory(range)` among its problems, in ascending ID order. */
+  sumCategoryByProblem(
+    categoryId: string,
+    range: TimeRange,
+    recentSince: Timestamp,
+  ): Promise<ProblemActivity[]>;
   findOccurrenceBounds(problemId?: string): Promise<OccurrenceBounds | null>;
   /** In the order of `listCategories`. */
   listCategoryUsage(): Promise<CategoryUsage[]>;

@@ -1,7 +1,6 @@
 const INTERVAL_COUNT = 3;
 const MINUTE_STEPS = [1, 2, 5, 10, 15, 20, 30];
 const HOUR_MULTIPLIERS = [1, 2, 3, 4, 5, 8];
-const MIN_DENSE_BUCKET_COUNT = 10;
 
 function findRoundStep(minStep: number): number {
   const minuteStep = MINUTE_STEPS.find((step) => step >= minStep);
@@ -19,23 +18,9 @@ export function computeAxisTicks(maxMinutes: number): number[] {
   return Array.from({ length: intervalCount + 1 }, (_, index) => index * step);
 }
 
-/** Returns the indexes of the first, middle and last buckets, or of fewer when they are few. */
-export function selectLabelIndexes(bucketCount: number, hasRoomForMiddle: boolean): number[] {
-  const lastIndex = bucketCount - 1;
-  // With a few even buckets, the one nearest the middle is visibly off center.
-  const hasCenter = bucketCount % 2 === 1 || bucketCount >= MIN_DENSE_BUCKET_COUNT;
-  return [
-    ...new Set([0, hasCenter && hasRoomForMiddle ? Math.round(lastIndex / 2) : 0, lastIndex]),
-  ];
-}
-
 /** Returns the horizontal position of a bucket from 0 to 1. A single bucket is centered. */
 export function getBucketPosition(index: number, bucketCount: number): number {
   return bucketCount === 1 ? 0.5 : index / (bucketCount - 1);
-}
-
-export function findNearestBucketIndex(position: number, bucketCount: number): number {
-  return Math.round(Math.min(1, Math.max(0, position)) * (bucketCount - 1));
 }
 
 /** Whole percent, rounded up, so that only 0 gives an empty bar. */

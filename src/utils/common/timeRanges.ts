@@ -14,6 +14,9 @@ export interface BucketPlan {
   buckets: TimeRange[];
 }
 
+export const PERIOD_DAYS = { '7d': 7, '30d': 30, '90d': 90 };
+const PERIOD_MONTHS = 12;
+
 /** Adds `dayCount` × 24 hours, regardless of daylight saving. */
 export function addExactDays(instant: Date | Timestamp, dayCount: number): Timestamp {
   return new Date(new Date(instant).getTime() + dayCount * DAY_MS).toISOString();
@@ -107,13 +110,12 @@ export function planBuckets(period: AnalyticsPeriod, options: BucketOptions): Bu
   const noon = getNoon(options.now);
   switch (period) {
     case '7d':
-      return planDays(noon, 7);
     case '30d':
-      return planDays(noon, 30);
+      return planDays(noon, PERIOD_DAYS[period]);
     case '90d':
-      return planWeeks(noon, 90, options.firstWeekday);
+      return planWeeks(noon, PERIOD_DAYS[period], options.firstWeekday);
     case '12m':
-      return planMonths(noon, -11, 0);
+      return planMonths(noon, 1 - PERIOD_MONTHS, 0);
     case 'all': {
       const bounds = options.occurrenceBounds;
       if (!bounds) return planMonths(noon, 0, 0);
@@ -121,4 +123,31 @@ export function planBuckets(period: AnalyticsPeriod, options: BucketOptions): Bu
       return planMonths(noon, getMonthOffset(noon, bounds.first), lastOffset);
     }
   }
+}
+
+export function getPeriodRange(
+  period: AnalyticsPeriod,
+  now: Date,
+  occurrenceBounds: OccurrenceBounds | null,
+): TimeRange {
+  // `firstWeekday` moves only the boundaries inside the range.
+  return planBuckets(period, { now, occurrenceBounds, firstWeekday: 0 }).range;
+}
+
+/** The period before the current one, up to the local time that corresponds to `now`. */
+export function getPreviousPeriodRange(
+  period: Exclude<AnalyticsPeriod, 'all'>,
+  now: Date,
+): TimeRange {
+  const noon = getNoon(now);
+  if (period === '12m') {
+    return {
+      start: getMonthStart(noon, 1 - 2 * PERIOD_MONTHS),
+      end: moment(now).subtract(PERIOD_MONTHS, 'months').toISOString(),
+    };
+  }
+  return {
+    start: getDayStart(noon, 1 - 2 * PERIOD_DAYS[period]),
+    end: moment(now).subtract(PERIOD_DAYS[period], 'days').toISOString(),
+  };
 }

@@ -1,26 +1,58 @@
 import type { ProblemSummary } from '@/types/aggregates';
 import type { ProblemSort } from '@/types/preferences';
+import type { MatchedText, ProblemMatch } from '@/types/readers/searchReader';
+import type { Headline } from '@/utils/comparison/headline';
 
 import { rankProblems } from './ranking';
 
-export interface ProblemSelection {
-  rankedProblems: ProblemSummary[];
-  /** Solved problems that pass the filter and are left out only by "Show solved". */
-  hiddenSolvedCount: number;
+interface ProblemSource {
+  problems: ProblemSummary[];
+  headlines: (Headline & { problemId: string })[];
+  stillHappeningIds: string[];
 }
 
-/** `matchingIds` is null when no search or category filter applies. */
+interface SelectionOptions {
+  /** Null when there is no search. */
+  matches: ProblemMatch[] | null;
+  sort: ProblemSort;
+  includesSolved: boolean;
+}
+
+export interface ProblemListItem {
+  id: string;
+  problem: ProblemSummary;
+  /** Of the current fix. Null for an open problem. */
+  headline: Headline | null;
+  matchedText: MatchedText | null;
+}
+
+export interface ProblemSelection {
+  /** In rank order. */
+  items: ProblemListItem[];
+  /** Solved problems that match the search and are left out only by "Show solved". */
+  hiddenSolvedCount: number;
+  /** How many of the hidden solved problems are still happening. */
+  stillHappeningCount: number;
+}
+
 export function selectProblems(
-  problems: ProblemSummary[],
-  matchingIds: string[] | null,
-  sort: ProblemSort,
-  showSolved: boolean,
+  { problems, headlines, stillHappeningIds }: ProblemSource,
+  { matches, sort, includesSolved }: SelectionOptions,
 ): ProblemSelection {
-  const idSet = matchingIds && new Set(matchingIds);
-  const matching = idSet ? problems.filter((problem) => idSet.has(problem.id)) : problems;
-  const visible = showSolved ? matching : matching.filter((problem) => problem.status === 'open');
+  const matchedTexts = new Map(matches?.map((match) => [match.problemId, match.matchedText]));
+  const headlinesById = new Map(headlines.map((headline) => [headline.problemId, headline]));
+  const isVisible = ({ status }: ProblemSummary): boolean => includesSolved || status === 'open';
+
+  const matching = matches ? problems.filter(({ id }) => matchedTexts.has(id)) : problems;
+  const hidden = matching.filter((problem) => !isVisible(problem));
   return {
-    rankedProblems: rankProblems(visible, sort),
-    hiddenSolvedCount: matching.length - visible.length,
+    items: rankProblems(matching.filter(isVisible), sort).map((problem) => ({
+      id: problem.id,
+      problem,
+      headline: headlinesById.get(problem.id) ?? null,
+      matchedText: matchedTexts.get(problem.id) ?? null,
+    })),
+    hiddenSolvedCount: hidden.length,
+    stillHappeningCount: hidden.filter(({ id }) => stillHappeningIds.includes(id)).length,
   };
 }

@@ -2,6 +2,7 @@ import type { ProblemSummary, TimeRange } from '@/types/aggregates';
 import type { Dataset, Occurrence, Problem } from '@/types/model';
 import type { AggregateReader } from '@/types/readers/aggregateReader';
 import { mapValues } from '@/utils/common/mapValues';
+import { rankProblems } from '@/utils/problems/ranking';
 
 import { filterByRange, getById, groupOccurrences, sortById, sumOccurrences } from './collections';
 import { createFakeRecordReader } from './fakeRecordReader';
@@ -43,6 +44,14 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
     };
   }
 
+  /** Summarizes the problems that `occurrences` belong to, counting those occurrences only. */
+  function summarizeOccurrences(occurrences: Occurrence[], recentSince: string): ProblemSummary[] {
+    const groups = groupOccurrences(occurrences, ({ problemId }) => problemId);
+    return sortById(data.problems.filter(({ id }) => groups.has(id))).map((problem) =>
+      summarizeProblem(problem, groups.get(problem.id) ?? [], recentSince),
+    );
+  }
+
   return {
     async listProblemSummaries(recentSince) {
       const groups = groupOccurrences(data.occurrences, ({ problemId }) => problemId);
@@ -75,11 +84,30 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
         ...totals,
       })),
 
-    async listProblemIdsInCategory(id) {
-      const records = [...data.problems, ...data.occurrences].filter(
+    async listCostliestProblems(range, limit) {
+      const summaries = summarizeOccurrences(filterByRange(data.occurrences, range), range.end);
+      return rankProblems(summaries, 'time')
+        .slice(0, limit)
+        .map(({ id, title, categoryColor, count, minutes }) => ({
+          problemId: id,
+          title,
+          categoryColor,
+          count,
+          minutes,
+        }));
+    },
+
+    async sumCategoryByProblem(id, range, recentSince) {
+      const occurrences = filterByRange(data.occurrences, range).filter(
         ({ categoryId }) => categoryId === id,
       );
-      return [...new Set(records.map((record) => record.problemId ?? record.id))].sort();
+      return summarizeOccurrences(occurrences, recentSince).map((summary) => ({
+        problemId: summary.id,
+        count: summary.count,
+        minutes: summary.minutes,
+        recentCount: summary.recentCount,
+        lastOccurredAt: summary.lastOccurredAt!,
+      }));
     },
 
     async findOccurrenceBounds(problemId) {

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText, Caption } from '@/components/common/AppText';
+import { Card, CardHeading } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { LabelValueRow } from '@/components/common/LabelValueRow';
+import { Column, Row } from '@/components/common/Layout';
+import { TextButton } from '@/components/common/TextButton';
+import { Touchable } from '@/components/common/Touchable';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { FixHeadline } from '@/services/queries/comparison';
+import { sizes, spacing } from '@/theme/metrics';
+import { TONE_COLORS } from '@/theme/tones';
+
+const INITIAL_FIX_COUNT = 5;
+/** The card is not virtualized, so each tap on "Show more" mounts only this many rows. */
+const FIX_PAGE_SIZE = 20;
+const MAX_INTERVENTION_LINE_COUNT = 3;
+
+function FixRow({ fix }: { fix: FixHeadline }): ReactElement {
+  const { problemId, problemTitle, intervention, text, shortText, tone } = fix;
+  const navigation = useRootNavigation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${problemTitle}: ${text}. Fix: ${intervention}`}
+      onPress={() => navigation.navigate('ProblemDetail', { problemId })}
+      style={styles.row}
+    >
+      <Column>
+        <LabelValueRow label={problemTitle}>
+          <Row style={styles.result}>
+            <AppText
+              variant={tone === 'neutral' ? 'caption' : 'labelStrong'}
+              color={TONE_COLORS[tone].accent}
+            >
+              {shortText}
+            </AppText>
+            <Icon name="chevron-forward" size="sm" />
+          </Row>
+        </LabelValueRow>
+        <Caption numberOfLines={MAX_INTERVENTION_LINE_COUNT}>{intervention}</Caption>
+      </Column>
+    </Touchable>
+  );
+}
+
+export function FixesCard({ fixes }: { fixes: FixHeadline[] }): ReactElement {
+  const styles = useStyles();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_FIX_COUNT);
+  return (
+    <Card role="region" aria-label="Your fixes" style={styles.card}>
+      <CardHeading icon="checkmark-done-outline" label="Your fixes" />
+      <View>
+        {fixes.slice(0, visibleCount).map((fix) => (
+          <FixRow key={fix.problemId} fix={fix} />
+        ))}
+        {visibleCount < fixes.length && (
+          <View style={styles.footer}>
+            <TextButton
+              label="Show more"
+              accessibilityLabel="Show more fixes"
+              onPress={() => setVisibleCount(visibleCount + FIX_PAGE_SIZE)}
+            />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => {
+  const divider = { borderTopWidth: sizes.border, borderTopColor: colors.border };
+  return {
+    card: { gap: spacing.md, paddingBottom: spacing.xs },
+    row: { ...divider, paddingVertical: spacing.md },
+    result: { paddingTop: spacing.xxs },
+    footer: { ...divider, alignItems: 'center' },
+  };
+});
