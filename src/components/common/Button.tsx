@@ -1,6 +1,6 @@
 import { Button as GluestackButton } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeProvider';
 import type { ColorName } from '@/theme/colors';
@@ -22,6 +22,8 @@ export type ButtonVariant = keyof typeof VARIANTS;
 export interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** A smaller second line, which states the consequence. */
+  caption?: string;
   variant?: ButtonVariant;
   icon?: IconName;
   accessibilityLabel?: string;
@@ -29,19 +31,26 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon, accessibilityLabel, style } = props;
+  const { label, caption, onPress, variant = 'primary', icon, accessibilityLabel, style } = props;
   const { colors } = useTheme();
   const { fill, text } = VARIANTS[variant];
   return (
     <GluestackButton
-      aria-label={accessibilityLabel ?? label}
+      aria-label={accessibilityLabel ?? (caption ? `${label}, ${caption}` : label)}
       onPress={() => onPress()}
       style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
     >
       {icon && <Icon name={icon} color={text} />}
-      <AppText variant={fill ? 'bodyStrong' : 'body'} color={text} isCentered>
-        {label}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant={fill ? 'bodyStrong' : 'body'} color={text} isCentered>
+          {label}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color={text} isCentered>
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
     </GluestackButton>
   );
 }
@@ -57,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
+  text: { flexShrink: 1 },
 });
