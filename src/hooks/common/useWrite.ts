@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { STORAGE_FULL_MESSAGE } from '@/constants/messages';
 import { useDataContext } from '@/contexts/DataProvider';
 import { useServices } from '@/contexts/ServicesContext';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useToast, type Toast } from '@/contexts/ToastProvider';
 import { isDiskFullError, RecordNotFoundError } from '@/services/errors';
 import { reportHandledError } from '@/services/reportHandledError';
@@ -21,6 +22,8 @@ export interface WriteRequest<Result> {
   onSuccess?: (result: Result) => void;
   onUndo?: () => void;
   failureTitle?: string;
+  /** For a control that stays where it is, and on which a second tap writes again. */
+  isRepeatable?: boolean;
   /** For a change to the whole database, which has no Undo and shows its own progress. */
   isBulk?: boolean;
 }
@@ -40,6 +43,7 @@ export function useWrite(): PerformWrite {
   const queryClient = useQueryClient();
   const { playTapHaptic } = useServices();
   const { showToast, showProgressWhile } = useToast();
+  const startTapGuard = useStartTapGuard();
   const { repository } = context;
 
   function showFailure(error: unknown, title: string, action?: Toast['action']): void {
@@ -74,11 +78,14 @@ export function useWrite(): PerformWrite {
     return { ...context, undoId, repository: { ...repository, write } };
   }
 
-  return ({ write, describeResult, onSuccess, onUndo, failureTitle = 'Couldn’t save', isBulk }) => {
+  return (request) => {
+    const { write, describeResult, onSuccess, onUndo, failureTitle, isRepeatable, isBulk } =
+      request;
     const undoId = context.createId();
     return write(isBulk ? context : createUndoableContext(undoId)).then(
       (result) => {
         const toast = describeResult(result);
+        if (!isRepeatable) startTapGuard();
         showToast({
           ...toast,
           action: isBulk ? undefined : createUndoAction(undoId, toast.title, onUndo),
@@ -89,7 +96,7 @@ export function useWrite(): PerformWrite {
         return true;
       },
       (error) => {
-        if (!(error instanceof CancelledError)) showFailure(error, failureTitle);
+        if (!(error instanceof CancelledError)) showFailure(error, failureTitle ?? 'Couldn’t save');
         return false;
       },
     );

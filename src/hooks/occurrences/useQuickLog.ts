@@ -26,6 +26,7 @@ export function useQuickLog(): QuickLog {
           logOccurrence(dataContext, { ...input, solvedAction }),
         ),
       describeResult: describeLog,
+      isRepeatable: true,
       onUndo,
       onSuccess(result) {
         playTapHaptic();
