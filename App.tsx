@@ -9,6 +9,7 @@ import { ClockProvider } from '@/contexts/ClockProvider';
 import { DataProvider } from '@/contexts/DataProvider';
 import { LayoutModeProvider } from '@/contexts/LayoutModeProvider';
 import { PreferencesProvider } from '@/contexts/PreferencesProvider';
+import { ReopenDatabaseContext } from '@/contexts/ReopenDatabaseContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { TapGuardProvider } from '@/contexts/TapGuardProvider';
 import { ThemeProvider } from '@/contexts/ThemeProvider';
@@ -16,26 +17,32 @@ import { ToastProvider } from '@/contexts/ToastProvider';
 import { useStartup } from '@/hooks/common/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { DatabaseErrorScreen } from '@/screens/DatabaseErrorScreen';
+import { reportHandledError } from '@/services/reportHandledError';
 import type { AppServices } from '@/types/services';
 
 // The splash screen stays until the first layout, which already has the fonts and the chosen theme.
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: AppServices }): ReactElement | null {
-  const { state, retryStartup } = useStartup(services);
-  if (!state) return null;
-  const { preferences, database } = state;
+  const startup = useStartup(services);
+  if (!startup) return null;
+  const { preferences, databaseState, sessionKey, reopenDatabase } = startup;
 
-  const content =
-    database.status === 'fulfilled' ? (
-      <DataProvider repository={database.value}>
-        <ClockProvider>
-          <RootNavigator />
-        </ClockProvider>
-      </DataProvider>
-    ) : (
-      <DatabaseErrorScreen error={database.reason} onRetry={retryStartup} />
-    );
+  const content = (
+    <ReopenDatabaseContext value={reopenDatabase}>
+      <ErrorBoundary key={sessionKey} onError={(error) => reportHandledError('render', error)}>
+        {databaseState.status === 'open' ? (
+          <DataProvider repository={databaseState.repository}>
+            <ClockProvider>
+              <RootNavigator />
+            </ClockProvider>
+          </DataProvider>
+        ) : (
+          <DatabaseErrorScreen failure={databaseState} />
+        )}
+      </ErrorBoundary>
+    </ReopenDatabaseContext>
+  );
 
   return (
     <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
@@ -47,7 +54,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
                 <ThemeProvider>
                   <LayoutModeProvider>
                     <TapGuardProvider>
-                      <ErrorBoundary>{content}</ErrorBoundary>
+                      {content}
                     </TapGuardProvider>
                   </LayoutModeProvider>
                 </ThemeProvider>

@@ -1,8 +1,10 @@
 import { UnsupportedSchemaError } from '@/services/errors';
 import { SCHEMA_VERSION } from '@/services/sqlite/migrations';
 import type { Repository } from '@/types/repository';
+import type { Database } from '@/types/services';
 
 const SLOW_DELAY_MS = 1000;
+const DISK_FULL_MESSAGE = 'database or disk is full';
 
 function waitForDelay(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
@@ -12,44 +14,73 @@ function waitForever(): Promise<never> {
   return new Promise(() => undefined);
 }
 
-/** Simulates the fault named by the `fault` URL parameter, so that its screen can be seen. */
-export async function openWithFault(
-  fault: string | null,
-  openRepository: () => Promise<Repository>,
-): Promise<Repository> {
-  if (fault === 'open') throw new Error('file is not a database');
-  if (fault === 'newer') throw new UnsupportedSchemaError(SCHEMA_VERSION + 1, SCHEMA_VERSION);
-  const repository = await openRepository();
+function rejectWith(message: string): () => Promise<never> {
+  return () => Promise.reject(new Error(message));
+}
 
-  switch (fault) {
-    case null:
-      return repository;
-    case 'read':
-      return { ...repository, read: () => Promise.reject(new Error('disk I/O error')) };
-    case 'loading':
-      return { ...repository, read: waitForever };
-    case 'render':
-      // A result of the wrong shape makes Home throw while it renders.
-      return { ...repository, read: async <Result>() => ({}) as Result };
-    case 'slow':
-      return { ...repository, read: (task) => waitForDelay().then(() => repository.read(task)) };
-    case 'stalled':
-      return {
-        ...repository,
-        write: (task) => repository.write((transaction) => task(transaction).then(waitForever)),
-      };
-    case 'write':
-      return {
-        ...repository,
-        write: (task) =>
-          repository.write(async (transaction) => {
-            await task(transaction);
-            throw new Error('database or disk is full');
-          }),
-      };
-    default:
-      throw new Error(
-        `fault must be open, newer, read, loading, slow, stalled, render or write, received ${fault}`,
-      );
+function overrideRepository(
+  database: Database,
+  createOverrides: (repository: Repository) => Partial<Repository>,
+): Database {
+  async function openRepository(): Promise<Repository> {
+    const repository = await database.open();
+    return { ...repository, ...createOverrides(repository) };
   }
+  return { ...database, open: openRepository };
+}
+
+/** Opens `damagedDatabase` until the user has replaced or deleted it. */
+function simulateDamage(database: Database, damagedDatabase: Database): Database {
+  let current = damagedDatabase;
+  const removeDamage = (): void => void (current = database);
+  return {
+    open: () => current.open(),
+    replace: (...parameters) => database.replace(...parameters).then(removeDamage),
+    delete: () => database.delete().then(removeDamage),
+  };
+}
+
+const FAULTS: Record<string, (database: Database) => Database> = {
+  open: (database) =>
+    simulateDamage(database, { ...database, open: rejectWith('file is not a database') }),
+  corrupt: (database) =>
+    simulateDamage(
+      database,
+      overrideRepository(database, () => ({
+        write: rejectWith('database disk image is malformed'),
+      })),
+    ),
+  newer: (database) => ({
+    ...database,
+    open: () => Promise.reject(new UnsupportedSchemaError(SCHEMA_VERSION + 1, SCHEMA_VERSION)),
+  }),
+  full: (database) => ({ ...database, open: rejectWith(DISK_FULL_MESSAGE) }),
+  read: (database) => overrideRepository(database, () => ({ read: rejectWith('disk I/O error') })),
+  loading: (database) => overrideRepository(database, () => ({ read: waitForever })),
+  // A result of the wrong shape makes Home throw while it renders.
+  render: (database) =>
+    overrideRepository(database, () => ({ read: async <Result>() => ({}) as Result })),
+  slow: (database) =>
+    overrideRepository(database, (repository) => ({
+      read: (task) => waitForDelay().then(() => repository.read(task)),
+    })),
+  stalled: (database) =>
+    overrideRepository({ ...database, delete: waitForever }, (repository) => ({
+      write: (task) => repository.write((transaction) => task(transaction).then(waitForever)),
+    })),
+  write: (database) =>
+    overrideRepository(database, (repository) => ({
+      write: (task) =>
+        repository.write((transaction) => task(transaction).then(rejectWith(DISK_FULL_MESSAGE))),
+    })),
+};
+
+/** Simulates the fault named by the `fault` URL parameter, so that its screen can be seen. */
+export function addFault(database: Database, name: string | null): Database {
+  if (name === null) return database;
+  const applyFault = FAULTS[name];
+  if (!applyFault) {
+    throw new Error(`fault must be one of ${Object.keys(FAULTS).join(', ')}, received ${name}`);
+  }
+  return applyFault(database);
 }

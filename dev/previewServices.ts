@@ -3,15 +3,14 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '@/types/services';
 
-import { openWithFault } from './faults';
-import { openScenario } from './scenarios';
+import { addFault } from './faults';
+import { createScenarioDatabase } from './scenarios';
 import { browserBackupFiles } from './standIns/browserBackupFiles';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 
 export function createPreviewServices(parameters: URLSearchParams): AppServices {
   return {
-    openRepository: () =>
-      openWithFault(parameters.get('fault'), () => openScenario(parameters.get('scenario'))),
+    database: addFault(createScenarioDatabase(parameters.get('scenario')), parameters.get('fault')),
     preferenceStorage: AsyncStorage,
     backupFiles: browserBackupFiles,
     DateTimePicker: BrowserDateTimePicker,

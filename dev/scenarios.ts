@@ -1,9 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { deleteAllData, replaceDataset } from '@/services/dataset';
+import { replaceDataset } from '@/services/dataset';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
 import type { Dataset } from '@/types/model';
-import type { Repository } from '@/types/repository';
+import type { Database } from '@/types/services';
 
 import { createCompareDataset } from './data/compareDataset';
 import {
@@ -14,6 +14,7 @@ import {
 } from './data/edgeCaseDatasets';
 import { createSampleDataset } from './data/sampleDataset';
 import { createSkewedDataset, DATASET_SIZES } from './data/skewedDataset';
+import { createBrowserDatabase } from './standIns/browserDatabase';
 
 const SCENARIOS: Record<string, (now: Date) => Dataset> = {
   sample: createSampleDataset,
@@ -33,28 +34,33 @@ const DAMAGE_SQL = `PRAGMA ignore_check_constraints = ON;
   UPDATE occurrences SET minutes = -1 WHERE rowid IN (SELECT rowid FROM occurrences LIMIT 3);
   PRAGMA ignore_check_constraints = OFF`;
 
+const SCENARIO_FILE_NAME = 'scenario.db';
 const SEEDED_SCENARIO_KEY = 'preview.seededScenario';
 
-/**
- * Without a name, opens the preview's own database, which starts empty. All scenarios share a second
- * file, reseeded when the name changes, because expo-sqlite's browser storage holds six files at most.
- */
-export async function openScenario(name: string | null): Promise<Repository> {
-  if (name === null) return openSqliteRepository(await openDatabaseAsync('unsnag.db'));
+async function seedScenario(name: string): Promise<void> {
   const createDataset = SCENARIOS[name];
   if (!createDataset) {
     throw new Error(
       `scenario must be one of ${Object.keys(SCENARIOS).join(', ')}, received ${name}`,
     );
   }
+  if (localStorage.getItem(SEEDED_SCENARIO_KEY) === name) return;
 
-  const connection = await openDatabaseAsync('scenario.db');
-  if (localStorage.getItem(SEEDED_SCENARIO_KEY) !== name) {
-    const repository = await openSqliteRepository(connection);
-    await deleteAllData({ repository });
-    await replaceDataset({ repository }, createDataset(new Date()));
-    if (name === 'damaged') await connection.execAsync(DAMAGE_SQL);
-    localStorage.setItem(SEEDED_SCENARIO_KEY, name);
-  }
-  return openSqliteRepository(connection);
+  await deleteDatabaseAsync(SCENARIO_FILE_NAME);
+  const connection = await openDatabaseAsync(SCENARIO_FILE_NAME);
+  const repository = await openSqliteRepository(connection);
+  await replaceDataset({ repository }, createDataset(new Date()));
+  if (name === 'damaged') await connection.execAsync(DAMAGE_SQL);
+  await connection.closeAsync();
+  localStorage.setItem(SEEDED_SCENARIO_KEY, name);
+}
+
+/**
+ * Without a name, returns the preview's own database, which starts empty. All scenarios share a second
+ * file, reseeded when the name changes, because expo-sqlite's browser storage holds six files at most.
+ */
+export function createScenarioDatabase(name: string | null): Database {
+  if (name === null) return createBrowserDatabase('unsnag.db');
+  const database = createBrowserDatabase(SCENARIO_FILE_NAME);
+  return { ...database, open: () => seedScenario(name).then(database.open) };
 }

@@ -1,31 +1,71 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/common/Button';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { ErrorScreen } from '@/components/states/ErrorScreen';
+import { ProgressDialog } from '@/components/states/ProgressDialog';
 import { STORAGE_FULL_MESSAGE } from '@/constants/messages';
-import { isDiskFullError, UnsupportedSchemaError } from '@/services/errors';
+import type { DatabaseFailure } from '@/hooks/common/useStartup';
+import { useRecovery } from '@/hooks/settings/useRecovery';
+import { isDamagedDatabaseError, isDiskFullError, UnsupportedSchemaError } from '@/services/errors';
 
 interface DatabaseErrorScreenProps {
-  error: unknown;
-  onRetry: () => void;
+  failure: DatabaseFailure;
 }
 
-function describeError(error: unknown): { title: string; advice: string } {
+function describeFailure({ error, repository }: DatabaseFailure): [title: string, advice: string] {
   if (error instanceof UnsupportedSchemaError) {
-    return {
-      title: 'Your data needs a newer Unsnag',
-      advice: 'It was saved by a later version of the app. Update Unsnag to open it.',
-    };
+    return [
+      'Your data needs a newer Unsnag',
+      'It was saved by a later version of the app. Update Unsnag to open it.',
+    ];
   }
-  return {
-    title: 'Couldn’t open your data',
-    advice: isDiskFullError(error)
+  if (isDamagedDatabaseError(error)) {
+    return [
+      'Unsnag’s database is damaged',
+      repository
+        ? 'Part of it can’t be read. A repair copies your history into a new one.'
+        : 'It can’t be read. A backup brings back your history up to the day you saved it.',
+    ];
+  }
+  return [
+    'Couldn’t open your data',
+    isDiskFullError(error)
       ? STORAGE_FULL_MESSAGE
-      : 'Unsnag can’t read its database. If this keeps happening, restart your phone.',
-  };
+      : 'Unsnag can’t reach your phone’s storage. Check that it has free space, or restart your phone.',
+  ];
 }
 
-export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps): ReactElement {
-  const { title, advice } = describeError(error);
-  const message = `${advice} Nothing has been changed or deleted.`;
-  return <ErrorScreen title={title} message={message} onRetry={onRetry} />;
+function FailureContent({ failure }: DatabaseErrorScreenProps): ReactElement {
+  const { progress, retryOpen, repairDatabase, restoreBackup, startAgain } = useRecovery();
+  const { error, repository } = failure;
+  const [title, advice] = describeFailure(failure);
+  return (
+    <>
+      <ErrorScreen title={title} message={`${advice} Nothing has been deleted.`}>
+        {repository && <Button label="Repair my data" onPress={() => repairDatabase(repository)} />}
+        <Button
+          label="Try again"
+          variant={repository ? 'secondary' : 'primary'}
+          onPress={retryOpen}
+        />
+        {isDamagedDatabaseError(error) && (
+          <>
+            <Button label="Restore from a backup" variant="secondary" onPress={restoreBackup} />
+            <Button label="Start again" variant="plain" onPress={startAgain} />
+          </>
+        )}
+      </ErrorScreen>
+      {progress && <ProgressDialog {...progress} />}
+    </>
+  );
+}
+
+/** Takes the place of the navigator, so it brings its own layer for dialogs. */
+export function DatabaseErrorScreen({ failure }: DatabaseErrorScreenProps): ReactElement {
+  return (
+    <OverlayHost>
+      <FailureContent failure={failure} />
+    </OverlayHost>
+  );
 }

@@ -4,10 +4,11 @@ import { Notice } from '@/components/common/Notice';
 import { LabeledTextField } from '@/components/forms/LabeledTextField';
 import { SheetForm } from '@/components/forms/SheetForm';
 import { Sheet } from '@/components/overlays/Sheet';
+import { ProgressDialog } from '@/components/states/ProgressDialog';
 import { CONFIRMATION_TEXT, useDeleteAllData } from '@/hooks/settings/useDeleteAllData';
 
 export function DeleteAllDataScreen(): ReactElement {
-  const { form, confirmation, handleDelete } = useDeleteAllData();
+  const { form, confirmation, isDeleting, handleDelete } = useDeleteAllData();
   return (
     <Sheet title="Delete all data">
       <SheetForm
@@ -27,6 +28,7 @@ export function DeleteAllDataScreen(): ReactElement {
           autoCorrect={false}
         />
       </SheetForm>
+      {isDeleting && <ProgressDialog title="Deleting everything…" />}
     </Sheet>
   );
 }

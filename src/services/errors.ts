@@ -40,7 +40,27 @@ export class UnsupportedSchemaError extends Error {
   }
 }
 
-/** expo-sqlite exposes no error codes, so SQLITE_FULL is recognized by its message. */
+/** expo-sqlite exposes no error codes, so SQLite's errors are recognized by their messages. */
+function matchesMessage(error: unknown, pattern: RegExp): boolean {
+  return error instanceof Error && pattern.test(error.message);
+}
+
 export function isDiskFullError(error: unknown): boolean {
-  return error instanceof Error && error.message.includes('database or disk is full');
+  return matchesMessage(error, /database or disk is full/);
+}
+
+/** SQLITE_CORRUPT or SQLITE_NOTADB. Not SQLITE_IOERR, which a full disk can also cause. */
+export function isCorruptionError(error: unknown): boolean {
+  return matchesMessage(
+    error,
+    /disk image is malformed|malformed database schema|file is not a database|unsupported file format/,
+  );
+}
+
+/** Whether a failure to open is the file's fault: corruption, or a schema unlike its `user_version`. */
+export function isDamagedDatabaseError(error: unknown): boolean {
+  return (
+    isCorruptionError(error) ||
+    matchesMessage(error, /no such (table|column)|(table|index) \w+ already exists|duplicate column name/)
+  );
 }

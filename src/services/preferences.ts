@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { Preferences } from '@/types/preferences';
 import type { KeyValueStorage } from '@/types/services';
 
+import { reportHandledError } from './reportHandledError';
+
 const STORAGE_KEY = 'unsnag.preferences';
 
 const preferencesSchema = z.object({
@@ -18,7 +20,8 @@ export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});
 export async function loadPreferences(storage: KeyValueStorage): Promise<Preferences> {
   try {
     return preferencesSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
-  } catch {
+  } catch (error) {
+    reportHandledError('loadPreferences', error);
     return DEFAULT_PREFERENCES;
   }
 }

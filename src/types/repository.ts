@@ -6,6 +6,7 @@ import type { SearchReader } from '@/types/readers/searchReader';
 import type { TableName, TableRecord } from './model';
 
 export interface Reader extends RecordReader, AggregateReader, FindingReader, SearchReader {
+  /** Leaves out the rows whose `id` a restore has brought back. */
   countQuarantinedRows(): Promise<number>;
 }
 
@@ -41,8 +42,6 @@ export interface Repository {
   ): Promise<Result>;
   /** Reverts the latest committed write if it had this `undoId`. Resolves to whether it did. */
   undo(undoId: string): Promise<boolean>;
-  /** Removes the remains of deleted rows from the database file and its log. */
-  compact(): Promise<void>;
 }
 
 /** What a use case depends on. */

@@ -2,10 +2,11 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import { Platform } from 'react-native';
 
 import { REPEAT_TAP_MS } from '@/constants/time';
+import { replaceDataset } from '@/services/dataset';
 
 import { createBackupFilesMock } from './backupFile';
 import { createIdSequence, openFakeContext, readDataset } from './dataContext';
-import { createDataset, NOW } from './factories';
+import { createDataset, createEmptyDataset, NOW } from './factories';
 import { App } from '../../App';
 
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -17,10 +18,18 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
+function createFakeDatabase(repository) {
+  return {
+    open: jest.fn(async () => repository),
+    replace: jest.fn((dataset) => replaceDataset({ repository }, dataset)),
+    delete: jest.fn(() => replaceDataset({ repository }, createEmptyDataset())),
+  };
+}
+
 export function createTestServices(repository, overrides = {}) {
   const storedValues = new Map();
   return {
-    openRepository: async () => repository,
+    database: createFakeDatabase(repository),
     preferenceStorage: {
       getItem: async (key) => storedValues.get(key) ?? null,
       setItem: async (key, value) => void storedValues.set(key, value),

@@ -1,16 +1,27 @@
 import { Component, type ReactNode } from 'react';
 
+import { Button } from '@/components/common/Button';
+
 import { ErrorScreen } from './ErrorScreen';
+
+interface ErrorBoundaryProps {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
 
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   override render(): ReactNode {
@@ -19,8 +30,9 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
       <ErrorScreen
         title="Something went wrong"
         message="Unsnag ran into an unexpected error. Everything you saved is still on this phone."
-        onRetry={() => this.setState({ hasError: false })}
-      />
+      >
+        <Button label="Try again" onPress={() => this.setState({ hasError: false })} />
+      </ErrorScreen>
     );
   }
 }

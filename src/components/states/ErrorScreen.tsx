@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/common/Button';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { spacing } from '@/theme/metrics';
 
@@ -11,17 +10,18 @@ import { EmptyState } from './EmptyState';
 interface ErrorScreenProps {
   title: string;
   message: string;
-  onRetry: () => void;
+  /** The next actions, as buttons. */
+  children: ReactNode;
 }
 
 /** Replaces the whole app, so it depends on the theme alone. */
-export function ErrorScreen({ title, message, onRetry }: ErrorScreenProps): ReactElement {
+export function ErrorScreen({ title, message, children }: ErrorScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState drawing="broken" title={title} message={message}>
-          <Button label="Try again" onPress={onRetry} />
+          {children}
         </EmptyState>
       </ScrollView>
     </SafeAreaView>

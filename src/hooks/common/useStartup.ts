@@ -2,41 +2,70 @@ import { loadAsync as loadFontsAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { loadPreferences } from '@/services/preferences';
+import { reportHandledError } from '@/services/reportHandledError';
+import { watchForCorruption } from '@/services/watchForCorruption';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 import type { Preferences } from '@/types/preferences';
 import type { Repository } from '@/types/repository';
-import type { AppServices } from '@/types/services';
+import type { AppServices, Database } from '@/types/services';
 
-interface StartupState {
-  preferences: Preferences;
-  database: PromiseSettledResult<Repository>;
-  attemptCount: number;
+export interface DatabaseFailure {
+  status: 'failed';
+  error: unknown;
+  /** Set when the database opened, and a later call found corruption. */
+  repository?: Repository;
 }
+
+type DatabaseState = { status: 'open'; repository: Repository } | DatabaseFailure;
 
 interface Startup {
-  /** Null until the first attempt has finished. */
-  state: StartupState | null;
-  retryStartup: () => void;
+  preferences: Preferences;
+  databaseState: DatabaseState;
+  /** Changes with each reopening. As a React key, it discards every screen and cached result. */
+  sessionKey: number;
+  reopenDatabase: () => Promise<void>;
 }
 
-async function runStartup(services: AppServices): Promise<Omit<StartupState, 'attemptCount'>> {
-  const pendingPreferences = loadPreferences(services.preferenceStorage);
-  // A font that fails to load falls back to the system font.
-  const [database] = await Promise.allSettled([
-    services.openRepository(),
-    loadFontsAsync(FONT_ASSETS),
-  ]);
-  return { preferences: await pendingPreferences, database };
+function openDatabase(
+  database: Database,
+  setState: (state: DatabaseState) => void,
+): Promise<DatabaseState> {
+  return database.open().then(
+    (repository) => ({
+      status: 'open',
+      repository: watchForCorruption(repository, (error) =>
+        setState({ status: 'failed', error, repository }),
+      ),
+    }),
+    (error) => {
+      reportHandledError('openDatabase', error);
+      return { status: 'failed', error };
+    },
+  );
 }
 
-export function useStartup(services: AppServices): Startup {
-  const [state, setState] = useState<StartupState | null>(null);
-  const [attemptCount, setAttemptCount] = useState(1);
+/** A font that fails to load falls back to the system font. */
+function loadFonts(): Promise<void> {
+  return loadFontsAsync(FONT_ASSETS).catch((error) => reportHandledError('loadFonts', error));
+}
+
+/** Returns null until the fonts and preferences have loaded, and the database has opened or failed. */
+export function useStartup({ database, preferenceStorage }: AppServices): Startup | null {
+  const [preferences, setPreferences] = useState<Preferences | null>(null);
+  const [databaseState, setDatabaseState] = useState<DatabaseState | null>(null);
+  const [sessionKey, setSessionKey] = useState(0);
 
   useEffect(() => {
-    void runStartup(services).then((result) => setState({ ...result, attemptCount }));
-  }, [services, attemptCount]);
+    void openDatabase(database, setDatabaseState).then(setDatabaseState);
+    void Promise.all([loadPreferences(preferenceStorage), loadFonts()]).then(([loaded]) =>
+      setPreferences(loaded),
+    );
+  }, [database, preferenceStorage]);
 
-  // Counting from the finished attempt makes a double tap start one retry, not two connections.
-  return { state, retryStartup: () => setAttemptCount((state?.attemptCount ?? 0) + 1) };
+  async function reopenDatabase(): Promise<void> {
+    setDatabaseState(await openDatabase(database, setDatabaseState));
+    setSessionKey((key) => key + 1);
+  }
+
+  return preferences && databaseState && { preferences, databaseState, sessionKey, reopenDatabase };
 }

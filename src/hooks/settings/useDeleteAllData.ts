@@ -1,10 +1,11 @@
-import { useDataContext } from '@/contexts/DataProvider';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
 import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useReopenDatabase } from '@/contexts/ReopenDatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastProvider';
 import { useField, useRouteForm, type RouteForm } from '@/hooks/common/useRouteForm';
-import { useWrite } from '@/hooks/common/useWrite';
-import { deleteAllData } from '@/services/dataset';
 import { DEFAULT_PREFERENCES } from '@/services/preferences';
 import { reportHandledError } from '@/services/reportHandledError';
 import type { Field } from '@/types/forms';
@@ -14,15 +15,16 @@ export const CONFIRMATION_TEXT = 'DELETE';
 interface DeleteAllForm {
   form: RouteForm<{ confirmation: string }>;
   confirmation: Field<string>;
+  isDeleting: boolean;
   handleDelete: () => void;
 }
 
 export function useDeleteAllData(): DeleteAllForm {
-  const { repository } = useDataContext();
-  const { backupFiles } = useServices();
+  const { database, backupFiles } = useServices();
+  const reopenDatabase = useReopenDatabase();
   const { updatePreferences } = usePreferences();
   const { showToast } = useToast();
-  const performWrite = useWrite();
+  const [isDeleting, setIsDeleting] = useState(false);
   const form = useRouteForm({ confirmation: '' }, ({ confirmation }) => ({
     confirmation:
       confirmation.trim() === CONFIRMATION_TEXT
@@ -30,32 +32,32 @@ export function useDeleteAllData(): DeleteAllForm {
         : `Type ${CONFIRMATION_TEXT} in capital letters.`,
   }));
 
-  async function deleteEverything(): Promise<void> {
-    const isDeleted = await performWrite({
-      write: deleteAllData,
-      describeResult: () => ({ title: 'All data deleted' }),
-      failureTitle: 'Couldn’t delete',
-      isBulk: true,
-    });
-    if (!isDeleted) return;
-    updatePreferences(DEFAULT_PREFERENCES);
+  async function deleteAllData(): Promise<void> {
+    Keyboard.dismiss();
+    setIsDeleting(true);
     try {
       backupFiles.deleteCachedFiles();
-      await repository.compact();
-      form.closeForm();
+      await database.delete();
     } catch (error) {
-      reportHandledError('compact', error);
+      reportHandledError('deleteAllData', error);
+      setIsDeleting(false);
       showToast({
         tone: 'error',
-        title: 'Couldn’t finish deleting',
-        detail: 'Your data is gone from the app, but traces may remain in its files. Try again.',
+        title: 'Couldn’t delete',
+        detail: 'Your data is still on this phone. Please try again.',
       });
+      return;
     }
+    // Reopening remounts the navigator, which closes this form and resets every search and filter.
+    await reopenDatabase();
+    showToast({ title: 'All data deleted' });
+    updatePreferences(DEFAULT_PREFERENCES);
   }
 
   return {
     form,
     confirmation: useField(form, 'confirmation'),
-    handleDelete: () => form.submitForm(deleteEverything),
+    isDeleting,
+    handleDelete: () => form.submitForm(deleteAllData),
   };
 }

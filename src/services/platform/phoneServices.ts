@@ -1,19 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance } from 'react-native';
 
-import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
 import type { AppServices } from '@/types/services';
 
 import { backupFiles } from './backupFiles';
 import { playTapHaptic } from './haptics';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
-
-const DATABASE_NAME = 'unsnag.db';
+import { createPhoneDatabase } from './phoneDatabase';
 
 export const phoneServices: AppServices = {
-  openRepository: async () => openSqliteRepository(await openDatabaseAsync(DATABASE_NAME)),
+  database: createPhoneDatabase(),
   preferenceStorage: AsyncStorage,
   backupFiles,
   DateTimePicker: NativeDateTimePicker,

@@ -1,6 +1,7 @@
 import { FALLBACK_CATEGORY_COLOR } from '@/constants/categoryColors';
 import { mapValues } from '@/utils/common/mapValues';
 
+import { buildTimestampRule } from './quarantine';
 import { ROW_MAPPINGS } from './rows';
 
 // Select lists that map rows to the model's field names.
@@ -9,8 +10,19 @@ export const CATEGORY_COLOR = `iif(
   categories.color GLOB '#${'[0-9A-Fa-f]'.repeat(6)}' AND typeof(categories.color) = 'text',
   categories.color, '${FALLBACK_CATEGORY_COLOR}')`;
 
+/** The first of `columns` that holds a valid timestamp, or else the Unix epoch. */
+function buildFirstTimestamp(...columns: string[]): string {
+  const cases = columns.map((column) => `WHEN ${buildTimestampRule(column)} THEN ${column}`);
+  return `CASE ${cases.join(' ')} ELSE '1970-01-01T00:00:00.000Z' END`;
+}
+
 /** Expressions that are selected in place of a column whose damaged value has a fallback. */
-const FALLBACK_EXPRESSIONS: Record<string, string> = { 'categories.color': CATEGORY_COLOR };
+const FALLBACK_EXPRESSIONS: Record<string, string> = {
+  'categories.color': CATEGORY_COLOR,
+  'categories.created_at': buildFirstTimestamp('categories.created_at'),
+  'problems.created_at': buildFirstTimestamp('problems.created_at', 'problems.updated_at'),
+  'problems.updated_at': buildFirstTimestamp('problems.updated_at', 'problems.created_at'),
+};
 
 export const TABLE_COLUMNS = mapValues(ROW_MAPPINGS, ({ columnsByField }, table) =>
   Object.entries(columnsByField)

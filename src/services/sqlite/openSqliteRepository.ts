@@ -1,10 +1,11 @@
+import { reportHandledError } from '@/services/reportHandledError';
 import type { Repository } from '@/types/repository';
 import { createSerialQueue } from '@/utils/common/serialQueue';
 
 import { createAggregateReader } from './aggregateReader';
 import { createConnection, type SqlConnection, type SqlDatabase } from './connection';
 import { createFindingReader } from './findingReader';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase, readSchemaVersion } from './migrations';
 import { countQuarantinedRows, quarantineInvalidRows } from './quarantine';
 import { createRecordReader } from './recordReader';
 import { createSearchReader } from './searchReader';
@@ -15,6 +16,8 @@ import { createWriter } from './writer';
 const PAGE_CACHE_KIBIBYTES = 32 * 1024;
 
 async function prepareDatabase(connection: SqlConnection): Promise<void> {
+  // First, because it needs no schema: a newer one that cannot be parsed would pass for corruption.
+  await readSchemaVersion(connection);
   // These settings belong to the connection and leave the file untouched.
   await connection.runScript(`PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
     PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}; PRAGMA temp_store = MEMORY;
@@ -24,17 +27,15 @@ async function prepareDatabase(connection: SqlConnection): Promise<void> {
   // Switching to WAL rewrites the file header, so it waits until the file is known to be usable.
   await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
   await createUndoLog(connection);
+  // The log keeps earlier versions of a page, deleted text included, until it is truncated. On a
+  // full disk this can fail, and the data must still open.
+  await connection.runScript('PRAGMA wal_checkpoint(TRUNCATE)').catch((error) => reportHandledError('wal_checkpoint', error));
 }
 
-/** Takes ownership of `database`, and closes it when it cannot be used. */
+/** After a rejection, `database` is still open and can be passed again. */
 export async function openSqliteRepository(database: SqlDatabase): Promise<Repository> {
   const connection = createConnection(database);
-  try {
-    await prepareDatabase(connection);
-  } catch (error) {
-    await database.closeAsync();
-    throw error;
-  }
+  await prepareDatabase(connection);
 
   // Statements on one connection share its transaction, so concurrent tasks must not interleave.
   const enqueueTask = createSerialQueue();
@@ -58,7 +59,5 @@ export async function openSqliteRepository(database: SqlDatabase): Promise<Repos
       ),
     undo: (undoId) =>
       enqueueTask(() => connection.runInTransaction(() => applyUndoLog(connection, undoId))),
-    compact: () =>
-      enqueueTask(() => connection.runScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }

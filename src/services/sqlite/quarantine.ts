@@ -14,7 +14,7 @@ function buildIntegerRule(column: string, { min, max }: Bounds): string {
 }
 
 /** The round trip through a Julian day rejects values such as 30 February and 24:00. */
-function buildTimestampRule(column: string): string {
+export function buildTimestampRule(column: string): string {
   return `strftime('%Y-%m-%dT%H:%M:%fZ', julianday(${column})) = ${column}`;
 }
 
@@ -27,21 +27,18 @@ const MEASUREMENT_RULES = [
   buildTextRule('context', TEXT_LENGTHS.context),
 ];
 
-/** The record schemas restated in SQL, which checks a row many times faster than zod on Hermes. */
+/**
+ * In SQL, which checks a row many times faster than zod on Hermes. A released rule is never made
+ * stricter, since that would hide stored records. Columns with a fallback in columns.ts have no rule.
+ */
 const ROW_RULES: Record<TableName, string[]> = {
-  categories: [
-    HAS_ID,
-    buildTextRule('name', TEXT_LENGTHS.categoryName),
-    buildTimestampRule('created_at'),
-  ],
+  categories: [HAS_ID, buildTextRule('name', TEXT_LENGTHS.categoryName)],
   problems: [
     HAS_ID,
     HAS_CATEGORY,
     buildTextRule('title', TEXT_LENGTHS.problemTitle),
     "typeof(title_key) = 'text'",
     "status IN ('open', 'solved')",
-    buildTimestampRule('created_at'),
-    buildTimestampRule('updated_at'),
   ],
   occurrences: [
     HAS_ID,
@@ -92,7 +89,8 @@ export function quarantineInvalidRows(connection: SqlConnection): Promise<void> 
 }
 
 export async function countQuarantinedRows(connection: SqlConnection): Promise<number> {
-  const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table})`);
+  const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table} AS quarantined
+      WHERE NOT EXISTS (SELECT 1 FROM ${table} WHERE id = quarantined.id))`);
   const sql = `SELECT ${counts.join(' + ')} AS rowCount`;
   return (await connection.selectRow<{ rowCount: number }>(sql)).rowCount;
 }

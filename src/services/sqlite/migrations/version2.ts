@@ -1,6 +1,8 @@
 import type { SqlConnection } from '@/services/sqlite/connection';
 import { createSearchKey } from '@/utils/common/text';
 
+import { releaseQuarantinedRows } from './releaseQuarantinedRows';
+
 const SCHEMA_CHANGES = `
   CREATE TABLE aliases (
     id TEXT PRIMARY KEY NOT NULL,
@@ -77,4 +79,5 @@ export async function migrateToVersion2(connection: SqlConnection): Promise<void
     await updateSearchKeys(connection, `quarantined_${table}`, textColumn, keyColumn);
   }
   await connection.runScript(CONTEXT_INDEX);
+  await releaseQuarantinedRows(connection);
 }

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+
+import { STORAGE_FULL_MESSAGE } from '@/constants/messages';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useReopenDatabase } from '@/contexts/ReopenDatabaseContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useToast } from '@/contexts/ToastProvider';
+import { useLock } from '@/hooks/common/useLock';
+import { BackupError, type Backup } from '@/services/backup/backupFormat';
+import { describeBackupError } from '@/services/backup/describeBackupError';
+import { readBackup } from '@/services/backup/readBackup';
+import { isCorruptionError, isDiskFullError } from '@/services/errors';
+import { repairDatabase, resetDatabase } from '@/services/recovery';
+import { reportHandledError } from '@/services/reportHandledError';
+import type { Repository } from '@/types/repository';
+import { formatRelativeDate } from '@/utils/format/formatDate';
+import { formatCount } from '@/utils/format/formatNumber';
+
+interface Progress {
+  title: string;
+  fraction: number;
+}
+
+interface Recovery {
+  progress: Progress | null;
+  retryOpen: () => void;
+  repairDatabase: (repository: Repository) => void;
+  restoreBackup: () => void;
+  startAgain: () => void;
+}
+
+interface Replacement {
+  replaceDatabase: (onProgress: (fraction: number) => void) => Promise<void>;
+  progressTitle: string;
+  successTitle: string;
+  failureTitle: string;
+}
+
+const SET_ASIDE_MESSAGE = 'The damaged database is set aside, not deleted.';
+
+function describeReplacementError(error: unknown): string {
+  if (isDiskFullError(error)) return STORAGE_FULL_MESSAGE;
+  if (isCorruptionError(error)) return 'The damage reaches your history. Restore a backup instead.';
+  return 'Unsnag couldn’t write a new database. Check that your phone has free storage.';
+}
+
+/** The ways out of a database that fails. */
+export function useRecovery(): Recovery {
+  const { database, backupFiles } = useServices();
+  const reopenDatabase = useReopenDatabase();
+  const { showDialog } = useOverlays();
+  const { showToast } = useToast();
+  const { runWithLock } = useLock();
+  const [progress, setProgress] = useState<Progress | null>(null);
+
+  async function showFailure(title: string, cause: string, error: unknown): Promise<null> {
+    reportHandledError('recovery', error);
+    setProgress(null);
+    await showDialog({
+      title,
+      message: `${cause} Nothing has been changed.`,
+      choices: [{ value: true, label: 'OK', variant: 'secondary' }],
+      cancelLabel: null,
+    });
+    return null;
+  }
+
+  async function runReplacement(replacement: Replacement): Promise<void> {
+    const { replaceDatabase, progressTitle, successTitle, failureTitle } = replacement;
+    const showProgress = (fraction: number): void =>
+      setProgress({ title: progressTitle, fraction });
+    showProgress(0);
+    try {
+      await replaceDatabase(showProgress);
+    } catch (error) {
+      await showFailure(failureTitle, describeReplacementError(error), error);
+      return;
+    }
+    await reopenDatabase();
+    showToast({ title: successTitle });
+  }
+
+  async function pickBackup(): Promise<Backup | null> {
+    const file = await backupFiles.pickFile();
+    if (!file) return null;
+    return readBackup(file, (fraction) => setProgress({ title: 'Checking the backup…', fraction })).finally(file.release);
+  }
+
+  async function restoreBackup(): Promise<void> {
+    const backup = await pickBackup().catch((error) =>
+      showFailure('Couldn’t restore this file', error instanceof BackupError ? describeBackupError(error.rejection) : 'The file couldn’t be read.', error),
+    );
+    setProgress(null);
+    if (!backup) return;
+    const { dataset, exportedAt } = backup;
+    const eventCount = formatCount(dataset.occurrences.length, 'event');
+    const isConfirmed = await showDialog({
+      title: 'Restore this backup?',
+      message: `It was saved ${formatRelativeDate(exportedAt, new Date())} and holds ${eventCount}. Anything logged since then won’t be in Unsnag. ${SET_ASIDE_MESSAGE}`,
+      choices: [{ value: true, label: 'Restore', variant: 'primary' }],
+    });
+    if (!isConfirmed) return;
+    await runReplacement({
+      replaceDatabase: (onProgress) => database.replace(dataset, onProgress),
+      progressTitle: 'Restoring…',
+      successTitle: 'Backup restored',
+      failureTitle: 'Couldn’t restore the backup',
+    });
+  }
+
+  async function startAgain(): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: 'Start again?',
+      message: `Unsnag opens with no events, problems or presets. You can still restore a backup from Settings. ${SET_ASIDE_MESSAGE}`,
+      choices: [{ value: true, label: 'Start with no data', variant: 'danger' }],
+    });
+    if (!isConfirmed) return;
+    await runReplacement({
+      replaceDatabase: () => resetDatabase(database),
+      progressTitle: 'Starting again…',
+      successTitle: 'Ready to start again',
+      failureTitle: 'Couldn’t start again',
+    });
+  }
+
+  function repairData(repository: Repository): Promise<void> {
+    return runReplacement({
+      replaceDatabase: (onProgress) => repairDatabase(database, repository, onProgress),
+      progressTitle: 'Repairing…',
+      successTitle: 'Your data is repaired',
+      failureTitle: 'Couldn’t repair your data',
+    });
+  }
+
+  return {
+    progress,
+    retryOpen: () => runWithLock(reopenDatabase),
+    repairDatabase: (repository) => runWithLock(() => repairData(repository)),
+    restoreBackup: () => runWithLock(restoreBackup),
+    startAgain: () => runWithLock(startAgain),
+  };
+}

@@ -1,0 +1,33 @@
+import { TABLE_NAMES } from '@/constants/tables';
+import type { Dataset } from '@/types/model';
+import type { Reader, Repository } from '@/types/repository';
+import type { Database } from '@/types/services';
+
+function createEmptyDataset(): Dataset {
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, []])) as unknown as Dataset;
+}
+
+async function readDataset(reader: Reader): Promise<Dataset> {
+  const dataset = createEmptyDataset();
+  for (const table of TABLE_NAMES) {
+    const records: unknown[] = dataset[table];
+    await reader.exportTable(table, (batch) => records.push(...batch));
+  }
+  return dataset;
+}
+
+/**
+ * Copies every record into a new database. Start-up reads each table whole, so corruption that shows
+ * later lies in an index or in unused pages, and the records are intact.
+ */
+export async function repairDatabase(
+  database: Database,
+  repository: Repository,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  await database.replace(await repository.read(readDataset), onProgress);
+}
+
+export function resetDatabase(database: Database): Promise<void> {
+  return database.replace(createEmptyDataset());
+}
