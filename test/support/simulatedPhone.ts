@@ -1,16 +1,23 @@
+import Database from 'better-sqlite3';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 
+import { replaceDataset } from '@/services/dataset';
+import { logOccurrence } from '@/services/occurrences';
 import { createPhoneDatabase } from '@/services/platform/phoneDatabase';
+import { phoneServices } from '@/services/platform/phoneServices';
 
 import { createIdSequence } from './dataContext';
-import { NOW } from './factories';
+import { createOccurrenceInput, NOW } from './factories';
 import { closeNativeDatabases } from './nativeMocks/expoSqliteModule';
 import { disk, resetDisk } from './nativeMocks/fileSystemOnDisk';
 
-// Runs the real phone services and expo-sqlite's JavaScript over files on disk. Import it first.
+// Runs the real phone services and expo-sqlite's JavaScript over files on disk.
 
 jest.mock('expo-file-system', () => require('./nativeMocks/fileSystemOnDisk'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener: jest.fn() }),
@@ -25,7 +32,7 @@ jest.mock('expo', () => {
   };
 });
 
-export { disk };
+export { disk, phoneServices };
 
 export const DATABASE_FILE = 'documents/SQLite/unsnag.db';
 export const LOG_FILE = `${DATABASE_FILE}-wal`;
@@ -72,4 +79,34 @@ export function hasSetAsideCopy(originalFiles, files = readFiles()) {
       files[name].equals(originalFiles[DATABASE_FILE]) &&
       files[`${name}-wal`]?.equals(originalFiles[LOG_FILE]),
   );
+}
+
+const PAGE_SIZE = 4096;
+
+/** The files of a phone in use: `dataset` is in the database, and one later event in its log. */
+export async function createUsedFiles(dataset) {
+  await replaceDataset(await openContext(restartPhone({})), dataset);
+  const context = await openContext(restartPhone());
+  const problem = { id: dataset.problems.find(({ status }) => status === 'open').id };
+  await logOccurrence(context, createOccurrenceInput({ problem }));
+  return readFiles();
+}
+
+export function countPages(files) {
+  return files[DATABASE_FILE].length / PAGE_SIZE;
+}
+
+export function zeroPage(files, pageIndex) {
+  const start = pageIndex * PAGE_SIZE;
+  const bytes = Buffer.from(files[DATABASE_FILE]).fill(0, start, start + PAGE_SIZE);
+  return { ...files, [DATABASE_FILE]: bytes };
+}
+
+/** Zeroes the root page of a table or an index. */
+export function zeroRootPage(files, name) {
+  restartPhone(files);
+  const database = new Database(join(disk.rootPath, DATABASE_FILE));
+  const { rootpage } = database.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?').get(name);
+  database.close();
+  return zeroPage(files, rootpage - 1);
 }

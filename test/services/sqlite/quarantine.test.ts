@@ -2,7 +2,7 @@ import Database from 'better-sqlite3';
 
 import { createBackup } from '@/services/backup/createBackup';
 import { readBackup } from '@/services/backup/readBackup';
-import { deleteAllData, replaceDataset } from '@/services/dataset';
+import { replaceDataset } from '@/services/dataset';
 import { loadAnalytics } from '@/services/queries/analytics';
 import { loadHome } from '@/services/queries/home';
 import { loadProblemSummaries } from '@/services/queries/problemList';
@@ -15,7 +15,7 @@ import {
   readDataset,
   runQuery,
 } from '../../support/dataContext';
-import { createDataset, createPopulatedDataset } from '../../support/factories';
+import { createDataset, createPopulatedDataset, createProblem } from '../../support/factories';
 import { createDatabasePath } from '../../support/temporaryFiles';
 
 const DAMAGED_IDS = {
@@ -31,11 +31,9 @@ const EXPECTED_COUNTS = { categories: 7, problems: 6, occurrences: 1, solutions:
 const DAMAGES = [
   ['categories', "name = x'00ff'"],
   ['categories', "name = ''"],
-  ['categories', "created_at = 'yesterday'"],
   ['problems', "title = x'41'"],
   ['problems', "title = printf('%.81c', 'x')"],
   ['problems', "status = 'archived'"],
-  ['problems', 'updated_at = 1718000000'],
   ['problems', "category_id = 'missing'"],
   ['occurrences', "minutes = 'ten'"],
   ['occurrences', 'minutes = 1.5'],
@@ -135,8 +133,37 @@ it('keeps quarantined rows through a restore', async () => {
   expect(await countQuarantinedRows(context)).toBe(1);
 });
 
-it('removes quarantined rows with all other data', async () => {
+it('no longer counts the rows that a restore has brought back', async () => {
   const context = await openDamagedDatabase('categories', "name = ''");
-  await deleteAllData(context);
-  expect(await countQuarantinedRows(context)).toBe(0);
+  await replaceDataset(context, { ...createPopulatedDataset(), presets: [] });
+  expect(await countQuarantinedRows(context)).toBe(1);
+});
+
+describe.each([
+  ['categories', "created_at = 'now'", { createdAt: '1970-01-01T00:00:00.000Z' }],
+  ['problems', 'updated_at = 1718000000', { updatedAt: createProblem().createdAt }],
+  ['problems', "created_at = x'00'", { createdAt: createProblem().updatedAt }],
+  ['problems', "created_at = '', updated_at = ''", { createdAt: '1970-01-01T00:00:00.000Z' }],
+])('a row of %s with %s', (table, assignment, expectedFields) => {
+  it('gets a fallback', async () => {
+    const dataset = await readDataset(await openDamagedDatabase(table, assignment));
+    expect(dataset[table].find(({ id }) => id === DAMAGED_IDS[table])).toMatchObject(expectedFields);
+  });
+
+  it('hides no history', async () => {
+    const context = await openDamagedDatabase(table, assignment);
+    expect((await readDataset(context)).occurrences).toEqual(createPopulatedDataset().occurrences);
+    expect(await countQuarantinedRows(context)).toBe(0);
+  });
+});
+
+it.each([
+  ['problems', 'title = char(9)'],
+  ['problems', 'title = char(8203)'],
+  ['categories', "name = ' Office '"],
+  ['occurrences', "note = 'a' || char(0) || 'b'"],
+  ['occurrences', "occurred_at = '2999-01-01T00:00:00.000Z'"],
+  ['solutions', "solved_at = '2999-01-01T00:00:00.000Z'"],
+])('loads a row of %s with %s, which no form accepts', async (table, assignment) => {
+  expect(await countQuarantinedRows(await openDamagedDatabase(table, assignment))).toBe(0);
 });
