@@ -17,6 +17,8 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     // A browser has no text size setting.
     textScale: Number(parameters.get('fontScale') ?? 1),
     createId: randomUUID,
+    // A browser has no setting for the time to take action.
+    getAccessibleTimeout: async (timeoutMs) => timeoutMs,
     // A browser has no haptic engine.
     playTapHaptic: () => undefined,
     applyNativeTheme(theme) {

@@ -9,6 +9,7 @@ import { createCompareDataset } from './data/compareDataset';
 import {
   createAllSolvedDataset,
   createLongestTextDataset,
+  createLongNamesDataset,
   createOutlierDataset,
   createSingleOccurrenceDataset,
 } from './data/edgeCaseDatasets';
@@ -24,6 +25,7 @@ const SCENARIOS: Record<string, (now: Date) => Dataset> = {
   outlier: createOutlierDataset,
   solved: createAllSolvedDataset,
   longest: createLongestTextDataset,
+  names: createLongNamesDataset,
   decade: (now) => createSkewedDataset({ ...DATASET_SIZES.large, occurrenceCount: 3000 }, now),
   small: (now) => createSkewedDataset(DATASET_SIZES.small, now),
   medium: (now) => createSkewedDataset(DATASET_SIZES.medium, now),

@@ -7,14 +7,6 @@ import { countRecords, readDataset } from './readDataset';
 
 const INSERT_BATCH_SIZE = 1000;
 
-/** Call `repository.compact()` afterwards to remove the deleted text from the database's log. */
-export function deleteAllData(context: Pick<DataContext, 'repository'>): Promise<void> {
-  return context.repository.write(async (transaction) => {
-    await transaction.runBulkChange(transaction.deleteDataset);
-    await transaction.deleteQuarantinedRows();
-  });
-}
-
 async function insertDataset(
   writer: Writer,
   dataset: Dataset,

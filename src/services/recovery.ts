@@ -1,19 +1,12 @@
 import { TABLE_NAMES } from '@/constants/tables';
 import type { Dataset } from '@/types/model';
-import type { Reader, Repository } from '@/types/repository';
+import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
+
+import { readDataset } from './readDataset';
 
 function createEmptyDataset(): Dataset {
   return Object.fromEntries(TABLE_NAMES.map((table) => [table, []])) as unknown as Dataset;
-}
-
-async function readDataset(reader: Reader): Promise<Dataset> {
-  const dataset = createEmptyDataset();
-  for (const table of TABLE_NAMES) {
-    const records: unknown[] = dataset[table];
-    await reader.exportTable(table, (batch) => records.push(...batch));
-  }
-  return dataset;
 }
 
 /**

@@ -27,7 +27,6 @@ export interface Writer {
   /** Runs a task that deletes or inserts most occurrences, faster than row by row. It must not read. */
   runBulkChange(task: () => Promise<void>): Promise<void>;
   deleteDataset(): Promise<void>;
-  deleteQuarantinedRows(): Promise<void>;
 }
 
 export type Transaction = Reader & Writer;

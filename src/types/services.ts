@@ -30,6 +30,8 @@ export interface AppServices {
   /** Enlarges text beyond what the system's own text size does. */
   textScale: number;
   createId(): string;
+  /** Extends `timeoutMs` where the phone's accessibility settings ask for more time. */
+  getAccessibleTimeout(timeoutMs: number): Promise<number>;
   playTapHaptic(): void;
   applyNativeTheme(theme: ThemePreference): void;
 }

@@ -38,6 +38,7 @@ export function createTestServices(repository, overrides = {}) {
     DateTimePicker: jest.fn(() => null),
     textScale: 1,
     createId: createIdSequence(),
+    getAccessibleTimeout: async (timeoutMs) => timeoutMs,
     playTapHaptic: jest.fn(),
     applyNativeTheme: jest.fn(),
     ...overrides,

@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import { replaceDataset } from '@/services/dataset';
 import { logOccurrence } from '@/services/occurrences';
@@ -69,6 +70,10 @@ export function listFilesContaining(text) {
   return Object.entries(readFiles())
     .filter(([, bytes]) => bytes.includes(text))
     .map(([name]) => name);
+}
+
+export function hasSameFiles(expectedFiles) {
+  return isDeepStrictEqual(readFiles(), expectedFiles);
 }
 
 /** Whether `files` has a set-aside copy of the database and the log of `originalFiles`. */

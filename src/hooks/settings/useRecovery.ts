@@ -6,9 +6,8 @@ import { useReopenDatabase } from '@/contexts/ReopenDatabaseContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToast } from '@/contexts/ToastProvider';
 import { useLock } from '@/hooks/common/useLock';
-import { BackupError, type Backup } from '@/services/backup/backupFormat';
 import { describeBackupError } from '@/services/backup/describeBackupError';
-import { readBackup } from '@/services/backup/readBackup';
+import { pickBackup } from '@/services/backup/pickBackup';
 import { isCorruptionError, isDiskFullError } from '@/services/errors';
 import { repairDatabase, resetDatabase } from '@/services/recovery';
 import { reportHandledError } from '@/services/reportHandledError';
@@ -80,16 +79,10 @@ export function useRecovery(): Recovery {
     showToast({ title: successTitle });
   }
 
-  async function pickBackup(): Promise<Backup | null> {
-    const file = await backupFiles.pickFile();
-    if (!file) return null;
-    return readBackup(file, (fraction) => setProgress({ title: 'Checking the backup…', fraction })).finally(file.release);
-  }
-
   async function restoreBackup(): Promise<void> {
-    const backup = await pickBackup().catch((error) =>
-      showFailure('Couldn’t restore this file', error instanceof BackupError ? describeBackupError(error.rejection) : 'The file couldn’t be read.', error),
-    );
+    const backup = await pickBackup(backupFiles, (fraction) =>
+      setProgress({ title: 'Checking the backup…', fraction }),
+    ).catch((error) => showFailure('Couldn’t restore this file', describeBackupError(error), error));
     setProgress(null);
     if (!backup) return;
     const { dataset, exportedAt } = backup;

@@ -4,6 +4,7 @@ import { Appearance } from 'react-native';
 
 import type { AppServices } from '@/types/services';
 
+import { getAccessibleTimeout } from './accessibleTimeout';
 import { backupFiles } from './backupFiles';
 import { playTapHaptic } from './haptics';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -16,6 +17,7 @@ export const phoneServices: AppServices = {
   DateTimePicker: NativeDateTimePicker,
   textScale: 1,
   createId: randomUUID,
+  getAccessibleTimeout,
   playTapHaptic,
   applyNativeTheme: (theme) =>
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

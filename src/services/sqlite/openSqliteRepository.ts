@@ -4,6 +4,7 @@ import { createSerialQueue } from '@/utils/common/serialQueue';
 
 import { createAggregateReader } from './aggregateReader';
 import { createConnection, type SqlConnection, type SqlDatabase } from './connection';
+import { eraseDeletedText, trackDeletedText } from './deletedText';
 import { createFindingReader } from './findingReader';
 import { migrateDatabase, readSchemaVersion } from './migrations';
 import { countQuarantinedRows, quarantineInvalidRows } from './quarantine';
@@ -26,10 +27,10 @@ async function prepareDatabase(connection: SqlConnection): Promise<void> {
   await quarantineInvalidRows(connection);
   // Switching to WAL rewrites the file header, so it waits until the file is known to be usable.
   await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  // On a full disk this fails, and the data must still open. The next start-up tries again.
+  await eraseDeletedText(connection).catch((error) => reportHandledError('eraseDeletedText', error));
+  await trackDeletedText(connection);
   await createUndoLog(connection);
-  // The log keeps earlier versions of a page, deleted text included, until it is truncated. On a
-  // full disk this can fail, and the data must still open.
-  await connection.runScript('PRAGMA wal_checkpoint(TRUNCATE)').catch((error) => reportHandledError('wal_checkpoint', error));
 }
 
 /** After a rejection, `database` is still open and can be passed again. */

@@ -74,8 +74,5 @@ export function createWriter(connection: SqlConnection): Writer {
     async deleteDataset() {
       for (const table of [...TABLE_NAMES].reverse()) await runStatement(`DELETE FROM ${table}`);
     },
-    async deleteQuarantinedRows() {
-      for (const table of TABLE_NAMES) await runStatement(`DELETE FROM quarantined_${table}`);
-    },
   };
 }

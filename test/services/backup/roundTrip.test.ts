@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { TEXT_LENGTHS } from '@/constants/limits';
 import { createBackup } from '@/services/backup/createBackup';
 import { readBackup } from '@/services/backup/readBackup';
-import { deleteAllData, replaceDataset } from '@/services/dataset';
+import { replaceDataset } from '@/services/dataset';
 
 import { createBackupDocument, createPickedFile } from '../../support/backupFile';
 import { openSqliteContext, readDataset } from '../../support/dataContext';
@@ -60,7 +60,7 @@ it('restores identical records after a save and a deletion of all data', async (
       };
       const context = await openSqliteContext(dataset);
       const { bytes } = await createBackup(context);
-      await deleteAllData(context);
+      await replaceDataset(context, createEmptyDataset());
       await restoreBytes(context, bytes);
       expect(await readDataset(context)).toEqual(dataset);
     },

@@ -52,7 +52,7 @@ it('has the same schema after a bulk change', async () => {
 
 it('opens the version 1 fixture whole', async () => {
   const path = createDatabasePath();
-  copyFileSync(join(__'../../fixtures/databaseV1.sqlite'), path);
+  copyFileSync(join(__dirname, '../../fixtures/databaseV1.sqlite'), path);
   const { categories, problems, occurrences, solutions, presets } = BACKUP_V1;
   expect(await readDataset(await openDatabaseFile(path))).toEqual({
     categories,

@@ -62,7 +62,6 @@ export function createFakeWriter(data: Dataset): Writer {
     async deleteDataset() {
       Object.assign(data, createEmptyDataset());
     },
-    deleteQuarantinedRows: async () => undefined,
   };
 }
 
