@@ -53,9 +53,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
               <PreferencesProvider initialPreferences={preferences}>
                 <ThemeProvider>
                   <LayoutModeProvider>
-                    <TapGuardProvider>
-                      {content}
-                    </TapGuardProvider>
+                    <TapGuardProvider>{content}</TapGuardProvider>
                   </LayoutModeProvider>
                 </ThemeProvider>
               </PreferencesProvider>

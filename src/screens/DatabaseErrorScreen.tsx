@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { TapGuardLayer } from '@/components/overlays/TapGuardLayer';
 import { ErrorScreen } from '@/components/states/ErrorScreen';
 import { ProgressDialog } from '@/components/states/ProgressDialog';
 import { STORAGE_FULL_MESSAGE } from '@/constants/messages';
@@ -61,11 +62,13 @@ function FailureContent({ failure }: DatabaseErrorScreenProps): ReactElement {
   );
 }
 
-/** Takes the place of the navigator, so it brings its own layer for dialogs. */
+/** Takes the place of the navigator, so it brings the layers that a route has. */
 export function DatabaseErrorScreen({ failure }: DatabaseErrorScreenProps): ReactElement {
   return (
-    <OverlayHost>
-      <FailureContent failure={failure} />
-    </OverlayHost>
+    <TapGuardLayer>
+      <OverlayHost>
+        <FailureContent failure={failure} />
+      </OverlayHost>
+    </TapGuardLayer>
   );
 }

@@ -61,6 +61,9 @@ export function isCorruptionError(error: unknown): boolean {
 export function isDamagedDatabaseError(error: unknown): boolean {
   return (
     isCorruptionError(error) ||
-    matchesMessage(error, /no such (table|column)|(table|index) \w+ already exists|duplicate column name/)
+    matchesMessage(
+      error,
+      /no such (table|column)|(table|index) \w+ already exists|duplicate column name/,
+    )
   );
 }

@@ -1,13 +1,18 @@
-import { TABLE_NAMES } from '@/constants/tables';
 import type { Dataset } from '@/types/model';
 import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
 
 import { readDataset } from './readDataset';
 
-function createEmptyDataset(): Dataset {
-  return Object.fromEntries(TABLE_NAMES.map((table) => [table, []])) as unknown as Dataset;
-}
+const EMPTY_DATASET: Dataset = {
+  categories: [],
+  problems: [],
+  occurrences: [],
+  solutions: [],
+  presets: [],
+  aliases: [],
+  distinctions: [],
+};
 
 /**
  * Copies every record into a new database. Start-up reads each table whole, so corruption that shows
@@ -22,5 +27,5 @@ export async function repairDatabase(
 }
 
 export function resetDatabase(database: Database): Promise<void> {
-  return database.replace(createEmptyDataset());
+  return database.replace(EMPTY_DATASET);
 }

@@ -1,4 +1,7 @@
 import { loadPreferences } from '@/services/preferences';
+import { reportHandledError } from '@/services/reportHandledError';
+
+jest.mock('@/services/reportHandledError');
 
 const DEFAULTS = {
   theme: 'system',
@@ -33,4 +36,10 @@ it('returns the defaults when the storage fails', async () => {
   expect(await loadPreferences({ getItem: () => Promise.reject(new Error('I/O error')) })).toEqual(
     DEFAULTS,
   );
+});
+
+it('reports a failure to read the storage', async () => {
+  const error = new Error('permission denied');
+  await loadPreferences({ getItem: () => Promise.reject(error) });
+  expect(reportHandledError).toHaveBeenCalledWith('loadPreferences', error);
 });

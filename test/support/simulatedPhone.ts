@@ -47,7 +47,9 @@ export function readFiles() {
     // SQLite rebuilds the shared-memory file from the log.
     .filter((entry) => entry.isFile() && !entry.name.endsWith('-shm'))
     .map((entry) => join(entry.parentPath, entry.name));
-  return Object.fromEntries(paths.map((path) => [relative(disk.rootPath, path), readFileSync(path)]));
+  return Object.fromEntries(
+    paths.map((path) => [relative(disk.rootPath, path), readFileSync(path)]),
+  );
 }
 
 /** Starts a new runtime over `files`. The previous one ends without a clean close. */
@@ -63,7 +65,12 @@ export function restartPhone(files = readFiles()) {
 }
 
 export async function openContext(database) {
-  return { repository: await database.open(), now: NOW, getNow: () => NOW, createId: createIdSequence() };
+  return {
+    repository: await database.open(),
+    now: NOW,
+    getNow: () => NOW,
+    createId: createIdSequence(),
+  };
 }
 
 export function listFilesContaining(text) {
@@ -111,7 +118,9 @@ export function zeroPage(files, pageIndex) {
 export function zeroRootPage(files, name) {
   restartPhone(files);
   const database = new Database(join(disk.rootPath, DATABASE_FILE));
-  const { rootpage } = database.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?').get(name);
+  const { rootpage } = database
+    .prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?')
+    .get(name);
   database.close();
   return zeroPage(files, rootpage - 1);
 }

@@ -82,7 +82,9 @@ export function useRecovery(): Recovery {
   async function restoreBackup(): Promise<void> {
     const backup = await pickBackup(backupFiles, (fraction) =>
       setProgress({ title: 'Checking the backup…', fraction }),
-    ).catch((error) => showFailure('Couldn’t restore this file', describeBackupError(error), error));
+    ).catch((error) =>
+      showFailure('Couldn’t restore this file', describeBackupError(error), error),
+    );
     setProgress(null);
     if (!backup) return;
     const { dataset, exportedAt } = backup;

@@ -28,7 +28,9 @@ async function prepareDatabase(connection: SqlConnection): Promise<void> {
   // Switching to WAL rewrites the file header, so it waits until the file is known to be usable.
   await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
   // On a full disk this fails, and the data must still open. The next start-up tries again.
-  await eraseDeletedText(connection).catch((error) => reportHandledError('eraseDeletedText', error));
+  await eraseDeletedText(connection).catch((error) =>
+    reportHandledError('eraseDeletedText', error),
+  );
   await trackDeletedText(connection);
   await createUndoLog(connection);
 }

@@ -89,8 +89,10 @@ export function quarantineInvalidRows(connection: SqlConnection): Promise<void> 
 }
 
 export async function countQuarantinedRows(connection: SqlConnection): Promise<number> {
-  const counts = TABLE_NAMES.map((table) => `(SELECT count(*) FROM quarantined_${table} AS quarantined
-      WHERE NOT EXISTS (SELECT 1 FROM ${table} WHERE id = quarantined.id))`);
+  const counts = TABLE_NAMES.map(
+    (table) => `(SELECT count(*) FROM quarantined_${table} AS quarantined
+      WHERE NOT EXISTS (SELECT 1 FROM ${table} WHERE id = quarantined.id))`,
+  );
   const sql = `SELECT ${counts.join(' + ')} AS rowCount`;
   return (await connection.selectRow<{ rowCount: number }>(sql)).rowCount;
 }

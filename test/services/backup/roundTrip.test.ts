@@ -17,6 +17,7 @@ import {
   createPreset,
   createProblem,
   createSolution,
+  createEmptyDataset,
 } from '../../support/factories';
 
 const CHARACTERS = [...'aZ ß\n\r\t"\'\\%_{}😀👩\u200Dשלוםمرحبا\u202E会議\u2028\u0301'];

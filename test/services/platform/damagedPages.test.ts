@@ -26,7 +26,11 @@ import {
 const BACKUP = {
   ...createPopulatedDataset(),
   occurrences: Array.from({ length: 200 }, (_, index) =>
-    createOccurrence({ context: `Room ${index}`, note: 'Restarted it twice', occurredAt: getDaysAgo(index) }),
+    createOccurrence({
+      context: `Room ${index}`,
+      note: 'Restarted it twice',
+      occurredAt: getDaysAgo(index),
+    }),
   ),
 };
 
@@ -43,7 +47,10 @@ async function exerciseApp(context) {
   await runQuery(context, loadProblemSummaries);
   await runQuery(context, loadAnalytics, 'all', 1);
   await context.repository.read((reader) => reader.countQuarantinedRows());
-  await logOccurrence({ ...context, createId: () => 'new' }, createOccurrenceInput({ problem: { id: 'train' } }));
+  await logOccurrence(
+    { ...context, createId: () => 'new' },
+    createOccurrenceInput({ problem: { id: 'train' } }),
+  );
 }
 
 function* startWithEachPageZeroed() {
@@ -57,16 +64,22 @@ async function tryRestoreFromSettings(database) {
   const context = await openContext(database);
   return replaceDataset(context, BACKUP)
     .then(() => exerciseApp(context))
-    .then(() => null, (error) => {
-      expect(isCorruptionError(error)).toBe(true);
-      return error;
-    });
+    .then(
+      () => null,
+      (error) => {
+        expect(isCorruptionError(error)).toBe(true);
+        return error;
+      },
+    );
 }
 
 it('gets the user going with a restore, whichever page is zeroed', async () => {
   const stages = new Set();
   for (const database of startWithEachPageZeroed()) {
-    const openError = await database.open().then(() => null, (error) => error);
+    const openError = await database.open().then(
+      () => null,
+      (error) => error,
+    );
     const error = openError ?? (await tryRestoreFromSettings(database));
     if (error) {
       stages.add(openError ? 'start-up' : 'later');

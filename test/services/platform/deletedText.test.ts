@@ -5,7 +5,10 @@ import { deleteProblem } from '@/services/problems';
 import { createDataset, createOccurrence, createOccurrenceInput } from '../../support/factories';
 import { disk, listFilesContaining, openContext, restartPhone } from '../../support/simulatedPhone';
 
-const PRIVATE_INPUT = createOccurrenceInput({ context: 'confidential', note: 'confidential '.repeat(70) });
+const PRIVATE_INPUT = createOccurrenceInput({
+  context: 'confidential',
+  note: 'confidential '.repeat(70),
+});
 
 async function openWithDataset() {
   const context = await openContext(restartPhone());

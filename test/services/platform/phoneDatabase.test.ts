@@ -118,7 +118,9 @@ it.each(['open', 'replace', 'delete'])(
       UPDATE sqlite_schema SET sql = sql || ' FUTURE SYNTAX' WHERE name = 'presets'`);
     const files = readFiles();
     laterApp.close();
-    await expect(restartPhone(files)[method](createDataset())).rejects.toThrow(UnsupportedSchemaError);
+    await expect(restartPhone(files)[method](createDataset())).rejects.toThrow(
+      UnsupportedSchemaError,
+    );
     expect(hasSameFiles(files)).toBe(true);
   },
 );

@@ -100,7 +100,8 @@ describe.each([
 
   it('loses nothing when the process is killed at any step', async () => {
     const results = new Set();
-    for (const snapshot of snapshots) results.add(await expectOriginalOrFinished(restartPhone(snapshot)));
+    for (const snapshot of snapshots)
+      results.add(await expectOriginalOrFinished(restartPhone(snapshot)));
     expect([...results]).toEqual(['original', 'finished']);
   });
 

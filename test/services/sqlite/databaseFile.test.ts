@@ -8,10 +8,7 @@ import { SCHEMA_VERSION } from '@/services/sqlite/migrations';
 
 import BACKUP_V1 from '../../fixtures/backupV1.json';
 import { openDatabaseFile, openSqliteContext, readDataset } from '../../support/dataContext';
-import {
-  createDataset,
-  createPopulatedDataset,
-} from '../../support/factories';
+import { createDataset, createPopulatedDataset } from '../../support/factories';
 import { createDatabasePath } from '../../support/temporaryFiles';
 
 function createSqliteFile(sql) {

@@ -147,7 +147,9 @@ describe.each([
 ])('a row of %s with %s', (table, assignment, expectedFields) => {
   it('gets a fallback', async () => {
     const dataset = await readDataset(await openDamagedDatabase(table, assignment));
-    expect(dataset[table].find(({ id }) => id === DAMAGED_IDS[table])).toMatchObject(expectedFields);
+    expect(dataset[table].find(({ id }) => id === DAMAGED_IDS[table])).toMatchObject(
+      expectedFields,
+    );
   });
 
   it('hides no history', async () => {

@@ -42,7 +42,12 @@ function countQuarantinedRows(context) {
 
 it('brings back the history that version 1 skipped, unchanged', async () => {
   const { problems, occurrences, solutions, presets } = BACKUP_V1;
-  expect(await readDataset(await upgradeDatabase())).toMatchObject({ problems, occurrences, solutions, presets });
+  expect(await readDataset(await upgradeDatabase())).toMatchObject({
+    problems,
+    occurrences,
+    solutions,
+    presets,
+  });
 });
 
 it.each([
@@ -60,7 +65,9 @@ it.each([
 it.each(['minutes = 0', "created_at = 'damaged'"])(
   'keeps an event with %s in quarantine',
   async (assignment) => {
-    const context = await upgradeDatabase(`UPDATE quarantined_occurrences SET ${assignment} WHERE rowid = 1`);
+    const context = await upgradeDatabase(
+      `UPDATE quarantined_occurrences SET ${assignment} WHERE rowid = 1`,
+    );
     expect(await countQuarantinedRows(context)).toBe(1);
   },
 );

@@ -47,7 +47,9 @@ export class Directory {
   /** Like `mv`, it moves into a destination that exists. */
   moveSync(destination) {
     disk.onOperation?.();
-    const path = destination.exists ? join(destination.path, basename(this.path)) : destination.path;
+    const path = destination.exists
+      ? join(destination.path, basename(this.path))
+      : destination.path;
     if (existsSync(path)) throw new Error('Destination already exists');
     renameSync(this.path, path);
     this.path = path;

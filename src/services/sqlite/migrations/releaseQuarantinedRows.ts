@@ -48,7 +48,8 @@ export async function releaseQuarantinedRows(connection: SqlConnection): Promise
   await releaseRows(connection, 'categories');
   await joinRecreatedRows(connection, {
     table: 'categories',
-    condition: "earlier.name_key = later.name_key AND typeof(earlier.name) = 'text' AND earlier.name <> ''",
+    condition:
+      "earlier.name_key = later.name_key AND typeof(earlier.name) = 'text' AND earlier.name <> ''",
     referringTables: ['problems', 'occurrences'],
     referringColumn: 'category_id',
   });
