@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { DAY_MS } from '@/constants/time';
-import type { Dataset, Problem } from '@/types/model';
+import type { Category, Dataset, Problem } from '@/types/model';
 import { addExactDays } from '@/utils/common/timeRanges';
 
 import { createDatasetBuilder, type DatasetBuilder } from './datasetBuilder';
@@ -33,6 +33,21 @@ function addPattern(builder: DatasetBuilder, now: Date, problem: Problem, patter
       context: pickRandom(pattern.contexts ?? ['']),
       note: getRandom() < NOTE_PROBABILITY ? pickRandom(pattern.notes ?? ['']) : '',
     });
+  }
+}
+
+/** Two rewordings of "Lost keys", and another problem that shares a word with it. */
+function addLookAlikes(builder: DatasetBuilder, category: Category): void {
+  const daysAgoByTitle = {
+    'cant find keys': [33.1, 47.1, 58.1],
+    'looking for keys again': [36.1, 41.1, 66.1, 80.1],
+    'Door key sticks': [52.6, 74.6],
+  };
+  for (const [title, daysAgoList] of Object.entries(daysAgoByTitle)) {
+    const problem = builder.addProblem(title, category);
+    for (const daysAgo of daysAgoList) {
+      builder.addOccurrence(problem, daysAgo, { minutes: builder.pickRandom([4, 6, 9]) });
+    }
   }
 }
 
@@ -146,5 +161,10 @@ export function createSampleDataset(now: Date): Dataset {
   builder.addPreset(vpn, 8);
   builder.addPreset(train, 12);
   builder.addPreset(keys, 4);
+  builder.addAlias(printer, 'paper stuck in the tray');
+  builder.addAlias(printer, 'copier jammed');
+  builder.addAlias(train, 'signal failure on the line');
+  builder.addAlias(vpn, 'tunnel keeps disconnecting');
+  addLookAlikes(builder, home);
   return builder.dataset;
 }

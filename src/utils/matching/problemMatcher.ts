@@ -1,23 +1,45 @@
 import { SUGGESTION_COUNT } from '@/constants/logging';
 import type { Alias, Problem } from '@/types/model';
+import { createSearchKey } from '@/utils/common/text';
 
-import { createTitleIndex, type TitleIndex } from './titleIndex';
-import { findNearDuplicate, searchTitles } from './titleSearch';
-import { splitIntoWords } from './tokenize';
+import {
+  createEmptyIndex,
+  insertProblem,
+  searchProblems,
+  type ProblemIndex,
+  type ProblemMatch,
+  type SearchOptions,
+} from './problemIndex';
+import { getStem, tokenizeText, WORD_PATTERN } from './tokenize';
 
-export interface ProblemIndex<Item> {
-  titleIndex: TitleIndex<{ title: string; problem: Item; alias: string | null }>;
-}
-
-export interface ProblemMatch<Item> {
-  problem: Item;
-  /** The alias that matched better than the title. */
-  alias: string | null;
-}
+export type { ProblemIndex, ProblemMatch };
 
 export interface TextSegment {
   text: string;
   isMatch: boolean;
+}
+
+const REPEAT_CANDIDATE_COUNT = 3;
+
+/** A shared complaint alone, as in "Lost keys" and "Lost wallet", scores 0.17. */
+export const SAVE_OPTIONS: SearchOptions = {
+  minScore: 0.25,
+  complaintWeight: 0.45,
+  frequencyExponent: -0.3,
+  matchesPrefixes: false,
+};
+export const TYPING_OPTIONS: SearchOptions = {
+  ...SAVE_OPTIONS,
+  minScore: 0.1,
+  matchesPrefixes: true,
+};
+
+export function groupAliasTitles(aliases: Alias[]): Map<string, string[]> {
+  const titlesByProblemId = new Map<string, string[]>();
+  for (const { problemId, title } of aliases) {
+    titlesByProblemId.set(problemId, [...(titlesByProblemId.get(problemId) ?? []), title]);
+  }
+  return titlesByProblemId;
 }
 
 /** Equal scores keep the order of `problems`. */
@@ -25,15 +47,10 @@ export function createProblemIndex<Item extends Pick<Problem, 'id' | 'title'>>(
   problems: Item[],
   aliases: Alias[],
 ): ProblemIndex<Item> {
-  const titleIndex = createTitleIndex(
-    problems.flatMap((problem) => [
-      { title: problem.title, problem, alias: null },
-      ...aliases
-        .filter(({ problemId }) => problemId === problem.id)
-        .map(({ title }) => ({ title, problem, alias: title as string | null })),
-    ]),
-  );
-  return { titleIndex };
+  const index = createEmptyIndex<Item>();
+  const aliasTitles = groupAliasTitles(aliases);
+  for (const problem of problems) insertProblem(index, problem, aliasTitles.get(problem.id));
+  return index;
 }
 
 /** Returns the problems to show while `text` is being typed, best first. */
@@ -41,10 +58,7 @@ export function suggestProblems<Item>(
   index: ProblemIndex<Item>,
   text: string,
 ): ProblemMatch<Item>[] {
-  const matches = searchTitles(index.titleIndex, text, SUGGESTION_COUNT).map(({ item }) => item);
-  return matches.filter(
-    (match, position) => matches.findIndex(({ problem }) => problem === match.problem) === position,
-  );
+  return searchProblems(index, text, TYPING_OPTIONS).slice(0, SUGGESTION_COUNT);
 }
 
 /** Returns up to three problems that the finished `title` may repeat, best first. */
@@ -52,15 +66,22 @@ export function findRepeatCandidates<Item>(
   index: ProblemIndex<Item>,
   title: string,
 ): ProblemMatch<Item>[] {
-  const match = findNearDuplicate(index.titleIndex, title);
-  return match ? [match] : [];
+  return searchProblems(index, title, SAVE_OPTIONS).slice(0, REPEAT_CANDIDATE_COUNT);
 }
 
-/** Splits `title` into the words that match `typedText` and the text between them. */
+/** Splits `title` into the words that `typedText` spells or starts, and the text between them. */
 export function splitByMatch(title: string, typedText: string): TextSegment[] {
-  const typedWords = splitIntoWords(typedText);
-  return title.split(/(\s+)/).map((text) => ({
-    text,
-    isMatch: splitIntoWords(text).some((word) => typedWords.includes(word)),
-  }));
+  const typedWords = tokenizeText(typedText).flatMap((token) => token.split(' '));
+  const typedStems = typedWords.map(getStem);
+  const segments: TextSegment[] = [];
+  for (const text of title.split(WORD_PATTERN).filter(Boolean)) {
+    const word = createSearchKey(text);
+    const isMatch =
+      typedStems.includes(getStem(word)) ||
+      typedWords.some((typedWord) => word.startsWith(typedWord));
+    const lastSegment = segments.at(-1);
+    if (lastSegment?.isMatch === isMatch) lastSegment.text += text;
+    else segments.push({ text, isMatch });
+  }
+  return segments;
 }

@@ -1,76 +1,89 @@
 import { stem } from 'porter2';
 
-import { createTextKey } from '@/utils/common/text';
+import { createSearchKey } from '@/utils/common/text';
 
-/** A word, or two adjacent words joined, so that "wi fi", "Wi-Fi" and "wifi" share a term. */
-export interface Term {
-  text: string;
-  /** Indexes of the one or two words that the term covers. */
-  wordIndexes: number[];
+import { COMPLAINT_SYNONYMS, STOP_WORDS, SUBJECT_SYNONYMS } from './vocabulary';
+
+interface Vocabulary {
+  synonymsByStem: Map<string, string[]>;
+  complaintStems: Set<string>;
+  /** The stems of the first words of the two-word entries. */
+  phraseStarts: Set<string>;
+  stopWords: Set<string>;
 }
-
-export interface TokenizedText {
-  words: string[];
-  weights: number[];
-  totalWeight: number;
-  terms: Term[];
-}
-
-const STOP_WORD_WEIGHT = 0.1;
-// Not "in", "on", "to" or "from", which can be all that separates two problems.
-const STOP_WORDS = new Set(
-  (
-    'a again always am an and are at be been by for get gets got had has have i is it its ' +
-    'keep keeps kept me my of our so still that the this too very was were with ' +
-    'das de der du el es est ist la le les los un una une ' +
-    'が で と に の は へ も を 了 的'
-  ).split(' '),
-);
 
 const HAN = '\\u3005\\u3400-\\u9FFF';
 const KATAKANA = '\\u30A1-\\u30FA\\u30FC';
-// Hiragana, Thai, Lao, Myanmar and Khmer: no spaces and no script change between words.
-const UNSEGMENTED = '\\u3041-\\u3096\\u0E00-\\u0EFF\\u1000-\\u109F\\u1780-\\u17FF';
-const SCRIPT_RUN_PATTERN = new RegExp(
-  `[${HAN}]|[${KATAKANA}]+|[${UNSEGMENTED}]+|[^${HAN}${KATAKANA}${UNSEGMENTED}]+`,
-  'g',
+const HIRAGANA = '\\u3041-\\u3096';
+const SPACED_LETTER = `[^\\s\\p{P}${HAN}${KATAKANA}${HIRAGANA}]`;
+
+/** Chinese and Japanese have no spaces, so a Han character or a run of one kana script is a word. */
+export const WORD_PATTERN = new RegExp(
+  `([${HAN}]|[${KATAKANA}]+|[${HIRAGANA}]+|${SPACED_LETTER}+(?:['’-]${SPACED_LETTER}+)*)`,
+  'gu',
 );
-const UNSEGMENTED_PATTERN = new RegExp(`^[${UNSEGMENTED}]{3}`);
-const SEPARATOR_PATTERN = /[\s\p{P}]+/u;
-const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036F\u064B-\u0655'’]/g;
+const HIRAGANA_PATTERN = new RegExp(`^[${HIRAGANA}]`);
 
-export function splitIntoBigrams(text: string): string[] {
-  return Array.from({ length: text.length - 1 }, (_, index) => text.slice(index, index + 2));
+let vocabulary: Vocabulary | undefined;
+const stemsByToken = new Map<string, string>();
+
+/** Applies the English stemmer to each word. Endings in other languages are matched by trigrams. */
+export function getStem(token: string): string {
+  let tokenStem = stemsByToken.get(token);
+  if (tokenStem === undefined) {
+    tokenStem = token.replace(/[a-z]+/g, (word) => stem(word));
+    stemsByToken.set(token, tokenStem);
+  }
+  return tokenStem;
 }
 
-export function splitIntoWords(text: string): string[] {
-  return createTextKey(text)
-    .normalize('NFD')
-    .replace(ACCENT_OR_APOSTROPHE_PATTERN, '')
-    .normalize('NFC')
-    .split(SEPARATOR_PATTERN)
-    .flatMap((chunk) => chunk.match(SCRIPT_RUN_PATTERN) ?? [])
-    .flatMap((run) => (UNSEGMENTED_PATTERN.test(run) ? splitIntoBigrams(run) : [run]));
+function parseSynonyms(table: string): string[][] {
+  const lines = table.trim().split('\n');
+  return lines.map((line) => line.split(', ').map(getStem));
 }
 
-export function isAsciiWord(word: string): boolean {
-  return /^[a-z]+$/.test(word);
+function parseVocabulary(): Vocabulary {
+  const complaintGroups = parseSynonyms(COMPLAINT_SYNONYMS);
+  const synonymsByStem = new Map<string, string[]>();
+  for (const group of [...complaintGroups, ...parseSynonyms(SUBJECT_SYNONYMS)]) {
+    for (const key of group) synonymsByStem.set(key, group.concat(synonymsByStem.get(key) ?? []));
+  }
+  const phrases = [...synonymsByStem.keys()].filter((key) => key.includes(' '));
+  return {
+    synonymsByStem,
+    complaintStems: new Set(complaintGroups.flat()),
+    phraseStarts: new Set(phrases.map((phrase) => phrase.slice(0, phrase.indexOf(' ')))),
+    stopWords: new Set(STOP_WORDS.trim().split(/\s+/)),
+  };
 }
 
-/** Applies the English stemmer. Endings in other languages are matched by common prefix. */
-export function stemWord(word: string): string {
-  return isAsciiWord(word) ? stem(word) : word;
+/** Parses on first use, to keep that work out of the app's start-up. */
+function getVocabulary(): Vocabulary {
+  return (vocabulary ??= parseVocabulary());
 }
 
-export function tokenizeText(text: string): TokenizedText {
-  const words = splitIntoWords(text);
-  const terms = words.flatMap((word, index) => {
-    const single = { text: word, wordIndexes: [index] };
-    const nextWord = words[index + 1];
-    if (nextWord === undefined) return [single];
-    return [single, { text: word + nextWord, wordIndexes: [index, index + 1] }];
-  });
-  const weights = words.map((word) => (STOP_WORDS.has(word) ? STOP_WORD_WEIGHT : 1));
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
-  return { words, weights, totalWeight, terms };
+/** Returns the stems of the synonyms of `token`, or undefined when it is not in the vocabulary. */
+export function findSynonyms(token: string): string[] | undefined {
+  return getVocabulary().synonymsByStem.get(getStem(token));
+}
+
+/** Hiragana counts too: it spells verb endings and negation, while nouns use the other scripts. */
+export function isComplaint(token: string): boolean {
+  return getVocabulary().complaintStems.has(getStem(token)) || HIRAGANA_PATTERN.test(token);
+}
+
+/** Returns the distinct words and vocabulary phrases, without stop words unless it has no others. */
+export function tokenizeText(text: string): string[] {
+  const { phraseStarts, stopWords } = getVocabulary();
+  const words = createSearchKey(text).match(WORD_PATTERN) ?? [];
+  const tokens = new Set<string>();
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index]!;
+    const phrase = phraseStarts.has(getStem(word)) && `${word} ${words[index + 1] ?? ''}`;
+    if (phrase && findSynonyms(phrase)) {
+      tokens.add(phrase);
+      index += 1;
+    } else if (!stopWords.has(word)) tokens.add(word);
+  }
+  return tokens.size > 0 ? [...tokens] : words;
 }
