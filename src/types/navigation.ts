@@ -24,8 +24,8 @@ export type RootStackParamList = {
   Categories: undefined;
   OccurrenceForm: { occurrenceId?: string; template?: Partial<OccurrenceTemplate> } | undefined;
   PresetForm: { presetId?: string; problemId?: string } | undefined;
-  /** One problem from its menu, or a group of look-alikes. */
-  Merge: { problemId: string } | { lookAlikeIds: string[] };
+  /** One problem from its menu, or a group of look-alikes and those of them that start ticked. */
+  Merge: { problemId: string } | { lookAlikeIds: string[]; selectedIds: string[] };
   Solve: { problemId: string; solutionId?: string };
   RenameProblem: { problemId: string };
   ChangeCategory: { problemId: string };
