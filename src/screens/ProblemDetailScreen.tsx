@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
@@ -17,6 +19,8 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 export function ProblemDetailScreen({ route }: RootScreenProps<'ProblemDetail'>): ReactElement {
   const query = useProblemDetail(route.params.problemId);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Screen
@@ -25,6 +29,7 @@ export function ProblemDetailScreen({ route }: RootScreenProps<'ProblemDetail'>)
       headerAction={query.data && <ProblemMenu detail={query.data} />}
     >
       <ScrollContent
+        ref={scrollRef}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={(event) =>
           setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
@@ -33,12 +38,19 @@ export function ProblemDetailScreen({ route }: RootScreenProps<'ProblemDetail'>)
         <QueryContent query={query} isInline>
           {(detail) =>
             detail ? (
-              <ProblemDetailContent detail={detail} />
+              <ProblemDetailContent
+                // A new fix resets the choices on the Compare card.
+                key={detail.solutions[0]?.id}
+                detail={detail}
+                onScrollRequest={(y) =>
+                  scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
+                }
+              />
             ) : (
               <EmptyState
                 drawing="dotted"
                 title="This problem is gone"
-                message="It was merged into another problem, or deleted."
+                message="It was removed with its last event, or merged into another problem."
               >
                 <GoBackButton />
               </EmptyState>

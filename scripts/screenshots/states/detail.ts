@@ -11,10 +11,24 @@ import {
   type Step,
 } from '../steps';
 
-const scrollToCompare: Step = (page) =>
-  page
-    .getByRole('region', { name: 'Compare' })
-    .evaluate((card) => card.scrollIntoView({ block: 'end' }));
+const COMPARE = 'scenario=compare';
+const COMPARE_TITLES = [
+  'Better',
+  'Worse',
+  'Unchanged',
+  'Too early',
+  'Partly elapsed',
+  'Nothing before',
+  'Short history',
+  'Came back',
+  'Stopped logging',
+  'Merged fixes',
+];
+
+const scrollToCard =
+  (name: string): Step =>
+  (page) =>
+    page.getByRole('region', { name }).evaluate((card) => card.scrollIntoView({ block: 'start' }));
 
 export const DETAIL_STATES: State[] = [
   ['detail', SAMPLE, selectPrinter],
@@ -26,18 +40,22 @@ export const DETAIL_STATES: State[] = [
     selectPrinter,
     tapButton(/^Edit event/),
     tapButton('Delete event'),
-    tapButton('Delete'),
+  ],
+  [
+    'detail-removed',
+    COMPARE,
+    selectProblem('Logged once'),
+    tapButton(/^Edit event/),
+    tapButton('Delete event'),
   ],
   ['detail-menu', SAMPLE, selectPrinter, tapButton('More actions')],
   ['detail-delete', SAMPLE, selectPrinter, selectAction('Delete problem')],
-  ['compare', SAMPLE, showSolvedProblems, selectProblem('VPN'), scrollToCompare],
-  ...['Better', 'Worse', 'Unchanged', 'Too early', 'Partly elapsed', 'Nothing before'].map(
-    (title): State => [
-      `compare-${title.toLowerCase().replace(' ', '-')}`,
-      'scenario=compare',
-      showSolvedProblems,
-      selectProblem(title),
-      scrollToCompare,
-    ],
-  ),
+  ['patterns', COMPARE, selectProblem('Weekly pattern'), scrollToCard('Patterns')],
+  ...COMPARE_TITLES.map((title): State => [
+    `compare-${title.toLowerCase().replace(' ', '-')}`,
+    COMPARE,
+    showSolvedProblems,
+    selectProblem(title),
+    scrollToCard('Compare'),
+  ]),
 ];

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { useContentPadding } from '@/hooks/common/useContentPadding';
 import { spacing } from '@/theme/metrics';
 
 interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   extraBottomPadding?: number;
 }
 

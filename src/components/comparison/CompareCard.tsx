@@ -23,10 +23,10 @@ interface ComparisonProps {
 }
 
 interface CompareCardProps {
-  problemId: string;
+  preselected: FixComparison;
   /** Latest first. */
   solutions: Solution[];
-  choice: ComparisonChoice;
+  choice: ComparisonChoice | null;
   onChange: (choice: ComparisonChoice) => void;
 }
 
@@ -72,31 +72,29 @@ function ComparisonDetails({ comparison }: ComparisonProps): ReactElement {
 }
 
 export function CompareCard(props: CompareCardProps): ReactElement {
-  const { problemId, solutions, choice, onChange } = props;
+  const { preselected, solutions, choice, onChange } = props;
   return (
-    <QueryContent query={useComparison(problemId, choice)} isInline>
-      {(comparison) =>
-        comparison && (
-          <Card role="region" aria-label="Compare">
-            <CardHeading icon="git-compare-outline" label="Compare" />
-            <ComparedFix
-              solution={comparison.solution}
-              solutions={solutions}
-              onSelect={(solutionId) => onChange({ solutionId })}
-            />
-            {/* Above the headline, whose height depends on the window, so that it stays in place. */}
-            <SegmentedControl
-              label="Window length"
-              segments={WINDOW_SEGMENTS}
-              value={comparison.windowDays}
-              onChange={(windowDays) => onChange({ ...choice, windowDays })}
-            />
-            <ComparisonHeadline comparison={comparison} />
-            <CompareChart comparison={comparison} />
-            <ComparisonDetails comparison={comparison} />
-          </Card>
-        )
-      }
+    <QueryContent query={useComparison(preselected, choice)} isInline>
+      {(comparison) => (
+        <Card role="region" aria-label="Compare">
+          <CardHeading icon="git-compare-outline" label="Compare" />
+          <ComparedFix
+            solution={comparison.solution}
+            solutions={solutions}
+            onSelect={(solutionId) => onChange({ solutionId })}
+          />
+          {/* Above the headline, whose height depends on the window, so that it stays in place. */}
+          <SegmentedControl
+            label="Window length"
+            segments={WINDOW_SEGMENTS}
+            value={comparison.windowDays}
+            onChange={(windowDays) => onChange({ ...choice, windowDays })}
+          />
+          <ComparisonHeadline comparison={comparison} />
+          <CompareChart comparison={comparison} />
+          <ComparisonDetails comparison={comparison} />
+        </Card>
+      )}
     </QueryContent>
   );
 }

@@ -1,27 +1,45 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Caption } from '@/components/common/AppText';
 import type { ButtonProps } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
-import { Card, CardList } from '@/components/common/Card';
-import { Section } from '@/components/common/Section';
 import { CompareCard } from '@/components/comparison/CompareCard';
-import { OccurrenceRow } from '@/components/occurrences/OccurrenceRow';
+import { PatternsCard } from '@/components/patterns/PatternsCard';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useProblemActions } from '@/hooks/problems/useProblemActions';
 import type { ComparisonChoice } from '@/services/queries/comparison';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
-import { formatNumber } from '@/utils/format/formatNumber';
+import { spacing } from '@/theme/metrics';
 
+import { AliasChips } from './AliasChips';
+import { LatestProblemOccurrences } from './LatestProblemOccurrences';
 import { ProblemOverview } from './ProblemOverview';
 import { SolutionHistory } from './SolutionHistory';
 
-export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): ReactElement {
+interface ProblemDetailContentProps {
+  detail: ProblemDetail;
+  /** `offsetY` is measured from the top of this component. */
+  onScrollRequest: (offsetY: number) => void;
+}
+
+export function ProblemDetailContent(props: ProblemDetailContentProps): ReactElement {
+  const { detail, onScrollRequest } = props;
+  const { problem, currentFix, latestFix, patterns, solutions, aliases } = detail;
   const { navigate } = useRootNavigation();
-  const { handleLogAgain, handleReopen } = useProblemActions(detail);
-  const { problem, latestOccurrences, solutions } = detail;
-  const [choice, setChoice] = useState<ComparisonChoice>({});
-  const params = { problemId: problem.id };
+  const { handleLogAgain, handleReopen, handleRemoveAlias } = useProblemActions(detail);
+  const startTapGuard = useStartTapGuard();
+  const [choice, setChoice] = useState<ComparisonChoice | null>(null);
+  const contentRef = useRef<View>(null);
+  const compareRef = useRef<View>(null);
+
+  /** After a merge the current fix need not be the latest, which Compare preselects. */
+  function showCurrentComparison(): void {
+    startTapGuard();
+    setChoice({ solutionId: currentFix?.solution.id });
+    if (!contentRef.current) return;
+    compareRef.current?.measureLayout(contentRef.current, (_x, y) => onScrollRequest(y));
+  }
 
   const logButton: ButtonProps = {
     ...(problem.count > 0
@@ -32,49 +50,43 @@ export function ProblemDetailContent({ detail }: { detail: ProblemDetail }): Rea
   };
   const statusButton: ButtonProps =
     problem.status === 'open'
-      ? { label: 'Mark solved', icon: 'checkmark', onPress: () => navigate('Solve', params) }
+      ? {
+          label: 'Mark solved',
+          icon: 'checkmark',
+          onPress: () => navigate('Solve', { problemId: problem.id }),
+        }
       : {
           label: 'Reopen',
           icon: 'arrow-undo-outline',
           variant: 'secondary',
           onPress: handleReopen,
         };
-  const showAllAction = {
-    label: `Show all ${formatNumber(problem.count)}`,
-    onPress: () => navigate('History', params),
-  };
 
+  // Both views are measured, so neither may be flattened out of the native hierarchy.
   return (
-    <>
-      <ProblemOverview detail={detail} />
+    <View ref={contentRef} collapsable={false} style={styles.content}>
+      <ProblemOverview detail={detail} onShowComparison={showCurrentComparison} />
       <ButtonRow buttons={[logButton, statusButton]} />
-      <Section
-        title="Events"
-        action={problem.count > latestOccurrences.length ? showAllAction : undefined}
-      >
-        {latestOccurrences.length === 0 ? (
-          <Card>
-            <Caption isCentered>No events yet. Log one the next time it happens.</Caption>
-          </Card>
-        ) : (
-          <CardList>
-            {latestOccurrences.map((occurrence) => (
-              <OccurrenceRow key={occurrence.id} occurrence={occurrence} />
-            ))}
-          </CardList>
-        )}
-      </Section>
-      {solutions[0] && (
+      <LatestProblemOccurrences detail={detail} />
+      {aliases.length > 0 && <AliasChips aliases={aliases} onRemove={handleRemoveAlias} />}
+      {latestFix && (
         <>
-          <SolutionHistory solutions={solutions} />
-          <CompareCard
-            problemId={problem.id}
-            solutions={solutions}
-            choice={choice}
-            onChange={setChoice}
-          />
+          <SolutionHistory solutions={solutions} currentSolutionId={currentFix?.solution.id} />
+          <View ref={compareRef} collapsable={false}>
+            <CompareCard
+              preselected={latestFix}
+              solutions={solutions}
+              choice={choice}
+              onChange={setChoice}
+            />
+          </View>
         </>
       )}
-    </>
+      {patterns && <PatternsCard patterns={patterns} color={problem.categoryColor} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

@@ -1,44 +1,81 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText, Caption } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { ColorDot } from '@/components/common/ColorDot';
 import { DurationFigure } from '@/components/common/DurationFigure';
 import { Column, Row } from '@/components/common/Layout';
 import { Notice } from '@/components/common/Notice';
+import { FixResult } from '@/components/comparison/FixResult';
 import { RECENT_DAYS } from '@/constants/time';
 import { useClock } from '@/contexts/ClockProvider';
+import { createStylesHook } from '@/hooks/common/createStylesHook';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 import { formatDate } from '@/utils/format/formatDate';
 import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
 import { joinCaption } from '@/utils/format/formatText';
 
-function Statistic({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <Column accessible role="group" aria-label={`${value} ${label}`} style={styles.statistic}>
-      <AppText variant="statistic" isCentered>
-        {value}
-      </AppText>
-      <Caption isCentered>{label}</Caption>
-    </Column>
-  );
+interface ProblemOverviewProps {
+  detail: ProblemDetail;
+  onShowComparison: () => void;
 }
 
-function describeStatus({ problem, solutions, firstOccurredAt }: ProblemDetail, now: Date): string {
-  const [solution] = solutions;
-  if (problem.status === 'solved')
-    return solution ? `Fixed ${formatDate(solution.solvedAt, now)}` : '';
-  if (solution?.reopenedAt) return `Open again since ${formatDate(solution.reopenedAt, now)}`;
+interface Statistic {
+  value: string;
+  label: string;
+}
+
+function describeStatus(detail: ProblemDetail, now: Date): string {
+  const { problem, currentFix, solutions, firstOccurredAt } = detail;
+  if (currentFix) return `Solved ${formatDate(currentFix.solution.solvedAt, now)}`;
+  if (problem.status === 'solved') return 'Solved';
+  const lastReopenedAt = solutions
+    .flatMap(({ reopenedAt }) => reopenedAt ?? [])
+    .sort()
+    .at(-1);
+  if (lastReopenedAt) return `Open again since ${formatDate(lastReopenedAt, now)}`;
   return `Open since ${formatDate(firstOccurredAt ?? problem.createdAt, now)}`;
 }
 
-export function ProblemOverview({ detail }: { detail: ProblemDetail }): ReactElement {
+/** Under a fix's headline, the total takes the place of the average. */
+function listStatistics({ problem, currentFix }: ProblemDetail): Statistic[] {
+  const { count, minutes, recentCount } = problem;
+  const counts = [
+    { value: formatNumber(count), label: count === 1 ? 'event' : 'events' },
+    { value: formatNumber(recentCount), label: `last ${RECENT_DAYS} days` },
+  ];
+  return currentFix
+    ? [{ value: formatDuration(minutes), label: 'in total' }, ...counts]
+    : [...counts, { value: count === 0 ? '—' : formatDuration(minutes / count), label: 'average' }];
+}
+
+function StatisticRow({ statistics }: { statistics: Statistic[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.statistics}>
+      {statistics.map(({ value, label }) => (
+        <Column
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${value} ${label}`}
+          style={styles.statistic}
+        >
+          <AppText variant="statistic" isCentered>
+            {value}
+          </AppText>
+          <Caption isCentered>{label}</Caption>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewProps): ReactElement {
+  const styles = useStyles();
   const { now } = useClock();
-  const { problem, yearlyMinutes } = detail;
-  const average = problem.count === 0 ? '—' : formatDuration(problem.minutes / problem.count);
+  const { problem, currentFix, yearlyMinutes } = detail;
 
   return (
     <>
@@ -46,26 +83,20 @@ export function ProblemOverview({ detail }: { detail: ProblemDetail }): ReactEle
         <AppText variant="title" role="heading" isCentered>
           {problem.title}
         </AppText>
-        <Row wrap style={styles.centered}>
-          <Row>
-            <ColorDot color={problem.categoryColor} />
-            <Caption isCentered>
-              {joinCaption(problem.categoryName, describeStatus(detail, now))}
-            </Caption>
-          </Row>
-          {problem.status === 'solved' && <Badge label="Solved" />}
+        <Row style={styles.centered}>
+          <ColorDot color={problem.categoryColor} />
+          <Caption isCentered>
+            {joinCaption(problem.categoryName, describeStatus(detail, now))}
+          </Caption>
         </Row>
       </Column>
       <Card>
-        <DurationFigure label="Total time lost" minutes={problem.minutes} />
-        <Row wrap>
-          <Statistic
-            value={formatNumber(problem.count)}
-            label={problem.count === 1 ? 'time' : 'times'}
-          />
-          <Statistic value={formatNumber(problem.recentCount)} label={`last ${RECENT_DAYS} days`} />
-          <Statistic value={average} label="average" />
-        </Row>
+        {currentFix ? (
+          <FixResult comparison={currentFix} onPress={onShowComparison} />
+        ) : (
+          <DurationFigure label="Total time lost" minutes={problem.minutes} />
+        )}
+        <StatisticRow statistics={listStatistics(detail)} />
         {yearlyMinutes !== null && (
           <Notice>
             At this pace, about{' '}
@@ -79,7 +110,12 @@ export function ProblemOverview({ detail }: { detail: ProblemDetail }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   centered: { justifyContent: 'center' },
-  statistic: { flexGrow: 1, minWidth: spacing.xxl + spacing.xl },
-});
+  statistics: {
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+  statistic: { flexGrow: 1, minWidth: spacing.xxl + spacing.md, maxWidth: '100%' },
+}));

@@ -7,37 +7,53 @@ import { Section } from '@/components/common/Section';
 import { useClock } from '@/contexts/ClockProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { Solution } from '@/types/model';
-import { formatDate } from '@/utils/format/formatDate';
+import { describeFixDates } from '@/utils/format/describeFix';
 import { joinCaption } from '@/utils/format/formatText';
 
-/** `solutions` is latest first. */
-export function SolutionHistory({ solutions }: { solutions: Solution[] }): ReactElement {
+interface SolutionHistoryProps {
+  /** Latest first. */
+  solutions: Solution[];
+  currentSolutionId: string | undefined;
+}
+
+function SolutionRow(props: { solution: Solution; isCurrent: boolean }): ReactElement {
+  const { solution, isCurrent } = props;
+  const { id, problemId, intervention, note, reopenedAt } = solution;
   const navigation = useRootNavigation();
   const { now } = useClock();
-  const currentSolution = solutions.find((solution) => solution.reopenedAt === null);
-
+  const caption = joinCaption(
+    describeFixDates(solution, now),
+    isCurrent && 'current fix',
+    note.replace(/\s+/g, ' '),
+  );
   return (
-    <Section title="Solutions">
+    <ListRow
+      aria-label={`Edit fix: ${intervention}, ${caption}`}
+      leading={
+        reopenedAt ? (
+          <IconTile icon="arrow-undo" tone="neutral" isRound />
+        ) : (
+          <IconTile icon="checkmark" isRound />
+        )
+      }
+      title={intervention}
+      caption={caption}
+      hasChevron
+      onPress={() => navigation.navigate('Solve', { problemId, solutionId: id })}
+    />
+  );
+}
+
+export function SolutionHistory(props: SolutionHistoryProps): ReactElement {
+  const { solutions, currentSolutionId } = props;
+  return (
+    <Section title="Fixes">
       <CardList>
-        {solutions.map(({ id, problemId, intervention, note, solvedAt, reopenedAt }) => (
-          <ListRow
-            key={id}
-            leading={
-              reopenedAt ? (
-                <IconTile icon="arrow-undo" tone="neutral" isRound />
-              ) : (
-                <IconTile icon="checkmark" isRound />
-              )
-            }
-            title={intervention}
-            caption={joinCaption(
-              `Solved ${formatDate(solvedAt, now)}`,
-              reopenedAt && `reopened ${formatDate(reopenedAt, now)}`,
-              id === currentSolution?.id && 'current fix',
-              note.replace(/\s+/g, ' '),
-            )}
-            hasChevron
-            onPress={() => navigation.navigate('Solve', { problemId, solutionId: id })}
+        {solutions.map((solution) => (
+          <SolutionRow
+            key={solution.id}
+            solution={solution}
+            isCurrent={solution.id === currentSolutionId}
           />
         ))}
       </CardList>

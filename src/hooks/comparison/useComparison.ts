@@ -1,19 +1,23 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
-import { useRepositoryQuery } from '@/hooks/common/useRepositoryQuery';
+import { useRepositoryQuery, type QueryState } from '@/hooks/common/useRepositoryQuery';
 import {
   loadComparison,
   type ComparisonChoice,
   type FixComparison,
 } from '@/services/queries/comparison';
 
+/** Reads nothing until the user makes a choice, and shows `preselected` until that has loaded. */
 export function useComparison(
-  problemId: string,
-  choice: ComparisonChoice,
-): UseQueryResult<FixComparison | null> {
-  return useRepositoryQuery({
+  preselected: FixComparison,
+  choice: ComparisonChoice | null,
+): QueryState<FixComparison> {
+  const { problemId } = preselected;
+  const { data, isError, refetch } = useRepositoryQuery({
     queryKey: ['comparison', problemId, choice],
-    loadData: (reader, now) => loadComparison(reader, now, problemId, choice),
+    loadData: (reader, now) => loadComparison(reader, now, problemId, { ...choice }),
+    enabled: choice !== null,
     placeholderData: keepPreviousData,
   });
+  return { data: data ?? preselected, isError, refetch };
 }

@@ -1,9 +1,12 @@
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useWrite } from '@/hooks/common/useWrite';
 import { useQuickLog } from '@/hooks/occurrences/useQuickLog';
+import { deleteAlias } from '@/services/grouping';
 import { deleteProblem, reopenProblem } from '@/services/problems';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
-import { formatCount } from '@/utils/format/formatNumber';
+import type { Alias } from '@/types/model';
+import { describeProblemDeletion } from '@/utils/format/describeProblemDeletion';
 import { abbreviateText } from '@/utils/format/formatText';
 
 import { usePrompts } from './usePrompts';
@@ -11,25 +14,17 @@ import { usePrompts } from './usePrompts';
 interface ProblemActions {
   handleLogAgain: () => void;
   handleReopen: () => void;
+  handleRemoveAlias: (alias: Alias) => void;
   handleDelete: () => void;
 }
 
-function describeDeletion({ problem, presetCount, solutions }: ProblemDetail): string {
-  const events = formatCount(problem.count, 'event');
-  const presets = formatCount(presetCount, 'preset');
-  const contents =
-    solutions.length > 0
-      ? `${events}, ${presets} and ${formatCount(solutions.length, 'solution')}`
-      : `${events} and ${presets}`;
-  return `This also deletes ${contents}.`;
-}
-
 export function useProblemActions(detail: ProblemDetail): ProblemActions {
-  const { problem, latestOccurrences } = detail;
+  const { problem, latestOccurrences, solutions, presetLabels } = detail;
   const navigation = useRootNavigation();
   const { askQuestion, writeWithMergeOffer } = usePrompts();
   const performWrite = useWrite();
   const logFromTemplate = useQuickLog();
+  const startTapGuard = useStartTapGuard();
 
   /** After a merge the problem on screen is gone, and its target takes its place. */
   function showProblem(problemId: string): void {
@@ -44,8 +39,10 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
       else navigation.navigate('OccurrenceForm', { template: { problemId: problem.id } });
     },
 
-    handleReopen: () =>
-      performWrite({
+    handleReopen() {
+      // "Mark solved" takes this button's place.
+      startTapGuard();
+      void performWrite({
         write: (context) =>
           writeWithMergeOffer((canMerge) => reopenProblem(context, problem.id, canMerge)),
         describeResult: ({ id }) => ({
@@ -53,14 +50,29 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
           detail: abbreviateText(problem.title),
         }),
         onSuccess: ({ id }) => showProblem(id),
-      }),
+      });
+    },
+
+    handleRemoveAlias({ id, title }) {
+      // The next chip takes this one's place.
+      startTapGuard();
+      void performWrite({
+        write: (context) => deleteAlias(context, id),
+        describeResult: () => ({ title: 'Name removed', detail: abbreviateText(title) }),
+        failureTitle: 'Couldn’t remove',
+      });
+    },
 
     handleDelete: () =>
       performWrite({
         async write(context) {
           await askQuestion({
             title: `Delete “${abbreviateText(problem.title)}”?`,
-            message: describeDeletion(detail),
+            message: describeProblemDeletion({
+              occurrenceCount: problem.count,
+              solutionCount: solutions.length,
+              presetLabels,
+            }),
             choices: [{ value: true, label: 'Delete', variant: 'danger' }],
           });
           await deleteProblem(context, problem.id);

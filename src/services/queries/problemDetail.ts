@@ -1,43 +1,82 @@
 import { LATEST_OCCURRENCE_COUNT } from '@/constants/logging';
 import type { ProblemSummary } from '@/types/aggregates';
-import type { Occurrence, Solution, Timestamp } from '@/types/model';
+import type { Alias, Occurrence, Solution, Timestamp } from '@/types/model';
 import type { Reader } from '@/types/repository';
 import { addExactDays, getRecentSince } from '@/utils/common/timeRanges';
 import { estimateYearlyMinutes, PACE_WINDOW_DAYS } from '@/utils/problems/yearlyPace';
 
-export interface ProblemDetail {
+import { loadFixComparison, type FixComparison } from './comparison';
+import { loadPatterns, type Patterns } from './patterns';
+
+/** Each fix is measured over its preselected window. The two differ only after a merge or a reopening. */
+interface MeasuredFixes {
+  /** The latest solution, which Compare preselects. */
+  latestFix: FixComparison | null;
+  /** The latest solution of a solved problem that has not been reopened. */
+  currentFix: FixComparison | null;
+}
+
+export interface ProblemDetail extends MeasuredFixes {
   problem: ProblemSummary;
   firstOccurredAt: Timestamp | null;
   /** Null for a solved problem and for one with too little history. */
   yearlyMinutes: number | null;
+  /** Null below `MIN_PATTERN_OCCURRENCE_COUNT`. */
+  patterns: Patterns | null;
   latestOccurrences: Occurrence[];
   /** Latest first. */
   solutions: Solution[];
-  presetCount: number;
+  aliases: Alias[];
+  presetLabels: string[];
+}
+
+const MIN_PATTERN_OCCURRENCE_COUNT = 5;
+
+async function measureFixes(
+  reader: Reader,
+  now: Date,
+  solutions: Solution[],
+  isOpen: boolean,
+): Promise<MeasuredFixes> {
+  const [latest] = solutions;
+  const current = isOpen ? undefined : solutions.find(({ reopenedAt }) => reopenedAt === null);
+  const latestFix = latest ? await loadFixComparison(reader, now, latest) : null;
+  if (!current) return { latestFix, currentFix: null };
+  const currentFix = current === latest ? latestFix : await loadFixComparison(reader, now, current);
+  return { latestFix, currentFix };
 }
 
 export async function loadProblemDetail(
   reader: Reader,
   now: Date,
   problemId: string,
+  firstWeekday: number,
 ): Promise<ProblemDetail | null> {
-  const [problem, bounds, paceTotals, latestOccurrences, solutions, presets] = await Promise.all([
-    reader.findProblemSummary(problemId, getRecentSince(now)),
-    reader.findOccurrenceBounds(problemId),
-    reader.sumProblem(problemId, addExactDays(now, -PACE_WINDOW_DAYS)),
-    reader.listProblemOccurrences(problemId, LATEST_OCCURRENCE_COUNT),
-    reader.listSolutions(problemId),
-    reader.listPresets(),
-  ]);
+  const [problem, bounds, paceTotals, latestOccurrences, solutions, aliases, presets] =
+    await Promise.all([
+      reader.findProblemSummary(problemId, getRecentSince(now)),
+      reader.findOccurrenceBounds(problemId),
+      reader.sumProblem(problemId, addExactDays(now, -PACE_WINDOW_DAYS)),
+      reader.listProblemOccurrences(problemId, LATEST_OCCURRENCE_COUNT),
+      reader.listSolutions(problemId),
+      reader.listAliases(problemId),
+      reader.listPresets(),
+    ]);
   if (!problem) return null;
 
-  const hasPace = bounds !== null && problem.status === 'open';
+  const isOpen = problem.status === 'open';
+  const hasPatterns = problem.count >= MIN_PATTERN_OCCURRENCE_COUNT;
   return {
     problem,
     firstOccurredAt: bounds?.first ?? null,
-    yearlyMinutes: hasPace ? estimateYearlyMinutes(paceTotals, bounds.first, now) : null,
+    yearlyMinutes: isOpen && bounds ? estimateYearlyMinutes(paceTotals, bounds.first, now) : null,
+    ...(await measureFixes(reader, now, solutions, isOpen)),
+    patterns: hasPatterns ? await loadPatterns(reader, now, problemId, firstWeekday) : null,
     latestOccurrences,
     solutions,
-    presetCount: presets.filter((preset) => preset.problemId === problemId).length,
+    aliases,
+    presetLabels: presets
+      .filter((preset) => preset.problemId === problemId)
+      .map(({ label }) => label),
   };
 }

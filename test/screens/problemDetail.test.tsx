@@ -1,0 +1,112 @@
+import { screen, within } from '@testing-library/react-native';
+
+import {
+  createAlias,
+  createDataset,
+  createOccurrence,
+  createPreset,
+  createSolution,
+  createSolvedDataset,
+  getDaysAgo,
+} from '../support/factories';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  pressOverlayButton,
+  pressRadio,
+  renderApp,
+} from '../support/renderApp';
+
+function createOccurrences(daysAgoList) {
+  return daysAgoList.map((daysAgo) =>
+    createOccurrence({ minutes: 10, occurredAt: getDaysAgo(daysAgo) }),
+  );
+}
+
+async function renderDetail(dataset) {
+  const preferences = JSON.stringify({ showSolved: true });
+  const preferenceStorage = { getItem: async () => preferences, setItem: async () => undefined };
+  const app = await renderApp(dataset, { preferenceStorage });
+  await openTab('Problems');
+  await pressButton(/^1\. Printer jam/);
+  return app;
+}
+
+function getCompareCard() {
+  return within(screen.getByLabelText('Compare'));
+}
+
+describe('a solved problem whose latest fix failed', () => {
+  const failedFix = { solvedAt: getDaysAgo(3), reopenedAt: getDaysAgo(2) };
+
+  beforeEach(() =>
+    renderDetail(
+      createSolvedDataset({
+        solutions: [
+          createSolution({ solvedAt: getDaysAgo(12) }),
+          createSolution({ id: 'restart', intervention: 'Restarted it', ...failedFix }),
+        ],
+        occurrences: createOccurrences([18, 17, 16, 15, 10]),
+      }),
+    ),
+  );
+
+  it('dates the current fix in its header', () => {
+    expect(screen.getByText('Office · Solved 3 Jun')).toBeOnTheScreen();
+  });
+
+  it('names the latest fix on Compare', () => {
+    expect(getCompareCard().getByText('Restarted it')).toBeOnTheScreen();
+  });
+
+  it('selects the current fix on Compare when its headline is pressed', async () => {
+    await pressButton(/^75% less time lost\. 30 min less in 7 days · could still be chance/);
+    expect(getCompareCard().getByText('75% less time lost')).toBeOnTheScreen();
+  });
+
+  it('keeps the chosen fix when the window changes', async () => {
+    await pressRadio('Fix of 3 Jun: New cable');
+    await pressRadio('14 days');
+    expect(getCompareCard().getByText('New cable')).toBeOnTheScreen();
+    expect(getCompareCard().getByText(/^12 of 14 days elapsed/)).toBeOnTheScreen();
+  });
+});
+
+it('shows no chance line under a neutral headline', async () => {
+  await renderDetail(createSolvedDataset({ occurrences: createOccurrences([2]) }));
+  expect(getCompareCard().getByText('Nothing to compare with')).toBeOnTheScreen();
+  expect(screen.queryByText(/chance/)).toBeNull();
+});
+
+it('shows Patterns once the fifth event is logged', async () => {
+  await renderDetail(createDataset({ occurrences: createOccurrences([4, 3, 2, 1]) }));
+  expect(screen.queryByText('Patterns')).toBeNull();
+  await pressButton('Log again');
+  expect(screen.getByText('5 events in the last 12 weeks')).toBeOnTheScreen();
+});
+
+it('removes an alias, and restores it on Undo', async () => {
+  const dataset = createDataset({ occurrences: createOccurrences([1]), aliases: [createAlias()] });
+  await renderDetail(dataset);
+  await pressButton('Remove the name “Paper stuck”');
+  expect(screen.queryByText('Also called')).toBeNull();
+  await pressOverlayButton('Undo');
+  expect(getButton('Remove the name “Paper stuck”')).toBeOnTheScreen();
+});
+
+it('names the presets before deleting', async () => {
+  await renderDetail(createDataset({ presets: [createPreset()] }));
+  await pressButton('More actions');
+  await pressOverlayButton('Delete problem');
+  expect(screen.getByText('This also deletes the preset “Jam”.')).toBeOnTheScreen();
+});
+
+it('says that the problem went with its last event, and shows it again on Undo', async () => {
+  await renderDetail(createDataset({ occurrences: createOccurrences([1]) }));
+  await pressButton(/^Edit event/);
+  await pressButton('Delete event');
+  expect(screen.getByText('This problem is gone')).toBeOnTheScreen();
+  await pressOverlayButton('Undo');
+  expect(getButton('Log again')).toBeOnTheScreen();
+});
