@@ -1,45 +1,122 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Caption } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { Column } from '@/components/common/Layout';
+import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
-import { VirtualCardList } from '@/components/common/VirtualCardList';
+import { VirtualCardSections } from '@/components/common/VirtualCardList';
+import { TextField } from '@/components/forms/TextField';
+import { DayPicker } from '@/components/history/DayPicker';
+import { HistoryDayHeading } from '@/components/history/HistoryDayHeading';
+import { HistoryEmptyState } from '@/components/history/HistoryEmptyState';
+import { HistoryListHeader } from '@/components/history/HistoryListHeader';
 import { OccurrenceRow } from '@/components/occurrences/OccurrenceRow';
-import { EmptyState } from '@/components/states/EmptyState';
-import { GoBackButton } from '@/components/states/GoBackButton';
 import { QueryContent } from '@/components/states/QueryContent';
-import { useProblemOccurrences } from '@/hooks/occurrences/useHistory';
-import { useProblemDetail } from '@/hooks/problems/useProblemDetail';
+import { useHistory } from '@/hooks/occurrences/useHistory';
+import { spacing } from '@/theme/metrics';
+import type { History } from '@/types/history';
+import type { Timestamp } from '@/types/model';
 import type { RootScreenProps } from '@/types/navigation';
-import { formatTotals } from '@/utils/format/formatNumber';
 
-export function HistoryScreen({ route }: RootScreenProps<'History'>): ReactElement {
-  const problemId = route.params?.problemId ?? '';
-  const problem = useProblemDetail(problemId).data?.problem;
-  const query = useProblemOccurrences(problemId);
-
+function NextPageError({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
-    <Screen kind="pushed" title={problem?.title ?? 'Events'}>
-      <QueryContent query={query}>
-        {(occurrences) => (
-          <VirtualCardList
-            items={occurrences}
-            renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} />}
-            onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
-            ListHeaderComponent={
-              problem?.count ? <Caption isCentered>{formatTotals(problem)}</Caption> : null
-            }
-            ListEmptyComponent={
-              <EmptyState
-                drawing="straightened"
-                title="No events"
-                message="This problem has no events left."
-              >
-                <GoBackButton />
-              </EmptyState>
-            }
+    <Column gap="sm" style={styles.nextPageError}>
+      <Notice>Couldn’t load older events.</Notice>
+      <Button label="Try again" variant="secondary" onPress={onRetry} />
+    </Column>
+  );
+}
+
+export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>): ReactElement {
+  const { problemId, day } = route.params ?? {};
+  const [searchText, setSearchText] = useState('');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { query, hasNextPageFailed, loadNextPage } = useHistory({ searchText, problemId, day });
+  const hasNoEvents = query.data?.days.length === 0 && !query.data.isSearch;
+  const hasControls = !hasNoEvents || searchText !== '';
+
+  function selectDay(nextDay?: Timestamp): void {
+    navigation.setParams({ day: nextDay });
+  }
+
+  /** A search starts at the newest match, whatever day the list had jumped to. */
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    if (day) selectDay();
+  }
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
+  }
+
+  function closePicker(): void {
+    setIsPickerOpen(false);
+  }
+
+  function renderList({ days, ...summary }: History): ReactElement {
+    return (
+      <VirtualCardSections
+        // Another search or day starts at the top. A refetch keeps the scroll position.
+        key={JSON.stringify(summary.request)}
+        sections={days.map((entry) => ({ key: entry.start, data: entry.occurrences, entry }))}
+        renderHeading={({ entry }) => <HistoryDayHeading day={entry} />}
+        renderRow={(occurrence) => (
+          <OccurrenceRow
+            occurrence={occurrence}
+            label={problemId ? undefined : occurrence}
+            isDateHidden
           />
         )}
-      </QueryContent>
+        onEndReached={loadNextPage}
+        onScrollBeginDrag={closePicker}
+        ListHeaderComponent={
+          days.length > 0 ? <HistoryListHeader summary={summary} onSelectDay={selectDay} /> : null
+        }
+        ListEmptyComponent={
+          <HistoryEmptyState summary={summary} onClearSearch={() => changeSearchText('')} />
+        }
+        ListFooterComponent={hasNextPageFailed ? <NextPageError onRetry={loadNextPage} /> : null}
+      />
+    );
+  }
+
+  const pickerButton = (
+    <IconButton
+      icon={isPickerOpen ? 'close' : 'calendar-outline'}
+      label={isPickerOpen ? 'Close the calendar' : 'Jump to a day'}
+      onPress={togglePicker}
+    />
+  );
+
+  return (
+    <Screen kind="pushed" title="History" headerAction={hasControls && pickerButton}>
+      {hasControls && (
+        <View style={styles.search}>
+          <TextField
+            label="Search events"
+            placeholder="Search events and notes"
+            shortPlaceholder="Search"
+            isSearch
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={searchText}
+            onChange={changeSearchText}
+            onFocus={closePicker}
+          />
+        </View>
+      )}
+      {hasControls && isPickerOpen && (
+        <DayPicker day={day} onChange={selectDay} onClose={closePicker} />
+      )}
+      <QueryContent query={query}>{renderList}</QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  nextPageError: { marginTop: spacing.sm },
+});

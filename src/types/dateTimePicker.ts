@@ -1,6 +1,8 @@
 import type { CalendarSettings, ColorScheme } from './preferences';
 
 export interface DateTimePickerProps {
+  /** With `date`, only the local day of the picked value has a meaning. Defaults to `datetime`. */
+  mode?: 'datetime' | 'date';
   value: Date;
   maximumDate: Date;
   calendar: CalendarSettings;

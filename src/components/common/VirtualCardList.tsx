@@ -1,25 +1,46 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps, type ScrollViewProps } from 'react-native';
+import {
+  FlatList,
+  SectionList,
+  StyleSheet,
+  View,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useContentPadding } from '@/hooks/common/useContentPadding';
 import { spacing } from '@/theme/metrics';
 
 import { CardSegment } from './Card';
 
-interface VirtualCardListProps<Item> extends Pick<
+type ListProps<Item> = Pick<
   FlatListProps<Item>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached'
-> {
+>;
+
+interface VirtualCardListProps<Item> extends ListProps<Item> {
   items: Item[];
   renderRow: (item: Item, index: number) => ReactElement;
 }
 
-const INITIAL_ROW_COUNT = 8;
-/** Small batches leave the JavaScript thread free for a tap between them. */
-const BATCH_ROW_COUNT = 4;
-/** In viewport heights, including the visible one. */
-const RENDER_WINDOW_SIZE = 5;
+interface VirtualCardSectionsProps<Item, Section> extends ListProps<Item> {
+  sections: (Section & { key: string; data: Item[] })[];
+  renderHeading: (section: Section) => ReactElement;
+  renderRow: (item: Item) => ReactElement;
+  onScrollBeginDrag?: () => void;
+}
+
+const SHARED_LIST_PROPS = {
+  initialNumToRender: 8,
+  // Small batches leave the JavaScript thread free for a tap between them.
+  maxToRenderPerBatch: 4,
+  // In viewport heights, including the visible one.
+  windowSize: 5,
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'on-drag',
+} as const;
 
 function renderScrollComponent(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView {...props} />;
@@ -33,6 +54,7 @@ export function VirtualCardList<Item extends { id: string }>({
 }: VirtualCardListProps<Item>): ReactElement {
   return (
     <FlatList
+      {...SHARED_LIST_PROPS}
       {...listProps}
       data={items}
       renderItem={({ item, index }) => (
@@ -41,17 +63,40 @@ export function VirtualCardList<Item extends { id: string }>({
         </CardSegment>
       )}
       renderScrollComponent={renderScrollComponent}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      maxToRenderPerBatch={BATCH_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
       contentContainerStyle={useContentPadding()}
       ListHeaderComponentStyle={styles.header}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+/** A screen's scrolling content when it is any number of cards, each under a sticky heading. */
+export function VirtualCardSections<Item extends { id: string }, Section>({
+  renderHeading,
+  renderRow,
+  ...listProps
+}: VirtualCardSectionsProps<Item, Section>): ReactElement {
+  const { isStacked } = useLayoutMode();
+  return (
+    <SectionList<Item, Section>
+      {...SHARED_LIST_PROPS}
+      {...listProps}
+      renderSectionHeader={({ section }) => renderHeading(section)}
+      renderSectionFooter={() => <View style={styles.sectionGap} />}
+      renderItem={({ item, index, section }) => (
+        <CardSegment index={index} count={section.data.length}>
+          {renderRow(item)}
+        </CardSegment>
+      )}
+      // Each heading and each section's end also counts as an item.
+      initialNumToRender={2 * SHARED_LIST_PROPS.initialNumToRender}
+      // In very large text, a sticky heading would cover much of the list.
+      stickySectionHeadersEnabled={!isStacked}
+      contentContainerStyle={useContentPadding()}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.md },
+  sectionGap: { height: spacing.sm },
 });

@@ -2,31 +2,56 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { ColorDot } from '@/components/common/ColorDot';
 import { Row } from '@/components/common/Layout';
 import { ListRow } from '@/components/common/ListRow';
 import { SEVERITY_LABELS } from '@/constants/logging';
 import { useClock } from '@/contexts/ClockProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/metrics';
+import type { LabeledOccurrence } from '@/types/aggregates';
 import type { Occurrence } from '@/types/model';
-import { formatDateTime } from '@/utils/format/formatDate';
+import { formatDateTime, formatTime } from '@/utils/format/formatDate';
 import { formatDuration } from '@/utils/format/formatNumber';
 import { joinCaption } from '@/utils/format/formatText';
 
 import { SeverityBars } from './SeverityBars';
 
-export function OccurrenceRow(props: { occurrence: Occurrence }): ReactElement {
-  const { id, occurredAt, minutes, severity, context, note } = props.occurrence;
+interface OccurrenceRowProps {
+  occurrence: Occurrence;
+  /** For a list of several problems. The title then leads the row, and the time its caption. */
+  label?: Pick<LabeledOccurrence, 'problemTitle' | 'categoryColor'>;
+  /** Set under a heading that names the day. */
+  isDateHidden?: boolean;
+}
+
+export function OccurrenceRow({
+  occurrence,
+  label,
+  isDateHidden,
+}: OccurrenceRowProps): ReactElement {
+  const { id, occurredAt, minutes, severity, context, note } = occurrence;
   const navigation = useRootNavigation();
-  const time = formatDateTime(occurredAt, useClock());
+  const clock = useClock();
+  const dateTime = formatDateTime(occurredAt, clock);
+  const time = isDateHidden ? formatTime(occurredAt, clock) : dateTime;
   const duration = formatDuration(minutes);
-  const nameParts = [time, duration, SEVERITY_LABELS[severity - 1], context, note];
+  const nameParts = [
+    label?.problemTitle,
+    dateTime,
+    duration,
+    SEVERITY_LABELS[severity - 1],
+    context,
+    note,
+  ];
   return (
     <ListRow
       aria-label={`Edit event: ${nameParts.filter(Boolean).join(', ')}`}
-      title={time}
-      titleVariant="label"
-      caption={joinCaption(context, note.replace(/\s+/g, ' '))}
+      leading={label && <ColorDot color={label.categoryColor} />}
+      title={label?.problemTitle ?? time}
+      titleVariant={label ? 'body' : 'label'}
+      isTitleClamped
+      caption={joinCaption(label && time, context, note.replace(/\s+/g, ' '))}
       value={
         <Row style={styles.value}>
           <SeverityBars severity={severity} />

@@ -1,23 +1,51 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 
 import { useDataContext } from '@/contexts/DataProvider';
-import type { Occurrence } from '@/types/model';
+import type { QueryState } from '@/hooks/common/useRepositoryQuery';
+import { loadHistoryPage } from '@/services/queries/history';
+import type { History, HistoryPage, HistoryRequest } from '@/types/history';
 import type { OccurrenceCursor } from '@/types/readers/searchReader';
+import { joinSplitDays } from '@/utils/history/historyDays';
 
-const OCCURRENCE_PAGE_SIZE = 50;
+interface HistoryState {
+  query: QueryState<History>;
+  /** The pages that are already loaded stay in `query`. */
+  hasNextPageFailed: boolean;
+  loadNextPage: () => void;
+}
 
-export function useProblemOccurrences(problemId: string): UseInfiniteQueryResult<Occurrence[]> {
+function joinPages({ pages }: InfiniteData<HistoryPage>): History | undefined {
+  const summary = pages[0]?.summary;
+  return summary && { ...summary, days: joinSplitDays(pages.flatMap(({ days }) => days)) };
+}
+
+/**
+ * Stays subscribed under the edit form, which keeps its pages and so the scroll position. They are
+ * dropped when the screen closes or `request` changes.
+ */
+export function useHistory(request: HistoryRequest): HistoryState {
   const { repository } = useDataContext();
-  return useInfiniteQuery({
-    queryKey: ['problemOccurrences', problemId],
-    initialPageParam: undefined as OccurrenceCursor | undefined,
-    queryFn: ({ pageParam }) =>
-      repository.read((reader) =>
-        reader.listOccurrencePage(problemId, OCCURRENCE_PAGE_SIZE, pageParam),
-      ),
-    getNextPageParam: (page) => page[OCCURRENCE_PAGE_SIZE - 1],
-    select: ({ pages }) => pages.flat(),
-    subscribed: useIsFocused(),
-  });
+  const { data, isError, isFetchNextPageError, hasNextPage, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: ['history', request],
+      queryFn: ({ pageParam, signal }) =>
+        repository.read((reader) => {
+          if (signal.aborted)
+            throw new Error('history page was superseded before its read started');
+          return loadHistoryPage(reader, request, pageParam);
+        }),
+      initialPageParam: undefined as OccurrenceCursor | undefined,
+      getNextPageParam: (page) => page.nextCursor,
+      select: joinPages,
+      placeholderData: keepPreviousData,
+      gcTime: 0,
+    });
+
+  return {
+    query: { data, isError: isError && !isFetchNextPageError, refetch },
+    hasNextPageFailed: isFetchNextPageError,
+    loadNextPage() {
+      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    },
+  };
 }

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { PALETTES } from '@/theme/colors';
 import type { DateTimePickerProps } from '@/types/dateTimePicker';
 import { combineDateAndTime } from '@/utils/forms/timeChoice';
 
@@ -10,6 +11,7 @@ const MINIMUM_DATE = new Date(2000, 0, 1);
 type AndroidWeekday = Parameters<typeof DateTimePickerAndroid.open>[0]['firstDayOfWeek'];
 
 function IosPicker({
+  mode = 'datetime',
   value,
   maximumDate,
   colorScheme,
@@ -17,8 +19,9 @@ function IosPicker({
 }: DateTimePickerProps): ReactElement {
   return (
     <DateTimePicker
-      mode="datetime"
-      display="spinner"
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      accentColor={PALETTES[colorScheme].colors.primary}
       value={value}
       minimumDate={MINIMUM_DATE}
       maximumDate={maximumDate}
@@ -28,19 +31,21 @@ function IosPicker({
   );
 }
 
-/** Android has no combined picker, so a date dialog is followed by a time dialog. */
+/** Android has no combined picker, so for `datetime` a time dialog follows the date dialog. */
 function AndroidPicker(props: DateTimePickerProps): null {
-  const { value, maximumDate, calendar, onChange, onClose } = props;
+  const { mode, value, maximumDate, calendar, onChange, onClose } = props;
+
+  function confirmValue(date: Date): void {
+    onChange(date);
+    onClose();
+  }
 
   function openTimeDialog(date: Date): void {
     DateTimePickerAndroid.open({
       mode: 'time',
       value,
       is24Hour: calendar.uses24HourClock,
-      onValueChange: (_event, time) => {
-        onChange(combineDateAndTime(date, time));
-        onClose();
-      },
+      onValueChange: (_event, time) => confirmValue(combineDateAndTime(date, time)),
       onDismiss: onClose,
       onError: onClose,
     });
@@ -53,7 +58,8 @@ function AndroidPicker(props: DateTimePickerProps): null {
       minimumDate: MINIMUM_DATE,
       maximumDate,
       firstDayOfWeek: calendar.firstWeekday as AndroidWeekday,
-      onValueChange: (_event, date) => openTimeDialog(date),
+      onValueChange: (_event, date) =>
+        mode === 'date' ? confirmValue(date) : openTimeDialog(date),
       onDismiss: onClose,
       onError: onClose,
     }),

@@ -1,56 +1,39 @@
-import type { MatchedText, SearchReader } from '@/types/readers/searchReader';
+import type { MatchedText, OccurrenceFilter, SearchReader } from '@/types/readers/searchReader';
 
-import { LIMIT, NEWEST_FIRST, TABLE_COLUMNS } from './columns';
-import type { SqlConnection } from './connection';
+import { CATEGORY_COLOR, LIMIT, NEWEST_FIRST, TABLE_COLUMNS, TOTALS_COLUMNS } from './columns';
+import type { SqlConnection, SqlValue } from './connection';
+import {
+  buildMatchedText,
+  buildOccurrenceCondition,
+  buildProblemCondition,
+  WITH_TERMS,
+} from './searchConditions';
 
-/** Takes the search terms as one JSON parameter, so that the SQL is the same for any number. */
-const WITH_TERMS = `WITH terms AS MATERIALIZED (
-  SELECT value ->> 'key' AS term_key, nullif(value ->> 'spacedKey', value ->> 'key') AS spaced_key
-  FROM json_each(?))`;
-
-/** Whether `keyColumn` contains the current row of `terms`. Unlike LIKE, instr() has no wildcards. */
-function buildTermCondition(keyColumn: string): string {
-  return `(instr(${keyColumn}, term_key) OR (spaced_key NOTNULL AND instr(${keyColumn}, spaced_key)))`;
+interface FilterSql {
+  /** The table with its index in time order, which the planner would otherwise pass over. */
+  orderedSource: string;
+  condition: string;
+  conditionValues: SqlValue[];
+  /** The parameter of `WITH_TERMS`. */
+  termsJson: string;
 }
 
-/** Whether each row of `terms` meets at least one of `conditions`. */
-function buildAllTermsCondition(conditions: string[]): string {
-  return `NOT EXISTS (SELECT 1 FROM terms WHERE NOT (${conditions.join(' OR ')}))`;
+function buildFilterSql({ problemId, terms }: OccurrenceFilter): FilterSql {
+  return {
+    orderedSource: `occurrences INDEXED BY occurrences_by_${problemId ? 'problem' : 'time'}`,
+    condition: `${problemId ? 'problem_id = ? AND ' : ''}${buildOccurrenceCondition(terms)}`,
+    conditionValues: problemId ? [problemId] : [],
+    termsJson: JSON.stringify(terms),
+  };
 }
-
-const TERM_IN_TITLE = buildTermCondition('problems.search_key');
-const OWN_ALIASES = 'FROM aliases WHERE problem_id = problems.id';
-const OWN_CONTEXTS = `FROM occurrences INDEXED BY occurrences_by_context
-  WHERE problem_id = problems.id AND context_key <> ''`;
-
-const PROBLEM_MATCHES_TERMS = buildAllTermsCondition([
-  TERM_IN_TITLE,
-  `EXISTS (SELECT 1 ${OWN_ALIASES} AND ${buildTermCondition('aliases.search_key')})`,
-  `EXISTS (SELECT 1 ${OWN_CONTEXTS} AND ${buildTermCondition('context_key')})`,
-]);
-
-/** A problem's `MatchedText` as JSON. Only the winning context's text is read from its table. */
-const SELECT_MATCHED_TEXT = `
-  SELECT json_object('kind', kind, 'text',
-    coalesce(alias_title, (SELECT context FROM occurrences WHERE rowid = context_row_id)))
-  FROM (
-    SELECT *, (SELECT count(*) FROM terms
-      WHERE ${buildTermCondition('text_key')} AND NOT ${TERM_IN_TITLE}) AS term_count
-    FROM (
-      SELECT 'alias' AS kind, search_key AS text_key, title AS alias_title, NULL AS context_row_id
-      ${OWN_ALIASES}
-      UNION ALL
-      SELECT 'context', context_key, NULL, max(rowid) ${OWN_CONTEXTS} GROUP BY context_key)
-    ORDER BY term_count DESC, kind, text_key LIMIT 1)`;
 
 export function createSearchReader(connection: SqlConnection): SearchReader {
   return {
     async listProblemMatches(terms) {
       const rows = await connection.selectRows<{ problemId: string; matchedText: string | null }>(
         `${WITH_TERMS}
-         SELECT id AS problemId,
-           iif(${buildAllTermsCondition([TERM_IN_TITLE])}, NULL, (${SELECT_MATCHED_TEXT})) AS matchedText
-         FROM problems WHERE ${PROBLEM_MATCHES_TERMS} ORDER BY id`,
+         SELECT id AS problemId, ${buildMatchedText(terms)} AS matchedText
+         FROM problems WHERE ${buildProblemCondition(terms)} ORDER BY id`,
         [JSON.stringify(terms)],
       );
       return rows.map(({ problemId, matchedText }) => ({
@@ -59,13 +42,54 @@ export function createSearchReader(connection: SqlConnection): SearchReader {
       }));
     },
 
-    listOccurrencePage: (problemId, limit, cursor) =>
-      connection.selectRows(
-        `SELECT ${TABLE_COLUMNS.occurrences} FROM occurrences WHERE problem_id = ?
-         ${cursor ? 'AND (occurred_at, created_at, id) < (?, ?, ?)' : ''}
+    listOccurrencePage(filter, limit, cursor) {
+      const { orderedSource, condition, conditionValues, termsJson } = buildFilterSql(filter);
+      const cursorValues = cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : [];
+      return connection.selectRows(
+        `${WITH_TERMS}
+         SELECT ${TABLE_COLUMNS.occurrences}, problems.title AS problemTitle,
+           ${CATEGORY_COLOR} AS categoryColor
+         FROM ${orderedSource}
+         CROSS JOIN problems ON problems.id = occurrences.problem_id
+         CROSS JOIN categories ON categories.id = occurrences.category_id
+         WHERE ${condition}
+           ${cursor ? 'AND (occurred_at, occurrences.created_at, occurrences.id) < (?, ?, ?)' : ''}
          ORDER BY ${NEWEST_FIRST} ${LIMIT}`,
-        [problemId, ...(cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : []), limit],
-      ),
+        [termsJson, ...conditionValues, ...cursorValues, limit],
+      );
+    },
+
+    sumMatches(filter) {
+      const { condition, conditionValues, termsJson } = buildFilterSql(filter);
+      return connection.selectRow(
+        `${WITH_TERMS} SELECT ${TOTALS_COLUMNS} FROM occurrences WHERE ${condition}`,
+        [termsJson, ...conditionValues],
+      );
+    },
+
+    sumMatchesByRange(filter, ranges) {
+      const { orderedSource, condition, conditionValues, termsJson } = buildFilterSql(filter);
+      return connection.selectRows(
+        `${WITH_TERMS}, ranges AS MATERIALIZED (
+           SELECT key AS range_index, value ->> 'start' AS range_start, value ->> 'end' AS range_end
+           FROM json_each(?))
+         SELECT count(occurrences.minutes) AS count, coalesce(sum(occurrences.minutes), 0) AS minutes
+         FROM ranges LEFT JOIN ${orderedSource}
+           ON ${condition} AND occurred_at >= range_start AND occurred_at < range_end
+         GROUP BY range_index ORDER BY range_index`,
+        [termsJson, JSON.stringify(ranges), ...conditionValues],
+      );
+    },
+
+    async findNextMatchTime(filter, since) {
+      const { orderedSource, condition, conditionValues, termsJson } = buildFilterSql(filter);
+      const row = await connection.selectOptionalRow<{ occurredAt: string }>(
+        `${WITH_TERMS} SELECT occurred_at AS occurredAt FROM ${orderedSource}
+         WHERE ${condition} AND occurred_at >= ? ORDER BY occurred_at LIMIT 1`,
+        [termsJson, ...conditionValues, since],
+      );
+      return row?.occurredAt ?? null;
+    },
 
     // instr() has no wildcard characters, unlike LIKE.
     async searchProblemIds(key) {

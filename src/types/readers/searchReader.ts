@@ -1,4 +1,5 @@
-import type { Occurrence } from '@/types/model';
+import type { LabeledOccurrence, TimeRange, Totals } from '@/types/aggregates';
+import type { Occurrence, Timestamp } from '@/types/model';
 
 /** The sort key of an occurrence. "Newest first" is descending order of these fields. */
 export type OccurrenceCursor = Pick<Occurrence, 'occurredAt' | 'createdAt' | 'id'>;
@@ -17,8 +18,14 @@ export interface MatchedText {
 
 export interface ProblemMatch {
   problemId: string;
-  /** The text with the most terms that the title lacks, or null when the title has them all. */
+  /** A text with all the terms that the title lacks, else with some. Null when it lacks none. */
   matchedText: MatchedText | null;
+}
+
+export interface OccurrenceFilter {
+  problemId?: string;
+  /** Each has to be in the occurrence's context, its note or its problem's title. */
+  terms: SearchTerm[];
 }
 
 export interface SearchReader {
@@ -26,10 +33,15 @@ export interface SearchReader {
   listProblemMatches(terms: SearchTerm[]): Promise<ProblemMatch[]>;
   /** Newest first, starting after `cursor`. */
   listOccurrencePage(
-    problemId: string,
+    filter: OccurrenceFilter,
     limit: number,
     cursor?: OccurrenceCursor,
-  ): Promise<Occurrence[]>;
+  ): Promise<LabeledOccurrence[]>;
+  sumMatches(filter: OccurrenceFilter): Promise<Totals>;
+  /** One entry for each range, in the same order. */
+  sumMatchesByRange(filter: OccurrenceFilter, ranges: TimeRange[]): Promise<Totals[]>;
+  /** The earliest `occurredAt` at or after `since`. */
+  findNextMatchTime(filter: OccurrenceFilter, since: Timestamp): Promise<Timestamp | null>;
   /** IDs, in ascending order, of problems whose title key or any context key contains `key`. */
   searchProblemIds(key: string): Promise<string[]>;
 }

@@ -10,7 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-function renderPicker() {
+function renderPicker(overrides = {}) {
   jest.clearAllMocks();
   const props = {
     value: new Date(2026, 5, 15, 9, 41),
@@ -19,6 +19,7 @@ function renderPicker() {
     colorScheme: 'dark',
     onChange: jest.fn(),
     onClose: jest.fn(),
+    ...overrides,
   };
   return { props, ...render(<NativeDateTimePicker {...props} />) };
 }
@@ -41,7 +42,20 @@ if (Platform.OS === 'ios') {
     DateTimePicker.mock.lastCall[0].onValueChange({}, new Date(2026, 2, 27, 21, 15));
     expect(props.onChange).toHaveBeenCalledWith(new Date(2026, 2, 27, 21, 15));
   });
+
+  it('shows a calendar in date mode', () => {
+    renderPicker({ mode: 'date' });
+    expect(DateTimePicker.mock.lastCall[0]).toMatchObject({ mode: 'date', display: 'inline' });
+  });
 } else {
+  it('reports the date without a time dialog in date mode', () => {
+    const { props } = renderPicker({ mode: 'date' });
+    getOpenDialog().onValueChange({}, new Date(2026, 2, 27, 9, 41));
+    expect(props.onChange.mock.calls).toEqual([[new Date(2026, 2, 27, 9, 41)]]);
+    expect(props.onClose).toHaveBeenCalledTimes(1);
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+
   it('combines the date dialog with the time dialog', () => {
     const { props } = renderPicker();
     getOpenDialog().onValueChange({}, new Date(2026, 2, 27, 9, 41));
