@@ -58,8 +58,9 @@ export function buildOccurrenceCondition(terms: SearchTerm[]): string {
   return joinAll(
     createTermConditions(terms).map((contains) =>
       joinAny([
-        contains('context_key'),
-        contains('note_key'),
+        // Many events have no context or note, and a comparison is cheaper than a call of instr().
+        `context_key <> '' AND ${contains('context_key')}`,
+        `note_key <> '' AND ${contains('note_key')}`,
         `problem_id IN (SELECT id FROM problems WHERE ${contains(TITLE_KEY)})`,
       ]),
     ),

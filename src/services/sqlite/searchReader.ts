@@ -90,16 +90,5 @@ export function createSearchReader(connection: SqlConnection): SearchReader {
       );
       return row?.occurredAt ?? null;
     },
-
-    // instr() has no wildcard characters, unlike LIKE.
-    async searchProblemIds(key) {
-      const rows = await connection.selectRows<{ id: string }>(
-        `SELECT id FROM problems WHERE instr(title_key, ?) OR id IN (
-           SELECT problem_id FROM occurrences WHERE context_key <> '' AND instr(context_key, ?))
-         ORDER BY id`,
-        [key, key],
-      );
-      return rows.map(({ id }) => id);
-    },
   };
 }

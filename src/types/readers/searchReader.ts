@@ -42,6 +42,4 @@ export interface SearchReader {
   sumMatchesByRange(filter: OccurrenceFilter, ranges: TimeRange[]): Promise<Totals[]>;
   /** The earliest `occurredAt` at or after `since`. */
   findNextMatchTime(filter: OccurrenceFilter, since: Timestamp): Promise<Timestamp | null>;
-  /** IDs, in ascending order, of problems whose title key or any context key contains `key`. */
-  searchProblemIds(key: string): Promise<string[]>;
 }

@@ -6,7 +6,7 @@ import type {
   SearchReader,
   SearchTerm,
 } from '@/types/readers/searchReader';
-import { compareText, createSearchKey, createTextKey } from '@/utils/common/text';
+import { compareText, createSearchKey } from '@/utils/common/text';
 
 import {
   compareNewestFirst,
@@ -102,18 +102,6 @@ export function createFakeSearchReader(data: Dataset): SearchReader {
     async findNextMatchTime(filter, since) {
       const times = filterOccurrences(data, filter).map(({ occurredAt }) => occurredAt);
       return times.filter((time) => time >= since).sort()[0] ?? null;
-    },
-
-    async searchProblemIds(key) {
-      const problems = data.problems.filter(({ title }) => createTextKey(title).includes(key));
-      const occurrences = data.occurrences.filter(({ context }) =>
-        createSearchKey(context).includes(key),
-      );
-      const ids = [
-        ...problems.map(({ id }) => id),
-        ...occurrences.map(({ problemId }) => problemId),
-      ];
-      return [...new Set(ids)].sort();
     },
   };
 }
