@@ -1,12 +1,20 @@
 import { caseFold } from 'unicode-case-folding';
 
+/** Such text needs no normalization, which is a slow native call on Hermes. */
+const ASCII_PATTERN = /^[ -~]*$/;
+
+function foldCase(text: string): string {
+  if (ASCII_PATTERN.test(text)) return text.toLowerCase();
+  // Case folding can produce decomposed sequences (ǰ, ΐ), so NFKC is applied on both sides of it.
+  return caseFold(text.normalize('NFKC')).normalize('NFKC');
+}
+
 /**
  * Returns the key that uniqueness compares. Keys are stored in the database, so a change
  * to this function requires a migration that recomputes them.
  */
 export function createTextKey(text: string): string {
-  // Case folding can produce decomposed sequences (ǰ, ΐ), so NFKC is applied on both sides of it.
-  return caseFold(text.normalize('NFKC')).normalize('NFKC').replace(/\s+/g, ' ').trim();
+  return foldCase(text).replace(/\s+/g, ' ').trim();
 }
 
 const APOSTROPHE_OR_HYPHEN_PATTERN = /['‘’ʼ`´\-\u00AD\u2010-\u2015]/g;
@@ -16,8 +24,9 @@ const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i
 
 /** Like `createTextKey`, and stored like it, but also without accents, apostrophes and hyphens. */
 export function createSearchKey(text: string): string {
-  if (text === '') return text;
-  return createTextKey(text.replace(APOSTROPHE_OR_HYPHEN_PATTERN, ''))
+  const key = createTextKey(text.replace(APOSTROPHE_OR_HYPHEN_PATTERN, ''));
+  if (ASCII_PATTERN.test(key)) return key;
+  return key
     .normalize('NFD')
     .replace(ACCENT_PATTERN, '')
     .replace(/[øłđı]/g, (letter) => BASE_LETTERS[letter] ?? letter)

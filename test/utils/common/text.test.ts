@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { createTextKey, truncateText, createSearchKey, trimInput } from '@/utils/common/text';
 
 it.each([
@@ -40,4 +42,11 @@ it.each([
   ['Broken ❤️', 'Broken ❤️'],
 ])('trims %j to %j', (text, expected) => {
   expect(trimInput(text)).toBe(expected);
+});
+
+it('gives ASCII text the same search key as its non-ASCII equivalent', () => {
+  const property = fc.property(fc.string(), (text) => {
+    expect(createSearchKey(text)).toBe(createSearchKey(`${text}\u00A0`));
+  });
+  fc.assert(property, { seed: 20270110 });
 });
