@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { DurationFigure } from '@/components/common/DurationFigure';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import type { Analytics } from '@/services/queries/analytics';
 import { spacing } from '@/theme/metrics';
 import type { AnalyticsPeriod } from '@/types/preferences';
@@ -19,11 +20,10 @@ interface PeriodChangeProps {
 
 function PeriodChange({ period, changeMinutes }: PeriodChangeProps): ReactElement {
   const previousPeriod = `the ${PERIOD_NAMES[period]} before`;
-  if (changeMinutes === 0) return <> · as much time as {previousPeriod}</>;
+  if (changeMinutes === 0) return <>as much time as {previousPeriod}</>;
   const isLower = changeMinutes < 0;
   return (
     <>
-      {' · '}
       <AppText variant="captionStrong" color={isLower ? 'primary' : 'textPrimary'}>
         {formatDuration(Math.abs(changeMinutes))} {isLower ? 'less' : 'more'}
       </AppText>{' '}
@@ -35,6 +35,7 @@ function PeriodChange({ period, changeMinutes }: PeriodChangeProps): ReactElemen
 /** The period's total, its change from the previous period, and its trend. */
 export function TotalCard({ analytics }: { analytics: Analytics }): ReactElement {
   const { period, totals, previousTotals, buckets, bucketUnit } = analytics;
+  const { isNarrow } = useLayoutMode();
   return (
     <Card style={styles.card}>
       <DurationFigure
@@ -43,6 +44,7 @@ export function TotalCard({ analytics }: { analytics: Analytics }): ReactElement
         caption={
           <>
             {formatCount(totals.count, 'event')}
+            {previousTotals && (isNarrow ? '\n' : ' · ')}
             {previousTotals && (
               <PeriodChange
                 period={period}

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { Column } from '@/components/common/Layout';
 import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useTrendLayout } from '@/hooks/analytics/useTrendLayout';
 import { useEntryAnimation } from '@/hooks/common/useMotion';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
@@ -14,7 +15,6 @@ import { getLatestInstant, type TrendBucket } from '@/utils/analytics/trend';
 import type { BucketUnit } from '@/utils/common/timeRanges';
 import { formatBucket } from '@/utils/format/formatBucket';
 import { formatDuration } from '@/utils/format/formatNumber';
-import { joinCaption } from '@/utils/format/formatText';
 
 import { TimeLabels, ValueLabels } from './TrendAxes';
 import { TrendPlot } from './TrendPlot';
@@ -30,6 +30,7 @@ const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
   const { now } = useClock();
+  const { isStacked } = useLayoutMode();
   const navigation = useRootNavigation();
   const entryAnimation = useEntryAnimation(spacing.xs);
   const { ticks, timeAxis, frame, height, handleLayout } = useTrendLayout(buckets, unit);
@@ -41,11 +42,11 @@ export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
   const lastIndex = buckets.length - 1;
   const selectedIndex = Math.min(Math.max(requestedIndex ?? peakIndex, firstIndex), lastIndex);
 
-  function describeBucket(index: number): string {
+  function describeBucket(index: number, separator = ' · '): string {
     const bucket = buckets[index];
     if (!bucket) return '';
     const suffix = bucket.coverage === 'unfinished' && unit !== 'day' ? ' so far' : '';
-    return joinCaption(formatBucket(bucket, unit, now), formatDuration(bucket.minutes) + suffix);
+    return formatBucket(bucket, unit, now) + separator + formatDuration(bucket.minutes) + suffix;
   }
 
   function selectTouchedBucket({ nativeEvent }: GestureResponderEvent): void {
@@ -61,7 +62,7 @@ export function TrendChart({ buckets, unit }: TrendChartProps): ReactElement {
   return (
     <Animated.View style={entryAnimation}>
       <TrendReadout
-        label={describeBucket(selectedIndex)}
+        label={describeBucket(selectedIndex, isStacked ? '\n' : undefined)}
         position={getBucketPosition(selectedIndex, buckets.length)}
         onPress={openHistory}
       />

@@ -41,7 +41,7 @@ export function TrendReadout({ label, position, onPress }: TrendReadoutProps): R
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { flexDirection: 'row' },
+  track: { flexDirection: 'row', marginBottom: spacing.xxs },
   target: { flexShrink: 1, justifyContent: 'flex-end', paddingTop: spacing.sm },
   pill: {
     paddingVertical: spacing.xs,

@@ -18,7 +18,7 @@ interface LabelValueRowProps {
 }
 
 /** Keeps a label of short words from becoming a narrow column beside a long value. */
-const MIN_LINE_LENGTH = 14;
+const MIN_LINE_LENGTH = 11;
 
 function getMinLineLength(label: string): number {
   const wordLengths = label.split(' ').map((word) => word.length);

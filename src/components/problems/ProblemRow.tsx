@@ -5,7 +5,7 @@ import { AppText, Caption } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { ColorDot } from '@/components/common/ColorDot';
 import { LabelValueRow } from '@/components/common/LabelValueRow';
-import { Column, Row } from '@/components/common/Layout';
+import { Column, Row, SplitRow } from '@/components/common/Layout';
 import { ProportionBar } from '@/components/common/ProportionBar';
 import { Touchable } from '@/components/common/Touchable';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
@@ -70,13 +70,13 @@ export function ProblemRow(props: ProblemRowProps): ReactElement {
           <AppText variant="bodyStrong">{sortedFigure}</AppText>
         </LabelValueRow>
         <ProportionBar percent={percent} color={problem.categoryColor} />
-        <Row wrap style={styles.details}>
+        <SplitRow style={styles.details}>
           <Row>
             <ColorDot color={problem.categoryColor} />
             <Caption>{problem.categoryName}</Caption>
           </Row>
           <Caption>{isStacked ? otherFigures.join('\n') : joinCaption(...otherFigures)}</Caption>
-        </Row>
+        </SplitRow>
         {headline && (
           <AppText variant="captionStrong" color={TONE_COLORS[headline.tone].accent}>
             {describeHeadline(headline)}
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   // With the rank above it, the title has the card's whole width.
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   rank: { minWidth: spacing.lg, flexShrink: 0, paddingTop: spacing.xxs },
-  details: { justifyContent: 'space-between', rowGap: 0 },
+  details: { flexWrap: 'wrap', rowGap: 0 },
 });
