@@ -7,6 +7,7 @@ import {
   createDataset,
   createOccurrence,
   createPopulatedDataset,
+  createProblem,
   createSolution,
   createSolvedDataset,
   getDaysAgo,
@@ -69,6 +70,16 @@ it('counts a hidden solved problem that is still happening, until it is shown', 
   expect(screen.getByText('1 solved problem is still happening')).toBeOnTheScreen();
   await pressButton('Show the solved problems');
   expect(screen.queryByText(/still happening/)).toBeNull();
+});
+
+it('offers look-alikes only while nothing is searched for', async () => {
+  const problems = [createProblem(), createProblem({ id: 'jammed', title: 'Printer jammed' })];
+  const reviewName = /^Review: 2 problems look alike/;
+  await openProblems(createDataset({ problems }));
+  await advanceTime(1000);
+  expect(getButton(reviewName)).toBeOnTheScreen();
+  await typeText('Search problems', 'printer');
+  expect(screen.queryByRole('button', { name: reviewName })).toBeNull();
 });
 
 describe('a tap on "Office 18 min" on 7 days', () => {

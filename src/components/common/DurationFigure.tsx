@@ -6,19 +6,22 @@ import { formatDuration, splitDuration } from '@/utils/format/formatNumber';
 
 import { AppText, Caption } from './AppText';
 import { CardHeading } from './Card';
+import type { IconName } from './Icon';
 import { Column, Row } from './Layout';
 
 interface DurationFigureProps {
   label: string;
   minutes: number;
   caption?: ReactNode;
+  icon?: IconName;
 }
 
 /** The headline of a card: a small label over one large duration. */
-export function DurationFigure({ label, minutes, caption }: DurationFigureProps): ReactElement {
+export function DurationFigure(props: DurationFigureProps): ReactElement {
+  const { label, minutes, caption, icon = 'hourglass-outline' } = props;
   return (
     <Column gap="xxs">
-      <CardHeading icon="hourglass-outline" label={label} />
+      <CardHeading icon={icon} label={label} />
       <Row
         wrap
         accessible

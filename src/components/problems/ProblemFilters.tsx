@@ -7,6 +7,7 @@ import { Chip } from '@/components/forms/Chip';
 import { SegmentedControl, type Segment } from '@/components/forms/SegmentedControl';
 import { TextField } from '@/components/forms/TextField';
 import { Toggle } from '@/components/forms/Toggle';
+import { LookAlikeCard } from '@/components/merge/LookAlikeCard';
 import { RECENT_DAYS } from '@/constants/time';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { usePreferences } from '@/contexts/PreferencesProvider';
@@ -33,7 +34,7 @@ const SORT_SEGMENTS: Segment<ProblemSort>[] = [
 
 export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
   const { data, searchText, onSearch, onClearFilter } = props;
-  const { items, filter } = data;
+  const { items, filter, isSearching } = data;
   const { problemsSort, showSolved, updatePreferences } = usePreferences();
   const { isNarrow, isStacked } = useLayoutMode();
   const { minutes } = sumTotals(items.map(({ problem }) => problem));
@@ -59,6 +60,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
           value={problemsSort}
           onChange={(value) => updatePreferences({ problemsSort: value })}
         />
+        {!isSearching && !filter && <LookAlikeCard />}
       </Column>
       <Row wrap style={styles.summary}>
         <Caption>{isNarrow ? summaryParts.join('\n') : joinCaption(...summaryParts)}</Caption>
