@@ -1,53 +1,152 @@
 import { describeBackupError } from '@/services/backup/describeBackupError';
 import { readBackup } from '@/services/backup/readBackup';
 
-import { createBackupDocument, createPickedFile } from '../../support/backupFile';
 import {
+  createBackupDocument,
+  createPickedBackup,
+  createPickedFile,
+} from '../../support/backupFile';
+import {
+  createCategory,
   createDataset,
   createOccurrence,
   createPopulatedDataset,
   createProblem,
+  createSolvedDataset,
   getDaysAgo,
 } from '../../support/factories';
 
-const DATASET = createDataset({
-  problems: [createProblem({ title: 'Café 会議' })],
-  occurrences: [createOccurrence({ note: 'a\nb' })],
+const DATASET = createSolvedDataset({
+  occurrences: [createOccurrence({ context: 'Café 会議' }), createOccurrence({ note: 'a\nb' })],
 });
 const DOCUMENT = createBackupDocument(DATASET);
 const TEXT = JSON.stringify(DOCUMENT);
 
+function isRecord(value) {
+  return value && typeof value === 'object' && !Array.isArray(value);
+}
+
 function reverseKeys(_key, value) {
-  const isRecord = value && typeof value === 'object' && !Array.isArray(value);
-  return isRecord ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  return isRecord(value) ? Object.fromEntries(Object.entries(value).reverse()) : value;
 }
 
 function readMessage(file) {
-  return readBackup(file).catch((error) => describeBackupError(error.rejection));
+  return readBackup(file).then(() => 'accepted', describeBackupError);
 }
 
-it.each([
-  ['a byte order mark', `\uFEFF${TEXT}`],
-  ['indentation and CRLF', `${JSON.stringify(DOCUMENT, null, '\t').replaceAll('\n', '\r\n')}\r\n`],
-  ['another key order', JSON.stringify(DOCUMENT, reverseKeys)],
-  ['escaped characters', TEXT.replace('é', '\\u00e9')],
-])('reads a file with %s the same', async (_case, content) => {
-  expect((await readBackup(createPickedFile(content))).dataset).toEqual(DATASET);
+async function readOccurrence(fields) {
+  const file = createPickedBackup(createDataset({ occurrences: [createOccurrence(fields)] }));
+  return (await readBackup(file)).dataset.occurrences[0];
+}
+
+describe('a file that another tool has saved again', () => {
+  const stringifyWith = (replaceValue) =>
+    JSON.stringify(DOCUMENT, (_, value) => replaceValue(value));
+
+  it.each([
+    ['a byte order mark', `\uFEFF${TEXT}`],
+    ['indentation and CRLF', `${JSON.stringify(DOCUMENT, null, 2).replaceAll('\n', '\r\n')}\r\n`],
+    ['another key order', JSON.stringify(DOCUMENT, reverseKeys)],
+    ['escaped characters', TEXT.replace('é', '\\u00e9')],
+    ['unknown keys', stringifyWith((value) => (isRecord(value) ? { tag: 1, ...value } : value))],
+    ['empty text left out', stringifyWith((value) => (value === '' ? undefined : value))],
+    ['empty text as null', stringifyWith((value) => (value === '' ? null : value))],
+    ['nulls left out', stringifyWith((value) => value ?? undefined)],
+  ])('has the same records with %s', async (_case, content) => {
+    expect((await readBackup(createPickedFile(content))).dataset).toEqual(DATASET);
+  });
+
+  it.each([
+    '2026-01-31T09:30:00Z',
+    '2026-01-31T10:30:00+01:00',
+    '2026-01-30T23:00:00-10:30',
+    '2026-01-31T10:30:00+0100',
+    '2026-01-31T10:30+01',
+    '2026-01-31T09:30:00.000000+00:00',
+    '2026-01-31T09:30:00,000Z',
+    '2026-01-31 10:30:00+01:00',
+    '2026-01-31t09:30:00z',
+    '20260131T093000Z',
+    '2026-W05-6T09:30Z',
+    '2026-031T09:30Z',
+  ])('has the same instant with the time %s', async (occurredAt) => {
+    setTimeZone('Asia/Tokyo');
+    expect((await readOccurrence({ occurredAt })).occurredAt).toBe('2026-01-31T09:30:00.000Z');
+  });
 });
 
-it('accepts times in the future', async () => {
-  const dataset = createDataset({
-    occurrences: [createOccurrence({ occurredAt: getDaysAgo(-9000) })],
+it.each([
+  '2026-01-31T09:30:00',
+  '2026-01-31',
+  '2026-02-30T09:30:00.000Z',
+  '2026-02-30T09:30:00+01:00',
+  '2026-02-30T09:30+01',
+  '9999-12-31T23:30:00-01:00',
+  1769851800000,
+])('refuses the time %s', async (occurredAt) => {
+  expect(await readOccurrence({ occurredAt }).catch(describeBackupError)).toMatch(
+    'Its date must be a real date with a time and a time zone',
+  );
+});
+
+it('accepts a time in the future', async () => {
+  const occurredAt = getDaysAgo(-9000);
+  expect(await readOccurrence({ occurredAt })).toMatchObject({ occurredAt });
+});
+
+describe('odd text that version 1 could save', () => {
+  it.each(['\t', '\u200B', '\uFEFF', '\uFFFD'])('keeps the title %j', async (title) => {
+    const dataset = createDataset({ problems: [createProblem({ title })] });
+    expect((await readBackup(createPickedBackup(dataset, { version: 1 }))).dataset).toEqual(
+      dataset,
+    );
   });
-  expect(
-    (await readBackup(createPickedFile(JSON.stringify(createBackupDocument(dataset))))).dataset,
-  ).toEqual(dataset);
+
+  it('keeps the text on both sides of a NUL', async () => {
+    expect((await readOccurrence({ note: 'before\0after' })).note).toBe('before\uFFFDafter');
+  });
+
+  it('joins two categories with one name', async () => {
+    const dataset = createDataset({
+      categories: [createCategory(), createCategory({ id: 'copy', name: 'OFFICE' })],
+      occurrences: [createOccurrence({ categoryId: 'copy' })],
+    });
+    expect((await readBackup(createPickedBackup(dataset))).dataset).toMatchObject({
+      categories: [{ id: 'office' }],
+      occurrences: [{ categoryId: 'office' }],
+    });
+  });
+
+  it('joins two open problems with one title', async () => {
+    const dataset = createDataset({
+      problems: [
+        createProblem({ title: 'Straße' }),
+        createProblem({ id: 'copy', title: 'STRASSE' }),
+      ],
+      occurrences: [createOccurrence({ problemId: 'copy' })],
+    });
+    expect((await readBackup(createPickedBackup(dataset))).dataset).toMatchObject({
+      problems: [{ id: 'printer' }],
+      occurrences: [{ problemId: 'printer' }],
+    });
+  });
 });
 
 it('refuses a file over 100 MB without reading it', async () => {
   const file = { ...createPickedFile(TEXT), byteCount: 100_000_001 };
   expect(await readMessage(file)).toBe('The file is over the limit of 100 MB.');
-  expect(file.readBytes).not.toHaveBeenCalled();
+  expect(file.readText).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['plain text', 'Привет, мир\n'],
+  ['a JSON array', '[{"problems": 1}]'],
+  ['another app’s JSON', '{"version": 2, "locations": []}'],
+  ['a picture', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10])],
+])('refuses %s from its first bytes', async (_case, content) => {
+  const file = createPickedFile(content);
+  expect(await readMessage(file)).toMatch('isn’t an Unsnag backup');
+  expect(file.readText).not.toHaveBeenCalled();
 });
 
 it('reports a file that is truncated at any byte as incomplete', async () => {
@@ -59,76 +158,40 @@ it('reports a file that is truncated at any byte as incomplete', async () => {
 
 it.each([
   ['an empty file', '', 'is empty'],
-  ['plain text', 'date,minutes\n', 'isn’t an Unsnag backup'],
-  ['other JSON', '{"name": "unsnag"}', 'isn’t an Unsnag backup'],
-  ['JSON null', 'null', 'isn’t an Unsnag backup'],
-  ['Latin-1 text', Buffer.from(TEXT, 'latin1'), 'other than UTF-8'],
-  ['UTF-16 text', Buffer.from(`\uFEFF${TEXT}`, 'utf16le'), 'other than UTF-8'],
-  ['a newer version', JSON.stringify({ format: 'unsnag-backup', version: 3 }), 'newer version'],
-  [
-    'a version as text',
-    JSON.stringify({ ...DOCUMENT, version: '1' }),
-    'version must be 2, received "1"',
-  ],
-  [
-    'a missing table',
-    JSON.stringify({ ...DOCUMENT, presets: undefined }),
-    'presets must be a list, received nothing',
-  ],
-  [
-    'a record that is not an object',
-    JSON.stringify({ ...DOCUMENT, presets: [7] }),
-    'Preset 1 in the file is invalid: record must be an object',
-  ],
+  ['another format', '{"categories": []}', 'isn’t an Unsnag backup'],
+  ['Latin-1 text', Buffer.from(TEXT.replace(' 会議', ''), 'latin1'), 'isn’t in UTF-8'],
+  ['UTF-16 text', Buffer.from(`\uFEFF${TEXT}`, 'utf16le'), 'isn’t in UTF-8'],
 ])('names the cause for %s', async (_case, content, expectedMessage) => {
   expect(await readMessage(createPickedFile(content))).toMatch(expectedMessage);
+});
+
+it.each([
+  [{ version: 3 }, 'saved by a newer version'],
+  [{ version: 'one' }, 'its version number can’t be read'],
+  [{ exportedAt: 'today' }, 'the date it was saved must have a time and a time zone'],
+  [{ solutions: null }, 'its list of fixes is missing'],
+  [{ presets: [7] }, 'preset 1 can’t be read.'],
+])('names the cause for a document with %j', async (header, expectedMessage) => {
+  expect(await readMessage(createPickedBackup(DATASET, header))).toMatch(expectedMessage);
 });
 
 it.each([
   [
     'occurrences',
     { minutes: 0 },
-    'Event 2 in the file is invalid: minutes must be an integer from 1 to 1440, received 0.',
+    'The file is damaged: event 2 can’t be read. Its minutes must be a whole number from 1 to 1,440.',
   ],
-  ['occurrences', { minutes: '5' }, 'minutes must be an integer from 1 to 1440, received "5"'],
-  [
-    'occurrences',
-    { note: undefined },
-    'note must be text of 0 to 1000 characters, received nothing',
-  ],
-  ['occurrences', { note: 'a\u0000b' }, 'note must not contain NUL'],
-  ['occurrences', { occurredAt: '2026-02-30T10:00:00.000Z' }, 'occurredAt must be a UTC time'],
-  ['occurrences', { mood: 'bad' }, '"mood" is not a known field'],
-  ['occurrences', { id: 'printer-1' }, 'id "printer-1" is used twice'],
-  ['occurrences', { problemId: 'missing' }, 'problemId "missing" is not in the file'],
-  ['occurrences', { categoryId: 'missing' }, 'categoryId "missing" is not in the file'],
-  [
-    'categories',
-    { name: 'COMMUTE' },
-    'Category 2 in the file is invalid: name "COMMUTE" is used twice',
-  ],
-  ['categories', { color: 'red' }, 'color must be a hex color'],
-  [
-    'problems',
-    { title: ' ' },
-    'Problem 2 in the file is invalid: title must be text of 1 to 80 characters',
-  ],
-  ['problems', { status: 'done' }, 'status must be "open" or "solved"'],
-  ['solutions', { reopenedAt: null }, 'Solution 2 in the file is invalid: reopenedAt must be set'],
-  ['presets', { problemId: 'missing' }, 'Preset 2 in the file is invalid: problemId'],
-])('names the record and field for %s with %j', async (table, fields, expectedMessage) => {
+  ['occurrences', { minutes: '5' }, 'Its minutes must be a whole number'],
+  ['occurrences', { note: 'x'.repeat(1001) }, 'Its note must be text of up to 1,000 characters'],
+  ['occurrences', { id: 'printer-1' }, 'event 2 appears twice'],
+  ['occurrences', { problemId: 'gone' }, 'event 2 belongs to a problem that isn’t in the file'],
+  ['occurrences', { categoryId: 'gone' }, 'event 2 belongs to a category that isn’t in the file'],
+  ['problems', { title: ' ' }, 'problem 2 can’t be read. Its title must be text of 1 to 80'],
+  ['problems', { status: 'done' }, 'Its status must be “open” or “solved”'],
+  ['solutions', { reopenedAt: null }, 'fix 2 belongs to an open problem'],
+  ['presets', { problemId: 'gone' }, 'preset 2 belongs to a problem that isn’t in the file'],
+])('names the record and the cause for %s, case %#', async (table, fields, expectedMessage) => {
   const dataset = createPopulatedDataset();
   Object.assign(dataset[table][1], fields);
-  expect(
-    await readMessage(createPickedFile(JSON.stringify(createBackupDocument(dataset)))),
-  ).toMatch(expectedMessage);
-});
-
-it('rejects two open problems with one title key', async () => {
-  const problems = [
-    createProblem({ title: 'Straße' }),
-    createProblem({ id: 'copy', title: 'STRASSE' }),
-  ];
-  const content = JSON.stringify(createBackupDocument(createDataset({ problems })));
-  expect(await readMessage(createPickedFile(content))).toMatch('title "STRASSE" is used twice');
+  expect(await readMessage(createPickedBackup(dataset))).toMatch(expectedMessage);
 });
