@@ -13,7 +13,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'aria-label' | 'accessibilityActions' | 'onAccessibilityAction'
+  'role' | 'aria-label' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   title: ReactNode;
   onPress: () => void;
