@@ -23,6 +23,8 @@ export interface TouchPoint {
 interface TapGuardActions {
   recordTouch: (point: TouchPoint) => void;
   startTapGuard: () => void;
+  /** Starts the guard only if the last touch was at most `maxBottom` above the bottom edge. */
+  startTapGuardBelow: (maxBottom: number) => void;
 }
 
 const ActionsContext = createContext<TapGuardActions | null>(null);
@@ -46,25 +48,30 @@ export function TapGuardProvider({ children }: { children: ReactNode }): ReactEl
     lastTouchRef.current = point;
   }
 
-  function startTapGuard(): void {
+  function startTapGuardBelow(maxBottom: number): void {
+    const point = lastTouchRef.current;
     // A copy, so that a second change after the same touch restarts the timeout.
-    setGuardedPoint(lastTouchRef.current && { ...lastTouchRef.current });
+    if (point && point.bottom <= maxBottom) setGuardedPoint({ ...point });
+  }
+
+  function startTapGuard(): void {
+    startTapGuardBelow(Infinity);
   }
 
   return (
-    <ActionsContext value={{ recordTouch, startTapGuard }}>
+    <ActionsContext value={{ recordTouch, startTapGuard, startTapGuardBelow }}>
       <GuardedPointContext value={guardedPoint}>{children}</GuardedPointContext>
     </ActionsContext>
   );
 }
 
-export function useRecordTouch(): (point: TouchPoint) => void {
-  return useRequiredContext(ActionsContext, 'TapGuardProvider').recordTouch;
+export function useTapGuardActions(): TapGuardActions {
+  return useRequiredContext(ActionsContext, 'TapGuardProvider');
 }
 
 /** Returns a function for a press handler that moves or replaces controls, as by collapsing a list. */
 export function useStartTapGuard(): () => void {
-  return useRequiredContext(ActionsContext, 'TapGuardProvider').startTapGuard;
+  return useTapGuardActions().startTapGuard;
 }
 
 /** Starts the guard, within the same frame, on mount, on unmount and when `contentKey` changes. */

@@ -1,5 +1,6 @@
 import {
   DefaultTheme,
+  getFocusedRouteNameFromRoute,
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
@@ -52,7 +53,9 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={(props) => <RouteLayout {...props} />}
+        screenLayout={(props) => (
+          <RouteLayout {...props} tabName={getFocusedRouteNameFromRoute(props.route)} />
+        )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ProblemDetail" component={ProblemDetailScreen} />

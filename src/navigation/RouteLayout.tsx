@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
+import type { Route } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -8,10 +8,12 @@ import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { TapGuardLayer } from '@/components/overlays/TapGuardLayer';
 import { ToastViewport, type ToastPosition } from '@/components/overlays/ToastViewport';
 import { useTapGuard } from '@/contexts/TapGuardProvider';
-import { FLOATING_BUTTON_CLEARANCE, sizes, spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 
 interface RouteLayoutProps {
   route: Route<string>;
+  /** The focused tab. A prop, because `route` keeps its identity when the tab changes. */
+  tabName: string | undefined;
   options: NativeStackNavigationOptions;
   children: ReactNode;
 }
@@ -23,20 +25,20 @@ function getToastPosition({ route, options }: RouteLayoutProps, insets: EdgeInse
     return { top: (isPageSheet ? 0 : insets.top) + sizes.header };
   }
   const bottom = insets.bottom + spacing.md;
-  if (route.name !== 'Tabs') return { bottom };
-  const hasFloatingButton = (getFocusedRouteNameFromRoute(route) ?? 'Log') === 'Log';
-  return { bottom: bottom + sizes.tabBar + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0) };
+  return { bottom: route.name === 'Tabs' ? bottom + sizes.tabBar : bottom };
 }
 
 /** Wraps every route, so that dialogs and toasts are drawn inside the topmost native screen. */
 export function RouteLayout(props: RouteLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  useTapGuard(getFocusedRouteNameFromRoute(props.route));
+  // Home draws the toast itself, in its dock.
+  const isHome = props.route.name === 'Tabs' && (props.tabName ?? 'Log') === 'Log';
+  useTapGuard(props.tabName);
   return (
     <TapGuardLayer>
       <OverlayHost>
         {props.children}
-        <ToastViewport position={getToastPosition(props, insets)} />
+        {!isHome && <ToastViewport position={getToastPosition(props, insets)} />}
       </OverlayHost>
     </TapGuardLayer>
   );

@@ -1,54 +1,68 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
-import { DurationFigure } from '@/components/common/DurationFigure';
 import { Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
+import { Dock } from '@/components/home/Dock';
+import { FirstRun } from '@/components/home/FirstRun';
 import { LatestOccurrences } from '@/components/home/LatestOccurrences';
-import { LogButton } from '@/components/home/LogButton';
 import { NoPresets } from '@/components/home/NoPresets';
 import { PresetGrid } from '@/components/home/PresetGrid';
+import { TodayCard } from '@/components/home/TodayCard';
 import { QueryContent } from '@/components/states/QueryContent';
 import { useClock } from '@/contexts/ClockProvider';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useHome } from '@/hooks/home/useHome';
-import { useQuickLog } from '@/hooks/occurrences/useQuickLog';
-import { FLOATING_BUTTON_CLEARANCE } from '@/theme/metrics';
+import type { HomeData } from '@/services/queries/home';
+import { spacing } from '@/theme/metrics';
 import { formatDayHeading } from '@/utils/format/formatDate';
-import { formatCount } from '@/utils/format/formatNumber';
 
 export function HomeScreen(): ReactElement {
   const { now } = useClock();
-  const query = useHome();
-  const logFromTemplate = useQuickLog();
-  const { isNarrow, isStacked } = useLayoutMode();
-  // On a small screen the floating button would cover the empty state, which has the same action.
-  const isFirstRun = query.data?.presets.length === 0 && query.data.latestOccurrences.length === 0;
+  const { isStacked } = useLayoutMode();
+  const { query, loggedRowIds, logPreset, logAgain } = useHome();
+
+  function renderContent(data: HomeData): ReactElement {
+    const { days, presets, suggestedProblem, latestOccurrences } = data;
+    if (presets.length === 0 && latestOccurrences.length === 0) return <FirstRun />;
+    return (
+      <>
+        <TodayCard days={days} />
+        {presets.length > 0 ? (
+          <PresetGrid presets={presets} suggestedProblem={suggestedProblem} onLog={logPreset} />
+        ) : (
+          <NoPresets suggestedProblem={suggestedProblem} />
+        )}
+        {latestOccurrences.length > 0 && (
+          <LatestOccurrences
+            occurrences={latestOccurrences}
+            loggedRowIds={loggedRowIds}
+            onLogAgain={logAgain}
+          />
+        )}
+      </>
+    );
+  }
 
   return (
     <Screen kind="tab" title={formatDayHeading(now, isStacked)}>
-      <QueryContent query={query}>
-        {({ today, presets, latestOccurrences }) => (
-          <ScrollContent extraBottomPadding={FLOATING_BUTTON_CLEARANCE}>
-            <Card>
-              <DurationFigure
-                label="Lost today"
-                minutes={today.minutes}
-                caption={today.count > 0 ? formatCount(today.count, 'event') : 'No events yet'}
-              />
-            </Card>
-            {presets.length > 0 ? (
-              <PresetGrid presets={presets} onLog={logFromTemplate} />
-            ) : (
-              <NoPresets isCompact={latestOccurrences.length > 0} />
-            )}
-            {latestOccurrences.length > 0 && (
-              <LatestOccurrences occurrences={latestOccurrences} onLogAgain={logFromTemplate} />
-            )}
-          </ScrollContent>
-        )}
-      </QueryContent>
-      {!(isFirstRun && isNarrow) && <LogButton />}
+      <View style={styles.body}>
+        <QueryContent query={query}>
+          {(data) => (
+            <ScrollView contentContainerStyle={styles.content}>{renderContent(data)}</ScrollView>
+          )}
+        </QueryContent>
+      </View>
+      <Dock />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  content: {
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -19,6 +19,8 @@ const LIGHT_COLORS = {
   dangerSubtle: '#F9ECE8',
   /** Chart bars and switch tracks that carry no accent. */
   neutral: '#8C938E',
+  /** The earlier days beside today's bar on Home. */
+  mutedBar: '#CFD4CC',
   switchThumb: '#FFFFFF',
   onCategory: '#FFFFFF',
   backdrop: 'rgba(10, 12, 11, 0.5)',
@@ -48,6 +50,7 @@ const DARK_COLORS: Colors = {
   danger: '#F0907E',
   dangerSubtle: '#3A2723',
   neutral: '#6E756F',
+  mutedBar: '#454B46',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   toast: '#383D39',
 };

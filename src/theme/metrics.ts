@@ -12,16 +12,18 @@ export const sizes = {
   dot: 9,
   border: 1,
   dialogWidth: 360,
-  floatingButton: 54,
+  dockControl: 52,
   tabBar: 56,
-  toast: 60,
+  toast: 56,
 };
 
 export const iconSizes = { sm: 15, md: 18, lg: 24 };
+
+/** Up to this text size, a confirmation is shortened to fit Home's dock. Above it, the dock grows. */
+export const MAX_DOCK_FONT_SCALE = 1.5;
 
 export const PRESSED_OPACITY = 0.6;
 export const MOTION_DURATION_MS = 160;
 
 /** Bottom padding that lets the last row of a list scroll clear of a toast. */
 export const TOAST_CLEARANCE = sizes.toast + 2 * spacing.lg;
-export const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.lg;

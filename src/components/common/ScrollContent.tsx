@@ -6,11 +6,10 @@ import { spacing } from '@/theme/metrics';
 
 interface ScrollContentProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
-  extraBottomPadding?: number;
 }
 
-export function ScrollContent({ extraBottomPadding, ...props }: ScrollContentProps): ReactElement {
-  const padding = useContentPadding(extraBottomPadding);
+export function ScrollContent(props: ScrollContentProps): ReactElement {
+  const padding = useContentPadding();
   return <ScrollView {...props} contentContainerStyle={[styles.content, padding]} />;
 }
 

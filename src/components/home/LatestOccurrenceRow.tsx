@@ -2,7 +2,6 @@ import { type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
-import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { useClock } from '@/contexts/ClockProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
@@ -11,13 +10,17 @@ import { formatRecentTime } from '@/utils/format/formatDate';
 import { formatDuration } from '@/utils/format/formatNumber';
 import { joinCaption } from '@/utils/format/formatText';
 
+import { LogAgainButton } from './LogAgainButton';
+
 interface LatestOccurrenceRowProps {
   occurrence: LabeledOccurrence;
+  loggedCount: number;
   onLogAgain: (occurrence: LabeledOccurrence) => void;
 }
 
 export function LatestOccurrenceRow({
   occurrence,
+  loggedCount,
   onLogAgain,
 }: LatestOccurrenceRowProps): ReactElement {
   const navigation = useRootNavigation();
@@ -34,10 +37,9 @@ export function LatestOccurrenceRow({
       value={<AppText variant="labelStrong">{duration}</AppText>}
       onPress={() => navigation.navigate('OccurrenceForm', { occurrenceId: occurrence.id })}
       action={
-        <IconButton
-          icon="repeat"
-          variant="filled"
-          label={`Log again: ${occurrence.problemTitle}`}
+        <LogAgainButton
+          problemTitle={occurrence.problemTitle}
+          loggedCount={loggedCount}
           onPress={() => onLogAgain(occurrence)}
         />
       }

@@ -1,40 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { CardList } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
-import { useRepeatTapGuard } from '@/hooks/common/useRepeatTapGuard';
+import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { LabeledOccurrence } from '@/types/aggregates';
 
 import { LatestOccurrenceRow } from './LatestOccurrenceRow';
 
 interface LatestOccurrencesProps {
   occurrences: LabeledOccurrence[];
+  /** A row's ID for each event that it has just logged. */
+  loggedRowIds: string[];
   onLogAgain: (occurrence: LabeledOccurrence) => void;
 }
 
-export function LatestOccurrences({
-  occurrences,
-  onLogAgain,
-}: LatestOccurrencesProps): ReactElement {
-  // The row order is frozen after a tap. Otherwise rows shift, and a second tap logs another problem.
-  const [tapCount, setTapCount] = useState(0);
-  const isOrderFrozen = useRepeatTapGuard(tapCount) && tapCount > 0;
-  const [rows, setRows] = useState(occurrences);
-  if (!isOrderFrozen && rows !== occurrences) setRows(occurrences);
-
-  function handleLogAgain(occurrence: LabeledOccurrence): void {
-    setTapCount((count) => count + 1);
-    onLogAgain(occurrence);
-  }
-
+export function LatestOccurrences(props: LatestOccurrencesProps): ReactElement {
+  const { occurrences, loggedRowIds, onLogAgain } = props;
+  const navigation = useRootNavigation();
   return (
-    <Section title="Latest">
+    <Section
+      title="Latest"
+      action={{ label: 'History', onPress: () => navigation.navigate('History') }}
+    >
       <CardList>
-        {rows.map((occurrence) => (
+        {occurrences.map((occurrence) => (
           <LatestOccurrenceRow
             key={occurrence.id}
             occurrence={occurrence}
-            onLogAgain={handleLogAgain}
+            loggedCount={loggedRowIds.filter((id) => id === occurrence.id).length}
+            onLogAgain={onLogAgain}
           />
         ))}
       </CardList>

@@ -2,50 +2,52 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Caption } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { Column, Row } from '@/components/common/Layout';
-import { EmptyState } from '@/components/states/EmptyState';
+import { Column, Row, SplitRow } from '@/components/common/Layout';
+import { TextButton } from '@/components/common/TextButton';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
+import type { SuggestedProblem } from '@/services/queries/home';
+import { spacing } from '@/theme/metrics';
 
-/** Once there are occurrences it is compact, to keep their "Log again" buttons on screen. */
-export function NoPresets({ isCompact }: { isCompact: boolean }): ReactElement {
+import { SuggestedPresetTile } from './SuggestedPresetTile';
+
+interface NoPresetsProps {
+  /** The first-run screen has its own "Log an event". */
+  isFirstRun?: boolean;
+  suggestedProblem?: SuggestedProblem | null;
+}
+
+export function NoPresets({ isFirstRun, suggestedProblem }: NoPresetsProps): ReactElement {
   const navigation = useRootNavigation();
   const logAction = { label: 'Log an event', onPress: () => navigation.navigate('OccurrenceForm') };
   const presetAction = { label: 'Create preset', onPress: () => navigation.navigate('PresetForm') };
-
-  if (isCompact) {
-    return (
-      <Card>
-        <Column gap="xxs">
-          <AppText variant="bodyStrong" role="heading" isCentered>
-            No presets yet
-          </AppText>
-          <Caption isCentered>A preset logs a frequent problem in one tap.</Caption>
-        </Column>
-        <ButtonRow buttons={[{ ...logAction, variant: 'secondary' }, presetAction]} />
-      </Card>
-    );
-  }
   return (
-    <>
-      <EmptyState
-        title="No presets yet"
-        message="Something small keeps costing you time? Log it once, then make it a one-tap preset."
-      >
-        <Button {...logAction} />
-        <Button {...presetAction} variant="secondary" />
-      </EmptyState>
-      <Row style={styles.privacy}>
-        <Icon name="lock-closed-outline" size="sm" />
-        <Caption>No account. Nothing is sent anywhere.</Caption>
-      </Row>
-    </>
+    <Card style={styles.card}>
+      <SplitRow>
+        <Row>
+          <Icon name="flash-outline" />
+          <Column style={styles.text}>
+            <AppText variant="label" role="heading">
+              No presets yet
+            </AppText>
+            <Caption>They log a repeat in one tap</Caption>
+          </Column>
+        </Row>
+        {isFirstRun && <TextButton {...presetAction} />}
+      </SplitRow>
+      {suggestedProblem && <SuggestedPresetTile problem={suggestedProblem} />}
+      {!isFirstRun && (
+        <ButtonRow
+          buttons={[logAction, presetAction].map((action) => ({ ...action, variant: 'secondary' }))}
+        />
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  privacy: { justifyContent: 'center' },
+  card: { padding: spacing.md, gap: spacing.md },
+  text: { flexShrink: 1 },
 });

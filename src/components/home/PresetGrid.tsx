@@ -4,21 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/common/Section';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import type { HomePreset } from '@/services/queries/home';
+import type { HomePreset, SuggestedProblem } from '@/services/queries/home';
 import { spacing } from '@/theme/metrics';
 
 import { PresetTile } from './PresetTile';
+import { SuggestedPresetTile } from './SuggestedPresetTile';
 
 interface PresetGridProps {
   presets: HomePreset[];
+  suggestedProblem: SuggestedProblem | null;
   onLog: (preset: HomePreset) => void;
 }
 
 const CELL_PADDING = spacing.md / 2;
 
-export function PresetGrid({ presets, onLog }: PresetGridProps): ReactElement {
+export function PresetGrid({ presets, suggestedProblem, onLog }: PresetGridProps): ReactElement {
   const navigation = useRootNavigation();
   const { isNarrow } = useLayoutMode();
+  const cellStyle = [styles.cell, isNarrow && styles.fullCell];
 
   function openPrefilledForm({ problemId, minutes, severity, context }: HomePreset): void {
     navigation.navigate('OccurrenceForm', { template: { problemId, minutes, severity, context } });
@@ -35,10 +38,15 @@ export function PresetGrid({ presets, onLog }: PresetGridProps): ReactElement {
     >
       <View style={styles.grid}>
         {presets.map((preset) => (
-          <View key={preset.id} style={[styles.cell, isNarrow && styles.fullCell]}>
+          <View key={preset.id} style={cellStyle}>
             <PresetTile preset={preset} onLog={onLog} onPrefill={openPrefilledForm} />
           </View>
         ))}
+        {suggestedProblem && (
+          <View style={cellStyle}>
+            <SuggestedPresetTile problem={suggestedProblem} />
+          </View>
+        )}
       </View>
     </Section>
   );

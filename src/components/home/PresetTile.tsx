@@ -1,16 +1,18 @@
-import { type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText, Caption } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
-import { ColorDot } from '@/components/common/ColorDot';
-import { Row } from '@/components/common/Layout';
+import { Icon } from '@/components/common/Icon';
+import { Column } from '@/components/common/Layout';
+import { useTheme } from '@/contexts/ThemeProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useMotionDuration } from '@/hooks/common/useMotion';
 import type { HomePreset } from '@/services/queries/home';
-import { radius, spacing } from '@/theme/metrics';
-import { formatDuration, formatNumber } from '@/utils/format/formatNumber';
+import { iconSizes, PRESSED_OPACITY, radius, spacing } from '@/theme/metrics';
+import { getCategoryTint } from '@/theme/tint';
+import { formatDuration, formatNumber, splitDuration } from '@/utils/format/formatNumber';
+import { BLANK_LINE, joinCaption } from '@/utils/format/formatText';
 
 interface PresetTileProps {
   preset: HomePreset;
@@ -19,32 +21,45 @@ interface PresetTileProps {
 }
 
 const PRESSED_SCALE = 0.97;
+const MIN_CAPTION_SCALE = 0.75;
 
-export function PresetTile(props: PresetTileProps): ReactElement {
-  const { preset, onLog, onPrefill } = props;
+/** A log never changes its height, so the next tap finds every tile where it was. */
+export function PresetTile({ preset, onLog, onPrefill }: PresetTileProps): ReactElement {
+  const { label, minutes, todayCount, categoryColor } = preset;
   const styles = useStyles();
+  const { scheme, colors } = useTheme();
   const transitionDuration = useMotionDuration();
-  const duration = formatDuration(preset.minutes);
-  const todayLabel = preset.todayCount > 0 ? `${formatNumber(preset.todayCount)} today` : null;
+  const isSolved = preset.problemStatus === 'solved';
+  const duration = formatDuration(minutes);
+  const todayLabel = todayCount > 0 && `${formatNumber(todayCount)} today`;
+  const name = [`Log ${label}`, duration, todayLabel, isSolved && 'solved'].filter(Boolean);
+  // Beside a duration such as "1 h 30 min" the count does not fit, so it has a reserved line.
+  const hasCountLine = splitDuration(minutes).length > 1;
+  const caption = joinCaption(isSolved ? 'Solved' : duration, !hasCountLine && todayLabel);
+  const fill = isSolved ? colors.surfaceMuted : getCategoryTint(categoryColor, scheme);
 
   // Created outside the render function below, so that a press re-renders only the surface.
   const content = (
-    <>
-      <AppText variant="labelStrong">{preset.label}</AppText>
-      <Row wrap gap="xs" style={styles.footer}>
-        <Row style={styles.duration}>
-          <ColorDot color={preset.categoryColor} />
-          <Caption>{duration}</Caption>
-        </Row>
-        {todayLabel && <Badge label={todayLabel} />}
-      </Row>
-    </>
+    <View style={[styles.content, { backgroundColor: fill }]}>
+      <Column fill gap="xxs">
+        <AppText variant="labelStrong" color={isSolved ? 'textSecondary' : 'textPrimary'}>
+          {label}
+        </AppText>
+        <Caption numberOfLines={1} adjustsFontSizeToFit minimumFontScale={MIN_CAPTION_SCALE}>
+          {caption}
+        </Caption>
+        {hasCountLine && <Caption>{todayLabel || BLANK_LINE}</Caption>}
+      </Column>
+      <View style={[styles.badge, { backgroundColor: isSolved ? colors.neutral : categoryColor }]}>
+        <Icon name={isSolved ? 'checkmark' : 'add'} size="sm" color="surface" />
+      </View>
+    </View>
   );
 
   return (
     <Pressable
       role="button"
-      aria-label={[`Log ${preset.label}`, duration, todayLabel].filter(Boolean).join(', ')}
+      aria-label={name.join(', ')}
       accessibilityActions={[{ name: 'longpress', label: 'Adjust before logging' }]}
       onAccessibilityAction={() => onPrefill(preset)}
       onPress={() => onLog(preset)}
@@ -54,7 +69,7 @@ export function PresetTile(props: PresetTileProps): ReactElement {
       {({ pressed }) => (
         <Animated.View
           style={[
-            styles.tile,
+            styles.surface,
             pressed && styles.pressed,
             {
               transform: [{ scale: pressed ? PRESSED_SCALE : 1 }],
@@ -70,21 +85,23 @@ export function PresetTile(props: PresetTileProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors, shadows }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   target: { flexGrow: 1 },
-  tile: {
+  surface: { flexGrow: 1, borderRadius: radius.card, backgroundColor: colors.surface },
+  pressed: { opacity: PRESSED_OPACITY },
+  content: {
     flexGrow: 1,
-    justifyContent: 'space-between',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
+    padding: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
   },
-  pressed: { backgroundColor: colors.primarySubtle },
-  footer: { justifyContent: 'space-between' },
-  // As tall as the badge, so that the grid does not shift when the first one appears.
-  duration: { paddingVertical: spacing.xxs },
+  badge: {
+    width: iconSizes.lg,
+    height: iconSizes.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
 }));

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type LayoutChangeEvent } from 'react-native';
 
-import { useGuardedPoint, useRecordTouch } from '@/contexts/TapGuardProvider';
+import { useGuardedPoint, useTapGuardActions } from '@/contexts/TapGuardProvider';
 import { sizes } from '@/theme/metrics';
 
 /** How far the second tap of a double tap can lie from the first, on each axis. */
@@ -9,7 +9,7 @@ const MAX_TAP_DISTANCE = sizes.touchTarget;
 
 /** Records the touches of one route, and intercepts those near the guarded point. */
 export function TapGuardLayer({ children }: { children: ReactNode }): ReactElement {
-  const recordTouch = useRecordTouch();
+  const { recordTouch } = useTapGuardActions();
   const guardedPoint = useGuardedPoint();
   const heightRef = useRef(0);
 
@@ -26,6 +26,7 @@ export function TapGuardLayer({ children }: { children: ReactNode }): ReactEleme
   // Without `collapsable`, a view that draws nothing has no native view and takes no touch.
   return (
     <View
+      testID="tap-guard-layer"
       onLayout={handleLayout}
       onStartShouldSetResponderCapture={observeTouch}
       style={styles.fill}

@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, TOAST_CLEARANCE } from '@/theme/metrics';
 
 /** The content padding of a screen's scroll view or list, clear of the toast and the home bar. */
-export function useContentPadding(extraBottom = 0): ViewStyle {
+export function useContentPadding(): ViewStyle {
   const insets = useSafeAreaInsets();
   return {
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: insets.bottom + TOAST_CLEARANCE + extraBottom,
+    paddingBottom: insets.bottom + TOAST_CLEARANCE,
   };
 }

@@ -91,6 +91,17 @@ export function createAggregateReader(connection: SqlConnection): AggregateReade
         [recentSince, categoryId, start, end],
       ),
 
+    findPresetCandidate: (since, minCount) =>
+      connection.selectOptionalRow(
+        `SELECT problems.id, title
+         FROM (SELECT problem_id, ${TOTALS_COLUMNS} FROM occurrences INDEXED BY occurrences_by_time
+               WHERE occurred_at >= ? GROUP BY problem_id HAVING count >= ?)
+         CROSS JOIN problems ON problems.id = problem_id
+         WHERE status = 'open' AND problem_id NOT IN (SELECT problem_id FROM presets)
+         ORDER BY count DESC, minutes DESC, problems.id LIMIT 1`,
+        [since, minCount],
+      ),
+
     // min() and max() are index lookups only when each has its own SELECT.
     async findOccurrenceBounds(problemId) {
       const source = `FROM occurrences ${problemId ? 'WHERE problem_id = ?' : ''}`;

@@ -9,7 +9,7 @@ import type {
   TimeRange,
   Totals,
 } from '@/types/aggregates';
-import type { RecordCounts, Timestamp } from '@/types/model';
+import type { Problem, RecordCounts, Timestamp } from '@/types/model';
 
 export interface AggregateReader {
   /** In ascending ID order. `recentCount` counts `occurredAt >= recentSince`. */
@@ -31,6 +31,14 @@ export interface AggregateReader {
     range: TimeRange,
     recentSince: Timestamp,
   ): Promise<ProblemActivity[]>;
+  /**
+   * The open problem without a preset that has the most occurrences with `occurredAt >= since`, if
+   * it has at least `minCount`. Ties go to the most minutes, then to the lowest ID.
+   */
+  findPresetCandidate(
+    since: Timestamp,
+    minCount: number,
+  ): Promise<Pick<Problem, 'id' | 'title'> | null>;
   findOccurrenceBounds(problemId?: string): Promise<OccurrenceBounds | null>;
   /** In the order of `listCategories`. */
   listCategoryUsage(): Promise<CategoryUsage[]>;

@@ -110,6 +110,15 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
       }));
     },
 
+    async findPresetCandidate(since, minCount) {
+      const occurrences = data.occurrences.filter(({ occurredAt }) => occurredAt >= since);
+      const [candidate] = summarizeOccurrences(occurrences, since)
+        .filter(({ status, count }) => status === 'open' && count >= minCount)
+        .filter(({ id }) => !data.presets.some(({ problemId }) => problemId === id))
+        .sort((first, second) => second.count - first.count || second.minutes - first.minutes);
+      return candidate ? { id: candidate.id, title: candidate.title } : null;
+    },
+
     async findOccurrenceBounds(problemId) {
       const times = listOccurrences(problemId).map(({ occurredAt }) => occurredAt);
       if (times.length === 0) return null;
