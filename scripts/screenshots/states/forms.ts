@@ -33,10 +33,10 @@ export const FORMS_STATES: State[] = [
     'log-same-as-longest',
     LONGEST,
     openForm,
-    typeText('Problem', 'Waiting for the'),
+    typeText('Problem', 'Waiting for the shared workstation'),
     tapButton('Save'),
   ],
-  ['log-alias', SAMPLE, openForm, typeText('Problem', 'internet down')],
+  ['log-alias', SAMPLE, openForm, typeText('Problem', 'vpn disconnected')],
   [
     'log-all-problems',
     SAMPLE,

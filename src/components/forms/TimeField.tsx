@@ -5,12 +5,14 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useClock } from '@/contexts/ClockProvider';
 import { useServices } from '@/contexts/ServicesContext';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import type { Field } from '@/types/forms';
 import type { Timestamp } from '@/types/model';
 import { formatDateTime, formatTime } from '@/utils/format/formatDate';
 import {
   createShortcutChoice,
+  findFutureTimeError,
   resolveTimeChoice,
   shiftTimeChoice,
   suggestYesterday,
@@ -40,6 +42,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
   const { DateTimePicker } = useServices();
   const { scheme } = useTheme();
   const clock = useClock();
+  const startTapGuard = useStartTapGuard();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const timestamp = resolveTimeChoice(value, clock.now);
   const timeLabel = formatDateTime(timestamp, clock);
@@ -56,11 +59,16 @@ export function TimeField(props: TimeFieldProps): ReactElement {
     setIsPickerOpen(!isPickerOpen);
   }
 
+  function acceptYesterday(offeredTime: Timestamp): void {
+    startTapGuard();
+    selectChoice({ source: 'yesterday', timestamp: offeredTime });
+  }
+
   const yesterdayOffer = yesterdayTime && (
     <Button
       label={`Use yesterday, ${formatTime(yesterdayTime, clock)}`}
       variant="secondary"
-      onPress={() => selectChoice({ source: 'yesterday', timestamp: yesterdayTime })}
+      onPress={() => acceptYesterday(yesterdayTime)}
     />
   );
 
@@ -68,7 +76,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
     <FormField
       title={title}
       detail={value.source === 'now' ? timeLabel : undefined}
-      error={error}
+      error={error ?? findFutureTimeError(value, clock.now) ?? undefined}
       footer={yesterdayOffer}
     >
       <ChipGroup label={title}>

@@ -4,15 +4,13 @@ import { formatLastTime, type DisplayClock } from './formatDate';
 import { formatCount } from './formatNumber';
 import { joinCaption } from './formatText';
 
-/** "14 events · last on Friday". */
+/** "14 events · last on Friday", or "14 events · Solved". */
 export function describeProblemOption(
   { lastOccurredAt, status }: ProblemOption,
   count: number,
   clock: DisplayClock,
 ): string {
-  return joinCaption(
-    status === 'solved' && 'Solved',
-    count === 0 ? 'No events yet' : formatCount(count, 'event'),
-    lastOccurredAt && formatLastTime(lastOccurredAt, clock),
-  );
+  const countLabel = count === 0 ? 'No events yet' : formatCount(count, 'event');
+  if (status === 'solved') return joinCaption(countLabel, 'Solved');
+  return joinCaption(countLabel, lastOccurredAt && formatLastTime(lastOccurredAt, clock));
 }
