@@ -39,7 +39,7 @@ export function getTodayTotal(page: Page): Locator {
 export async function openApp(page: Page, query = ''): Promise<void> {
   await page.goto(`/?${query}`);
   const content = getTodayTotal(page).or(getButton(page, 'Log an event'));
-  await expect(content).toBeVisible({ timeout: 45_000 });
+  await expect(content.first()).toBeVisible({ timeout: 45_000 });
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
