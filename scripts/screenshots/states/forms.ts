@@ -36,7 +36,7 @@ export const FORMS_STATES: State[] = [
     typeText('Problem', 'Waiting for the shared workstation'),
     tapButton('Save'),
   ],
-  ['log-alias', SAMPLE, openForm, typeText('Problem', 'vpn disconnected')],
+  ['log-alias', SAMPLE, openForm, typeText('Problem', 'copier jammed')],
   [
     'log-all-problems',
     SAMPLE,

@@ -10,14 +10,13 @@ import {
   editOccurrence,
   logOccurrence,
   type LogResult,
-  type OccurrenceEdit,
 } from '@/services/occurrences';
 import { loadTemplateFormData, type TemplateFormData } from '@/services/queries/formData';
+import type { ProblemOption } from '@/types/aggregates';
 import type { Field, FieldErrors } from '@/types/forms';
 import type { Occurrence } from '@/types/model';
 import type { OccurrenceTemplate, RootStackParamList } from '@/types/navigation';
 import type { DataContext } from '@/types/repository';
-import { trimInput } from '@/utils/common/text';
 import { describeLog } from '@/utils/format/describeLog';
 import { findTextError } from '@/utils/forms/fieldErrors';
 import {
@@ -75,16 +74,19 @@ function findErrors(values: OccurrenceFormValues): FieldErrors<OccurrenceFormVal
 }
 
 export function useOccurrenceForm(data: OccurrenceFormData): OccurrenceForm {
-  const { occurrence, template, problem: storedProblem } = data;
+  const { occurrence, template, problem: initialProblem } = data;
   const form = useRouteForm(
     {
-      ...createTemplateValues(storedProblem, occurrence ?? template),
+      ...createTemplateValues(initialProblem, occurrence ?? template),
       time: createInitialTimeChoice(occurrence?.occurredAt),
       note: occurrence?.note ?? '',
     },
     findErrors,
   );
-  const { fields, buildInput, confirmProblem, confirmCorrection } = useTemplateFields(form, data);
+  const { fields, buildInput, confirmProblem, confirmEditedProblem } = useTemplateFields(
+    form,
+    data,
+  );
   const time = useField(form, 'time');
   const note = useField(form, 'note');
   const { writeWithReopenPrompt } = usePrompts();
@@ -103,23 +105,13 @@ export function useOccurrenceForm(data: OccurrenceFormData): OccurrenceForm {
     );
   }
 
-  async function confirmEditedProblem(
-    choice: ProblemChoice,
-  ): Promise<Pick<OccurrenceEdit, 'problem' | 'problemTitle'>> {
-    if (choice.kind !== 'typed' || !storedProblem) return { problem: await confirmProblem(choice) };
-    const { id } = storedProblem;
-    const title = trimInput(choice.title);
-    const answer = await confirmCorrection(title, storedProblem);
-    if (answer === 'rename') return { problem: { id }, problemTitle: title };
-    return { problem: answer === 'keep' ? { id, alias: title } : await confirmProblem(choice, id) };
-  }
-
   async function updateOccurrence(
     context: DataContext,
     id: string,
+    storedProblem: ProblemOption,
     choice: ProblemChoice,
   ): Promise<boolean> {
-    const { problem, problemTitle } = await confirmEditedProblem(choice);
+    const { problem, problemTitle } = await confirmEditedProblem(choice, storedProblem);
     const input = { ...(await buildInput(problem)), problemTitle, note: note.value, occurredAt };
     await writeWithReopenPrompt(
       (solvedAction) => editOccurrence(context, id, { ...input, solvedAction }),
@@ -130,7 +122,7 @@ export function useOccurrenceForm(data: OccurrenceFormData): OccurrenceForm {
 
   function saveOccurrence({ problem }: OccurrenceFormValues): Promise<boolean> {
     const onSuccess = form.closeForm;
-    if (!occurrence) {
+    if (!occurrence || !initialProblem) {
       return performWrite({
         write: (context) => addOccurrence(context, problem),
         describeResult: describeLog,
@@ -138,7 +130,7 @@ export function useOccurrenceForm(data: OccurrenceFormData): OccurrenceForm {
       });
     }
     return performWrite({
-      write: (context) => updateOccurrence(context, occurrence.id, problem),
+      write: (context) => updateOccurrence(context, occurrence.id, initialProblem, problem),
       describeResult: (isRenamed) => ({ title: isRenamed ? 'Problem renamed' : 'Event updated' }),
       onSuccess,
     });

@@ -1,6 +1,7 @@
 import { STARTER_CATEGORY_NAMES } from '@/constants/logging';
 import { useDataContext } from '@/contexts/DataProvider';
-import type { DialogOption } from '@/contexts/OverlayContext';
+import type { DialogOption, DialogRequest } from '@/contexts/OverlayContext';
+import type { OccurrenceEdit } from '@/services/occurrences';
 import { loadProblemCatalog, type ProblemCatalog } from '@/services/queries/formData';
 import type { ProblemOption } from '@/types/aggregates';
 import type { CategoryReference, ProblemReference } from '@/types/model';
@@ -16,14 +17,45 @@ import { usePrompts } from './usePrompts';
 /** Each function rejects with `CancelledError` when the user dismisses its question. */
 export interface SavePrompts {
   /** Returns the problem to save to. For a new title with plausible matches, it asks which it is. */
-  confirmProblem: (choice: ProblemChoice, excludedId?: string) => Promise<ProblemReference>;
-  /** Asks when the text looks like a correction of `problem`'s title, and otherwise returns `other`. */
-  confirmCorrection: (
-    title: string,
+  confirmProblem: (choice: ProblemChoice) => Promise<ProblemReference>;
+  /** The same for an occurrence of `problem`. It offers to rename it when the text is a correction. */
+  confirmEditedProblem: (
+    choice: ProblemChoice,
     problem: ProblemOption,
-  ) => Promise<'rename' | 'keep' | 'other'>;
+  ) => Promise<Pick<OccurrenceEdit, 'problem' | 'problemTitle'>>;
   /** For the first problem, when no category has been named. */
   askForCategory: () => Promise<CategoryReference>;
+}
+
+/** The answer is a problem's ID, or false for a new problem. */
+function createRepeatRequest(options: DialogOption<string>[]): DialogRequest<string | false> {
+  const [first, second] = options;
+  return {
+    title: first && !second ? `Same as “${abbreviateText(first.label)}”?` : 'Same as one of these?',
+    message: 'Your wording is remembered for next time.',
+    options,
+    choices: [{ value: false, label: 'No, it’s new', variant: 'plain' }],
+    cancelLabel: null,
+  };
+}
+
+function createRenameRequest(
+  storedTitle: string,
+  title: string,
+  canBeOther: boolean,
+): DialogRequest<'rename' | 'keep' | 'other'> {
+  return {
+    title: 'Rename this problem?',
+    message: `${quoteText(storedTitle)} would become ${quoteText(title)}, with all its events.`,
+    choices: [
+      { value: 'rename', label: 'Rename', variant: 'primary' },
+      { value: 'keep', label: 'Keep the old name', variant: 'secondary' },
+      ...(canBeOther
+        ? [{ value: 'other', label: 'It’s another problem', variant: 'plain' } as const]
+        : []),
+    ],
+    cancelLabel: canBeOther ? null : undefined,
+  };
 }
 
 /** The questions that Save asks in the occurrence form and the preset form. */
@@ -49,59 +81,49 @@ export function useSavePrompts(
     return { value: id, label: title, caption, dotColor: categoryColor };
   }
 
+  /** `distinctIds` are problems that the user has just called different. */
   async function askWhichProblem(
     title: string,
-    candidates: ProblemOption[],
+    distinctIds: string[] = [],
   ): Promise<ProblemReference> {
-    const [first, second] = candidates;
-    if (!first) return { title };
-    const id = await askQuestion<string | false>({
-      title: second ? 'Same as one of these?' : `Same as “${abbreviateText(first.title)}”?`,
-      message: 'Your wording is remembered for next time.',
-      options: await Promise.all(candidates.map(createOption)),
-      choices: [{ value: false, label: 'No, it’s new', variant: 'plain' }],
-      cancelLabel: null,
-    });
+    const candidates = findRepeatCandidates((await getCatalog()).index, title)
+      .map(({ problem }) => problem)
+      .filter(({ id }) => !distinctIds.includes(id));
+    const id =
+      candidates.length > 0 &&
+      (await askQuestion(createRepeatRequest(await Promise.all(candidates.map(createOption)))));
     if (id) return { id, alias: title };
-    const distinctFromIds = candidates.map((problem) => problem.id);
-    // The form keeps the answer, so that Save does not ask again after a failed write.
-    onChoose({ kind: 'new', title, distinctFromIds });
+    const distinctFromIds = [...distinctIds, ...candidates.map((problem) => problem.id)];
+    // The form keeps an answer, so that Save does not ask again after a failed write.
+    if (distinctFromIds.length > 0) onChoose({ kind: 'new', title, distinctFromIds });
     return { title, distinctFromIds };
   }
 
-  return {
-    async confirmProblem(choice, excludedId) {
-      if (choice.kind === 'existing') return { id: choice.problem.id, alias: choice.alias };
-      const title = trimInput(choice.title);
-      if (choice.kind === 'new') return { title, distinctFromIds: choice.distinctFromIds };
-      const catalog = await getCatalog();
-      const joined = findJoinedMatch(catalog, title);
-      if (joined) return { id: joined.problem.id };
-      const candidates = findRepeatCandidates(catalog.index, title).map(({ problem }) => problem);
-      return askWhichProblem(
-        title,
-        candidates.filter(({ id }) => id !== excludedId),
-      );
-    },
+  async function confirmProblem(choice: ProblemChoice): Promise<ProblemReference> {
+    if (choice.kind === 'existing') return { id: choice.problem.id, alias: choice.alias };
+    const title = trimInput(choice.title);
+    if (choice.kind === 'new') return { title, distinctFromIds: choice.distinctFromIds };
+    const joined = findJoinedMatch(await getCatalog(), title);
+    return joined ? { id: joined.problem.id } : askWhichProblem(title);
+  }
 
-    async confirmCorrection(title, { id, title: storedTitle }) {
+  return {
+    confirmProblem,
+
+    async confirmEditedProblem(choice, { id, title: storedTitle }) {
+      if (choice.kind !== 'typed') return { problem: await confirmProblem(choice) };
+      const title = trimInput(choice.title);
       const catalog = await getCatalog();
       const joined = findJoinedMatch(catalog, title);
-      const matches = joined ? [joined] : findRepeatCandidates(catalog.index, title);
-      if (title === storedTitle || !matches.some(({ problem }) => problem.id === id))
-        return 'other';
-      return askQuestion({
-        title: 'Rename this problem?',
-        message: `${quoteText(storedTitle)} would become ${quoteText(title)}, with all its events.`,
-        choices: [
-          { value: 'rename', label: 'Rename', variant: 'primary' },
-          { value: 'keep', label: 'Keep the old name', variant: 'secondary' },
-          ...(joined
-            ? []
-            : [{ value: 'other', label: 'It’s another problem', variant: 'plain' } as const]),
-        ],
-        cancelLabel: joined ? undefined : null,
-      });
+      const bestMatch = joined ?? findRepeatCandidates(catalog.index, title)[0];
+      const isCorrection = bestMatch?.problem.id === id && title !== storedTitle;
+      if (!isCorrection) return { problem: await confirmProblem(choice) };
+
+      const answer = await askQuestion(createRenameRequest(storedTitle, title, !joined));
+      if (answer === 'rename') return { problem: { id }, problemTitle: title };
+      return {
+        problem: answer === 'keep' ? { id, alias: title } : await askWhichProblem(title, [id]),
+      };
     },
 
     askForCategory: async () => ({
