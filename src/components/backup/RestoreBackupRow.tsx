@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { SettingsRow } from '@/components/settings/SettingsRow';
+import { ProgressDialog } from '@/components/states/ProgressDialog';
 import { useRestoreBackup } from '@/hooks/backup/useRestoreBackup';
 
-import { ProgressDialog } from './ProgressDialog';
 import { RestoreDialog } from './RestoreDialog';
 
 const PROGRESS_TITLES = { checking: 'Checking the backup…', restoring: 'Restoring…' };
@@ -27,7 +27,7 @@ export function RestoreBackupRow(): ReactElement {
           onCancel={cancelRestore}
         />
       ) : (
-        step && <ProgressDialog title={PROGRESS_TITLES[step.kind]} progress={step.progress} />
+        step && <ProgressDialog title={PROGRESS_TITLES[step.kind]} fraction={step.progress} />
       )}
     </>
   );

@@ -39,30 +39,29 @@ const ADD_COLUMNS: TableColumn[] = [
 ];
 
 /** The last column, which is emphasized, is the result of the dialog's main button. */
-function CountsTable(props: { preview: RestorePreview; canAdd: boolean }): ReactElement {
-  const { preview, canAdd } = props;
+function CountsTable({ preview }: { preview: RestorePreview }): ReactElement {
+  const { storedCounts, backupCounts, addedCounts } = preview;
   const rows = TABLE_LABELS.map(([table, label]) => {
-    const counts = [preview.storedCounts[table], preview.backupCounts[table]];
-    if (canAdd) counts.push(preview.storedCounts[table] + preview.addedCounts[table]);
+    const counts = [storedCounts[table], backupCounts[table]];
+    if (addedCounts) counts.push(storedCounts[table] + addedCounts[table]);
     const cells = counts.map((count, index) => ({
       text: formatNumber(count),
       color: index === counts.length - 1 ? ('textPrimary' as const) : undefined,
     }));
     return { label, cells };
   });
-  return <DataTable columns={canAdd ? ADD_COLUMNS : RESTORE_COLUMNS} rows={rows} />;
+  return <DataTable columns={addedCounts ? ADD_COLUMNS : RESTORE_COLUMNS} rows={rows} />;
 }
 
 export function RestoreDialog(props: RestoreDialogProps): ReactElement {
   const { exportedAt, preview, onAdd, onReplace, onCancel } = props;
   const clock = useClock();
-  const deletedSummary = summarizeCounts(preview.deletedCounts);
-  const canAdd = deletedSummary !== null;
-  const actions: ButtonProps[] = canAdd
+  const actions: ButtonProps[] = preview.addedCounts
     ? [
         { label: 'Add to this phone', onPress: onAdd },
         {
           label: 'Replace my data',
+          caption: `Deletes ${summarizeCounts(preview.deletedCounts)}`,
           variant: 'dangerSubtle',
           onPress: onReplace,
         },
@@ -77,7 +76,7 @@ export function RestoreDialog(props: RestoreDialogProps): ReactElement {
       buttons={[...actions, { label: 'Cancel', variant: 'plain', onPress: onCancel }]}
     >
       <Column gap="xs">
-        <CountsTable preview={preview} canAdd={canAdd} />
+        <CountsTable preview={preview} />
         <Caption isCentered>
           Saved {formatRelativeDate(exportedAt, clock.now)} at {formatTime(exportedAt, clock)}
         </Caption>

@@ -65,10 +65,16 @@ function createIntegerParser(bounds: Bounds): FieldParser<number> {
   };
 }
 
+/** Matches the IDs that the app creates, and decides them in one step. */
+const ASCII_ID_PATTERN = new RegExp(`^[!-~]{${TEXT_LENGTHS.id.min},${TEXT_LENGTHS.id.max}}$`);
+
 /** Not trimmed, because that could make two IDs equal. */
 const id: FieldParser<string> = {
   ...createRequiredTextParser(TEXT_LENGTHS.id),
-  parse: (value) => (typeof value === 'string' ? parseText(value, TEXT_LENGTHS.id) : undefined),
+  parse(value) {
+    if (typeof value !== 'string') return undefined;
+    return ASCII_ID_PATTERN.test(value) ? value : parseText(value, TEXT_LENGTHS.id);
+  },
 };
 
 const timestamp: FieldParser<Timestamp> = {

@@ -7,7 +7,8 @@ import { mapValues } from '@/utils/common/mapValues';
 import { selectAdditions } from './selectAdditions';
 
 function hasEqualFields<Value extends object>(left: Value, right: Value): boolean {
-  return (Object.keys(left) as (keyof Value)[]).every((field) => left[field] === right[field]);
+  for (const field in left) if (left[field] !== right[field]) return false;
+  return true;
 }
 
 function compareTable(
@@ -32,10 +33,12 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   const stored = await repository.read(readDataset);
   const comparisons = mapValues(stored, (records, table) => compareTable(records, backup[table]));
+  const canAdd = Object.values(comparisons).some(({ deletedCount }) => deletedCount > 0);
+  const now = getNow().toISOString();
   return {
     storedCounts: countRecords(stored),
     backupCounts: countRecords(backup),
-    addedCounts: countRecords(selectAdditions(stored, backup, getNow().toISOString())),
+    addedCounts: canAdd ? countRecords(selectAdditions(stored, backup, now)) : null,
     deletedCounts: mapValues(comparisons, ({ deletedCount }) => deletedCount),
     overwrittenCount: Object.values(comparisons).reduce(
       (sum, { overwrittenCount }) => sum + overwrittenCount,

@@ -10,6 +10,7 @@ export function redirectReferences(
   categoryIds: JoinedIds,
   problemIds: JoinedIds,
 ): Dataset {
+  const hasJoins = categoryIds.size + problemIds.size > 0;
   const getProblemId = (id: string): string => problemIds.get(id) ?? id;
 
   function redirectCategory<Value extends { categoryId: string }>(record: Value): Value {
@@ -25,7 +26,9 @@ export function redirectReferences(
   return {
     categories: dataset.categories.filter(({ id }) => !categoryIds.has(id)),
     problems: dataset.problems.filter(({ id }) => !problemIds.has(id)).map(redirectCategory),
-    occurrences: dataset.occurrences.map(redirectCategory).map(redirectProblem),
+    occurrences: hasJoins
+      ? dataset.occurrences.map(redirectCategory).map(redirectProblem)
+      : dataset.occurrences,
     solutions: dataset.solutions.map(redirectProblem),
     presets: dataset.presets.map(redirectProblem),
     aliases: dataset.aliases.map(redirectProblem),

@@ -3,22 +3,31 @@ import { createSearchKey, createTextKey } from '@/utils/common/text';
 
 import type { SqlValue } from './connection';
 
-interface RowMapping<Value> {
-  columnsByField: Record<keyof Value, string>;
-  /** Columns that are derived from the record, because SQLite folds the case of ASCII only. */
-  keysByColumn?: Record<string, (record: Value) => string>;
+type TextField<Value> = {
+  [Field in keyof Value]: Value[Field] extends string ? Field : never;
+}[keyof Value];
+
+interface KeyMapping<Field> {
+  field: Field;
+  createKey: (text: string) => string;
 }
 
-const TITLE_KEYS: RowMapping<{ title: string }>['keysByColumn'] = {
-  title_key: ({ title }) => createTextKey(title),
-  search_key: ({ title }) => createSearchKey(title),
+interface RowMapping<Value> {
+  columnsByField: Record<keyof Value, string>;
+  /** Columns that are derived from a field, because SQLite folds the case of ASCII only. */
+  keysByColumn?: Record<string, KeyMapping<TextField<Value>>>;
+}
+
+const TITLE_KEYS: Record<string, KeyMapping<'title'>> = {
+  title_key: { field: 'title', createKey: createTextKey },
+  search_key: { field: 'title', createKey: createSearchKey },
 };
 
 /** The one mapping between records and rows. INSERT, UPDATE, SELECT and Undo are built from it. */
 export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>> } = {
   categories: {
     columnsByField: { id: 'id', name: 'name', color: 'color', createdAt: 'created_at' },
-    keysByColumn: { name_key: ({ name }) => createTextKey(name) },
+    keysByColumn: { name_key: { field: 'name', createKey: createTextKey } },
   },
   problems: {
     columnsByField: {
@@ -44,8 +53,8 @@ export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>
       createdAt: 'created_at',
     },
     keysByColumn: {
-      context_key: ({ context }) => createSearchKey(context),
-      note_key: ({ note }) => createSearchKey(note),
+      context_key: { field: 'context', createKey: createSearchKey },
+      note_key: { field: 'note', createKey: createSearchKey },
     },
   },
   solutions: {
@@ -84,6 +93,19 @@ export function listColumns(table: TableName): string[] {
   return [...Object.values(columnsByField), ...Object.keys(keysByColumn)];
 }
 
+/** Contexts repeat and most notes are empty, so a batch has far fewer texts than records. */
+function memoizeKeys(createKey: (text: string) => string): (text: string) => string {
+  const keysByText = new Map<string, string>();
+  return (text) => {
+    let key = keysByText.get(text);
+    if (key === undefined) {
+      key = createKey(text);
+      keysByText.set(text, key);
+    }
+    return key;
+  };
+}
+
 /** Returns the values of each record in the order of `listColumns`. */
 export function createRows<Table extends TableName>(
   table: Table,
@@ -91,9 +113,11 @@ export function createRows<Table extends TableName>(
 ): SqlValue[][] {
   const { columnsByField, keysByColumn = {} } = ROW_MAPPINGS[table];
   const fields = Object.keys(columnsByField) as (keyof TableRecord<Table>)[];
-  const keyFunctions = Object.values(keysByColumn);
-  return records.map((record) => [
-    ...fields.map((field) => record[field] as SqlValue),
-    ...keyFunctions.map((createKey) => createKey(record)),
-  ]);
+  const rows = records.map((record) => fields.map((field) => record[field] as SqlValue));
+  for (const { field, createKey } of Object.values(keysByColumn)) {
+    const fieldIndex = fields.indexOf(field);
+    const getKey = memoizeKeys(createKey);
+    rows.forEach((row) => row.push(getKey(row[fieldIndex] as string)));
+  }
+  return rows;
 }

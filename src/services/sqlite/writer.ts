@@ -25,9 +25,11 @@ export function createWriter(connection: SqlConnection): Writer {
     async insertRecords(table, records) {
       if (records.length === 0) return;
       const columns = listColumns(table);
-      const values = columns.map((_, index) => `value ->> ${index}`);
+      const values = columns.map((_, index) => `cells ->> '$[${index}]'`);
+      // Materializing each row as JSONB parses it once, instead of once for each column.
       await runStatement(
-        `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+        `WITH input AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+         INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM input`,
         [JSON.stringify(createRows(table, records))],
       );
     },

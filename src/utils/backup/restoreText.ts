@@ -16,9 +16,9 @@ export function summarizeCounts(counts: RecordCounts): string | null {
 
 /** Says what the dialog's main button does. */
 export function describeRestore(preview: RestorePreview): string {
-  const deleted = summarizeCounts(preview.deletedCounts);
-  const added = summarizeCounts(preview.addedCounts);
-  if (deleted) {
+  if (preview.addedCounts) {
+    const deleted = summarizeCounts(preview.deletedCounts);
+    const added = summarizeCounts(preview.addedCounts);
     const effect = added
       ? `Adding keeps everything and brings in ${added}.`
       : 'It has nothing new.';

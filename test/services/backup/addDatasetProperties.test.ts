@@ -78,6 +78,7 @@ it('leaves data that the next start-up and the next backup accept', () =>
 it('ends with the counts that the preview showed', () =>
   checkDivergedPhones(async ({ context, backup }) => {
     const { storedCounts, addedCounts } = await previewRestore(context, backup);
+    fc.pre(addedCounts !== null);
     await addDataset(context, backup);
     const counts = countRecords(await readDataset(context));
     for (const table of TABLE_NAMES) {

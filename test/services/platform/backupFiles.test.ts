@@ -1,45 +1,183 @@
-import { File } from 'expo-file-system';
+import { requireNativeModule } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { createBackup } from '@/services/backup/createBackup';
+import { createCsv } from '@/services/backup/createCsv';
+import { describeBackupError, describeExportError } from '@/services/backup/describeBackupError';
+import { pickBackup } from '@/services/backup/pickBackup';
+import { saveToDirectory, shareExport } from '@/services/backup/saveExport';
 import { backupFiles } from '@/services/platform/backupFiles';
+
+import { openFakeContext } from '../../support/dataContext';
+import { createPopulatedDataset } from '../../support/factories';
+
+// expo-file-system's JavaScript runs as it is, over the in-memory native module that it ships.
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-async function shareText(fileName, text) {
-  await backupFiles.shareFile(fileName, new TextEncoder().encode(text));
-  return new File(shareAsync.mock.lastCall[0]);
+const nativeModule = requireNativeModule('FileSystem');
+const isAndroid = Platform.OS === 'android';
+const documents = new Directory(Paths.document, 'picked');
+
+/** The code of PickerCancelledException (Kotlin) or FilePickingCancelledException (Swift). */
+const CANCELLATION = Object.assign(new Error('cancelled by the user'), {
+  code: isAndroid ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED',
+});
+
+const spies = [];
+
+function replaceMethod(prototype, method, implementation) {
+  spies.push(jest.spyOn(prototype, method).mockImplementation(implementation));
 }
 
-it('shares a JSON file with the given content', async () => {
-  const file = await shareText('backup.json', '{}');
-  expect(await file.text()).toBe('{}');
-  expect(shareAsync.mock.lastCall[1]).toMatchObject({
-    mimeType: 'application/json',
-    UTI: 'public.json',
+function failMethod(prototype, method) {
+  replaceMethod(prototype, method, () => {
+    throw new Error(`injected ${method} failure`);
+  });
+}
+
+beforeEach(() => documents.create({ overwrite: true }));
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
+
+async function createFile(create = createBackup) {
+  return create(await openFakeContext(createPopulatedDataset()));
+}
+
+/** Makes the next pick return a file with `content`. */
+function stagePickedFile(content) {
+  const file = new File(documents, 'picked.json');
+  file.write(content);
+  nativeModule.pickFileAsync.mockResolvedValueOnce({ uri: file.uri });
+  return file;
+}
+
+describe('sharing', () => {
+  async function shareFile(exportFile) {
+    await shareExport(backupFiles, exportFile);
+    return new File(shareAsync.mock.lastCall[0]);
+  }
+
+  it.each([
+    ['application/json', 'public.json', createBackup],
+    ['text/csv', 'public.comma-separated-values-text', createCsv],
+  ])('hands over the whole file as %s', async (mimeType, UTI, create) => {
+    const exportFile = await createFile(create);
+    expect(await (await shareFile(exportFile)).bytes()).toEqual(exportFile.bytes);
+    expect(shareAsync.mock.lastCall[1]).toEqual({ mimeType, UTI });
+  });
+
+  it('keeps only the latest file in the cache', async () => {
+    const earlierFile = await shareFile(await createFile(createCsv));
+    await shareFile(await createFile(createBackup));
+    expect(earlierFile.exists).toBe(false);
+  });
+
+  it.each([createBackup, createCsv])('deletes the cached file of %p on request', async (create) => {
+    await shareFile(await createFile(create));
+    backupFiles.deleteCachedFiles();
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  it('blames the storage when the cached file cannot be written', async () => {
+    failMethod(File.prototype, 'write');
+    expect(await shareFile(await createFile()).catch(describeExportError)).toMatch('free storage');
   });
 });
 
-it('keeps only the latest backup in the cache', async () => {
-  const earlierFile = await shareText('earlier.json', '{}');
-  await shareText('later.json', '{}');
-  expect(earlierFile.exists).toBe(false);
+describe('picking', () => {
+  async function stageBackup() {
+    return stagePickedFile((await createFile()).bytes);
+  }
+
+  async function pickDataset() {
+    return (await pickBackup(backupFiles)).dataset;
+  }
+
+  it('reads the picked backup', async () => {
+    await stageBackup();
+    expect(await pickDataset()).toEqual(createPopulatedDataset());
+  });
+
+  it('resolves to null when the user cancels', async () => {
+    nativeModule.pickFileAsync.mockRejectedValueOnce(CANCELLATION);
+    expect(await pickBackup(backupFiles)).toBeNull();
+  });
+
+  it('does not take a failure of the picker for a cancellation', async () => {
+    nativeModule.pickFileAsync.mockRejectedValueOnce(new Error('no activity found'));
+    expect(await pickDataset().catch(describeBackupError)).toMatch('file picker didn’t work');
+  });
+
+  it('reports a file that cannot be read', async () => {
+    await stageBackup();
+    failMethod(File.prototype, 'text');
+    expect(await pickDataset().catch(describeBackupError)).toMatch('The file couldn’t be read');
+  });
+
+  it('refuses another file without reading it whole', async () => {
+    stagePickedFile('date,minutes\n');
+    failMethod(File.prototype, 'text');
+    failMethod(File.prototype, 'bytes');
+    expect(await pickDataset().catch(describeBackupError)).toMatch('isn’t an Unsnag backup');
+  });
+
+  it('reads a backup on which no handle can be opened', async () => {
+    await stageBackup();
+    failMethod(File.prototype, 'open');
+    expect(await pickDataset()).toEqual(createPopulatedDataset());
+  });
+
+  it('reads a backup from a pipe, whose handle has no bytes', async () => {
+    await stageBackup();
+    replaceMethod(nativeModule.FileSystemFileHandle.prototype, 'readBytes', () => new Uint8Array());
+    expect(await pickDataset()).toEqual(createPopulatedDataset());
+  });
+
+  it('deletes the picker’s copy on iOS and never the user’s file on Android', async () => {
+    const file = stagePickedFile('not a backup');
+    await expect(pickDataset()).rejects.toThrow('notBackup');
+    expect(file.exists).toBe(isAndroid);
+  });
+
+  it('accepts a backup whose copy cannot be deleted', async () => {
+    await stageBackup();
+    failMethod(File.prototype, 'delete');
+    expect(await pickDataset()).toEqual(createPopulatedDataset());
+  });
 });
 
-it('deletes the cached backup on request', async () => {
-  const file = await shareText('backup.json', '{}');
-  backupFiles.deleteCachedFiles();
-  expect(file.exists).toBe(false);
+it('has a directory picker on Android only', () => {
+  expect(backupFiles.pickDirectory !== undefined).toBe(isAndroid);
 });
 
-it('resolves to null when the picker is cancelled', async () => {
-  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: null, canceled: true });
-  expect(await backupFiles.pickFile()).toBeNull();
-});
+if (isAndroid) {
+  describe('saving to a directory', () => {
+    const saveBackup = () => saveToDirectory(backupFiles.pickDirectory, createFile);
 
-it("deletes the picker's copy on iOS and never the user's file on Android", async () => {
-  const file = await shareText('picked.json', '{}');
-  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: file, canceled: false });
-  (await backupFiles.pickFile()).release();
-  expect(file.exists).toBe(Platform.OS === 'android');
-});
+    beforeEach(() => nativeModule.pickDirectoryAsync.mockResolvedValue({ uri: documents.uri }));
+
+    it('writes a backup that restores', async () => {
+      const { uri } = new File(documents, await saveBackup());
+      nativeModule.pickFileAsync.mockResolvedValueOnce({ uri });
+      expect((await pickBackup(backupFiles)).dataset).toEqual(createPopulatedDataset());
+    });
+
+    it('resolves to null when the user cancels', async () => {
+      nativeModule.pickDirectoryAsync.mockRejectedValueOnce(CANCELLATION);
+      expect(await saveBackup()).toBeNull();
+    });
+
+    it('reports a failure of the picker', async () => {
+      nativeModule.pickDirectoryAsync.mockRejectedValueOnce(new Error('no activity found'));
+      expect(await saveBackup().catch(describeExportError)).toMatch('file picker didn’t work');
+    });
+
+    it('leaves no partial file when the write fails', async () => {
+      failMethod(File.prototype, 'write');
+      expect(await saveBackup().catch(describeExportError)).toMatch('pick another folder');
+      expect(documents.list()).toEqual([]);
+    });
+  });
+}
