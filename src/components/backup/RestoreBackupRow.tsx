@@ -15,7 +15,7 @@ export function RestoreBackupRow(): ReactElement {
       <SettingsRow
         icon="refresh-outline"
         title="Restore from a backup"
-        caption="You review it before anything changes"
+        caption="Add or replace data"
         onPress={chooseFile}
       />
       {step?.kind === 'confirming' ? (

@@ -21,8 +21,8 @@ export function describeRestore(preview: RestorePreview): string {
     const added = summarizeCounts(preview.addedCounts);
     const effect = added
       ? `Adding keeps everything and brings in ${added}.`
-      : 'It has nothing new.';
-    return `The backup lacks ${deleted} from this phone. ${effect}`;
+      : 'There is nothing new to add.';
+    return `This phone has ${deleted} that the backup lacks. ${effect}`;
   }
   if (preview.overwrittenCount === 0) return 'Nothing on this phone will be lost.';
   const overwritten = formatCount(preview.overwrittenCount, 'record differs', 'records differ');

@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -10,14 +9,15 @@ import { pickBackup } from '@/services/backup/pickBackup';
 import { saveToDirectory, shareExport } from '@/services/backup/saveExport';
 import { backupFiles } from '@/services/platform/backupFiles';
 
+import nativeModule from '../../../node_modules/expo-file-system/src/ExpoFileSystem';
 import { openFakeContext } from '../../support/dataContext';
 import { createPopulatedDataset } from '../../support/factories';
 
 // expo-file-system's JavaScript runs as it is, over the in-memory native module that it ships.
+// Under Jest, `requireNativeModule` returns a new object each time, so the library's own is imported.
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const nativeModule = requireNativeModule('FileSystem');
 const isAndroid = Platform.OS === 'android';
 const documents = new Directory(Paths.document, 'picked');
 
@@ -131,7 +131,7 @@ describe('picking', () => {
 
   it('reads a backup from a pipe, whose handle has no bytes', async () => {
     await stageBackup();
-    replaceMethod(nativeModule.FileSystemFileHandle.prototype, 'readBytes', () => new Uint8Array());
+    replaceMethod(File.prototype, 'open', () => ({ readBytes: () => new Uint8Array(), close() {} }));
     expect(await pickDataset()).toEqual(createPopulatedDataset());
   });
 
