@@ -73,6 +73,7 @@ export function createCompareDataset(now: Date): Dataset {
   }
   // In the before window of "Stopped logging", whose after window holds no occurrence at all.
   builder.addOccurrence(builder.addProblem('Logged once', category), 305);
+  builder.addPreset(builder.addProblem('Preset only', category), 5);
   addWeeklyProblem(builder, now);
   addMergedProblem(builder, now);
   return builder.dataset;

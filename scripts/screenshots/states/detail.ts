@@ -34,13 +34,8 @@ export const DETAIL_STATES: State[] = [
   ['detail', SAMPLE, selectPrinter],
   ['detail-solved', SAMPLE, showSolvedProblems, selectProblem('VPN')],
   ['detail-longest', LONGEST, selectLongest],
-  [
-    'detail-no-events',
-    'scenario=single',
-    selectPrinter,
-    tapButton(/^Edit event/),
-    tapButton('Delete event'),
-  ],
+  ['detail-too-early', COMPARE, showSolvedProblems, selectProblem('Too early')],
+  ['detail-no-events', COMPARE, selectProblem('Preset only')],
   [
     'detail-removed',
     COMPARE,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Caption } from '@/components/common/AppText';
+import { Caption } from '@/components/common/AppText';
 import { Card, CardHeading } from '@/components/common/Card';
 import { Column } from '@/components/common/Layout';
 import { Notice } from '@/components/common/Notice';
@@ -8,7 +8,6 @@ import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { QueryContent } from '@/components/states/QueryContent';
 import { useComparison } from '@/hooks/comparison/useComparison';
 import type { ComparisonChoice, FixComparison } from '@/services/queries/comparison';
-import { TONE_COLORS } from '@/theme/tones';
 import type { Solution } from '@/types/model';
 import { isChangeSignificant } from '@/utils/comparison/chance';
 import { explainHeadline, selectNote } from '@/utils/comparison/comparisonText';
@@ -17,6 +16,7 @@ import { WINDOW_DAY_CHOICES } from '@/utils/comparison/windows';
 import { CompareChart } from './CompareChart';
 import { ComparedFix } from './ComparedFix';
 import { CompareTable } from './CompareTable';
+import { HeadlineText } from './HeadlineText';
 
 interface ComparisonProps {
   comparison: FixComparison;
@@ -32,19 +32,6 @@ interface CompareCardProps {
 
 const WINDOW_SEGMENTS = WINDOW_DAY_CHOICES.map((days) => ({ value: days, label: `${days} days` }));
 
-function ComparisonHeadline({ comparison }: ComparisonProps): ReactElement {
-  const { headline } = comparison;
-  const color = headline.tone === 'neutral' ? 'textPrimary' : TONE_COLORS[headline.tone].accent;
-  return (
-    <Column gap="xxs">
-      <AppText variant="heading" color={color} isCentered>
-        {headline.text}
-      </AppText>
-      <Caption isCentered>{explainHeadline(headline, comparison)}</Caption>
-    </Column>
-  );
-}
-
 function ChanceNotice({ comparison }: ComparisonProps): ReactElement {
   if (!isChangeSignificant(comparison)) {
     return <Notice icon="dice-outline">This could still be chance.</Notice>;
@@ -52,7 +39,7 @@ function ChanceNotice({ comparison }: ComparisonProps): ReactElement {
   const { tone } = comparison.headline;
   return (
     <Notice icon={tone === 'positive' ? 'trending-down' : 'trending-up'} tone={tone}>
-      A {tone === 'positive' ? 'drop' : 'rise'} this large is unlikely to be chance.
+      This is unlikely to be chance.
     </Notice>
   );
 }
@@ -90,7 +77,10 @@ export function CompareCard(props: CompareCardProps): ReactElement {
             value={comparison.windowDays}
             onChange={(windowDays) => onChange({ ...choice, windowDays })}
           />
-          <ComparisonHeadline comparison={comparison} />
+          <Column gap="xxs">
+            <HeadlineText headline={comparison.headline} />
+            <Caption isCentered>{explainHeadline(comparison.headline, comparison)}</Caption>
+          </Column>
           <CompareChart comparison={comparison} />
           <ComparisonDetails comparison={comparison} />
         </Card>

@@ -4,7 +4,6 @@ import Svg, { Line, Rect } from 'react-native-svg';
 
 import { AppText, Caption } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Layout';
-import { useClock } from '@/contexts/ClockProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { useMeasuredWidth } from '@/hooks/common/useMeasuredWidth';
 import type { FixComparison } from '@/services/queries/comparison';
@@ -25,7 +24,7 @@ export function CompareChart({ comparison }: { comparison: FixComparison }): Rea
   const { colors } = useTheme();
   const { width, handleLayout } = useMeasuredWidth();
   const { dailyMinutes, windowDays, elapsedDays, isComplete, headline } = comparison;
-  const dates = formatWindowDates(comparison, useClock().now);
+  const dates = formatWindowDates(comparison);
   const afterColor = colors[TONE_COLORS[headline.tone].accent];
   const maxMinutes = Math.max(...dailyMinutes);
   const slotWidth = (width - CENTER_GAP) / dailyMinutes.length;

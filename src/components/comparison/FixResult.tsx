@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '@/components/common/AppText';
 import { CardHeading } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { Row } from '@/components/common/Layout';
+import { Column, Row } from '@/components/common/Layout';
 import { Touchable } from '@/components/common/Touchable';
 import type { FixComparison } from '@/services/queries/comparison';
 import { spacing } from '@/theme/metrics';
@@ -15,27 +15,29 @@ import { getDirectionWord, type Headline } from '@/utils/comparison/headline';
 import { formatNumber } from '@/utils/format/formatNumber';
 import { abbreviateText, joinCaption } from '@/utils/format/formatText';
 
+import { HeadlineText } from './HeadlineText';
+
 interface FixResultProps {
   comparison: FixComparison;
   onPress: () => void;
 }
 
 function HeadlineFigure({ headline }: { headline: Headline }): ReactElement {
-  const { changePercent, tone, text } = headline;
+  const { changePercent, tone } = headline;
   if (!changePercent) {
     return (
-      <AppText variant="heading" isCentered style={styles.sentence}>
-        {text}
-      </AppText>
+      <Column style={styles.sentence}>
+        <HeadlineText headline={headline} />
+      </Column>
     );
   }
   return (
-    <Row wrap gap="xxs" style={styles.figure}>
+    <Row wrap gap="xs" style={styles.figure}>
       <Row gap="xxs" style={styles.figure}>
         <AppText variant="figure" color={TONE_COLORS[tone].accent}>
           {formatNumber(Math.abs(changePercent))}
         </AppText>
-        <AppText color="textSecondary">% </AppText>
+        <AppText color="textSecondary">%</AppText>
       </Row>
       <AppText color="textSecondary" isCentered>
         {getDirectionWord(changePercent)} time lost

@@ -85,9 +85,7 @@ export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewPro
         </AppText>
         <Row style={styles.centered}>
           <ColorDot color={problem.categoryColor} />
-          <Caption isCentered>
-            {joinCaption(problem.categoryName, describeStatus(detail, now))}
-          </Caption>
+          <Caption>{joinCaption(problem.categoryName, describeStatus(detail, now))}</Caption>
         </Row>
       </Column>
       <Card>

@@ -40,7 +40,7 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
     },
 
     handleReopen() {
-      // "Mark solved" takes this button's place.
+      // A second tap during the write would repeat it and withdraw its Undo.
       startTapGuard();
       void performWrite({
         write: (context) =>
@@ -54,7 +54,6 @@ export function useProblemActions(detail: ProblemDetail): ProblemActions {
     },
 
     handleRemoveAlias({ id, title }) {
-      // The next chip takes this one's place.
       startTapGuard();
       void performWrite({
         write: (context) => deleteAlias(context, id),

@@ -25,15 +25,13 @@ export interface Patterns {
   timing: Pick<TimingCandidate, 'phrase' | 'count'> | null;
 }
 
-/** Other problems are counted only for a candidate. The candidate with most occurrences wins. */
+/** Other problems are counted only for a candidate. The first candidate that stands out wins. */
 async function findTiming(
   reader: Reader,
   plan: WeekPlan,
   timestamps: Timestamp[],
 ): Promise<Patterns['timing']> {
-  const candidates = listTimingCandidates(timestamps).sort(
-    (left, right) => right.count - left.count,
-  );
+  const candidates = listTimingCandidates(timestamps);
   if (candidates.length === 0) return null;
   const planTotals = sumTotals(await reader.sumByRange([plan.range]));
   for (const candidate of candidates) {

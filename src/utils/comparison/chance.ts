@@ -2,10 +2,7 @@ import type { Comparison } from './comparison';
 
 const SIGNIFICANCE_LEVEL = 0.025;
 const PERMUTATION_COUNT = 2000;
-
-// The Lehmer generator with a fixed seed, so that the same data always gives the same p-value.
-const RANDOM_MODULUS = 2_147_483_647;
-const RANDOM_MULTIPLIER = 48_271;
+/** Fixed, so that the same data always gives the same p-value. */
 const RANDOM_SEED = 20_260_615;
 
 /**
@@ -22,8 +19,11 @@ export function estimateLowerTailProbability(sample: number[], others: number[])
     let sum = 0;
     // A Fisher–Yates shuffle of the first `sample.length` positions.
     for (let index = 0; index < sample.length; index += 1) {
-      randomState = (randomState * RANDOM_MULTIPLIER) % RANDOM_MODULUS;
-      const swapIndex = index + (randomState % (values.length - index));
+      // Xorshift32, written in line because a call per draw would cost more than the draw.
+      randomState ^= randomState << 13;
+      randomState ^= randomState >>> 17;
+      randomState ^= randomState << 5;
+      const swapIndex = index + ((randomState >>> 1) % (values.length - index));
       const value = values[swapIndex]!;
       values[swapIndex] = values[index]!;
       values[index] = value;

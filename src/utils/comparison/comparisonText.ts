@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/constants/time';
+import type { Timestamp } from '@/types/model';
 import { formatDate } from '@/utils/format/formatDate';
 import { formatCount, formatDuration } from '@/utils/format/formatNumber';
 
@@ -70,14 +71,14 @@ export function selectNote(
   return null;
 }
 
-/** "14 Dec – 28 Dec" for each window. The day of the fix belongs to both. */
-export function formatWindowDates(
-  { start, anchor, end }: Comparison,
-  now: Date,
-): { before: string; after: string } {
-  const fixDate = formatDate(anchor, now);
+/** "14 Dec – 28 Dec" for each window. The day of the fix belongs to both, and the year is the fix's. */
+export function formatWindowDates({ start, anchor, end }: Comparison): {
+  before: string;
+  after: string;
+} {
+  const formatDay = (timestamp: Timestamp): string => formatDate(timestamp, new Date(anchor));
   return {
-    before: `${formatDate(start, now)} – ${fixDate}`,
-    after: `${fixDate} – ${formatDate(end, now)}`,
+    before: `${formatDay(start)} – ${formatDay(anchor)}`,
+    after: `${formatDay(anchor)} – ${formatDay(end)}`,
   };
 }

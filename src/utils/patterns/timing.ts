@@ -37,8 +37,8 @@ const DAY_PARTS = [
 ];
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
+/** A weekday is the more specific finding, so it precedes the parts of the day. */
 const INTERVALS: NamedInterval[] = [
-  ...DAY_PARTS.map((part) => ({ ...part, minZScore: DAY_PART_MIN_Z_SCORE })),
   ...WEEKDAYS.map((name, weekday) => ({
     phrase: `on ${name}s`,
     weekday,
@@ -46,6 +46,7 @@ const INTERVALS: NamedInterval[] = [
     endHour: 24,
     minZScore: WEEKDAY_MIN_Z_SCORE,
   })),
+  ...DAY_PARTS.map((part) => ({ ...part, minZScore: DAY_PART_MIN_Z_SCORE })),
 ];
 
 function countLocalDays(times: Date[]): number {

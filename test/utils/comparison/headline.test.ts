@@ -2,7 +2,7 @@ import { explainHeadline, formatWindowDates, selectNote } from '@/utils/comparis
 import { createHeadline } from '@/utils/comparison/headline';
 
 import { createComparison } from '../../support/comparisons';
-import { getDaysAgo, NOW } from '../../support/factories';
+import { getDaysAgo } from '../../support/factories';
 
 const FELL = { beforeCount: 4, afterCount: 1 };
 const ROSE = { beforeCount: 5, afterCount: 6 };
@@ -71,7 +71,7 @@ it.each([
 
 it('dates both windows', () => {
   setTimeZone('UTC');
-  expect(formatWindowDates(createComparison(FELL), NOW)).toEqual({
+  expect(formatWindowDates(createComparison(FELL))).toEqual({
     before: '1 Jun – 8 Jun',
     after: '8 Jun – 15 Jun',
   });
