@@ -76,7 +76,9 @@ export function formatWindowDates({ start, anchor, end }: Comparison): {
   before: string;
   after: string;
 } {
-  const formatDay = (timestamp: Timestamp): string => formatDate(timestamp, new Date(anchor));
+  // With a no-break space, a label wraps only at its dash.
+  const formatDay = (timestamp: Timestamp): string =>
+    formatDate(timestamp, new Date(anchor)).replace(' ', '\u00A0');
   return {
     before: `${formatDay(start)} – ${formatDay(anchor)}`,
     after: `${formatDay(anchor)} – ${formatDay(end)}`,

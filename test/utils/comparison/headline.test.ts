@@ -72,7 +72,7 @@ it.each([
 it('dates both windows', () => {
   setTimeZone('UTC');
   expect(formatWindowDates(createComparison(FELL))).toEqual({
-    before: '1 Jun – 8 Jun',
-    after: '8 Jun – 15 Jun',
+    before: '1\u00A0Jun – 8\u00A0Jun',
+    after: '8\u00A0Jun – 15\u00A0Jun',
   });
 });
