@@ -56,5 +56,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     pointerEvents: 'auto',
   },
-  tall: { height: '88%', paddingTop: spacing.md, backgroundColor: colors.sheet },
+  tall: { minHeight: '88%', paddingTop: spacing.md, backgroundColor: colors.sheet },
 }));
