@@ -52,6 +52,7 @@ export function ToastCard({ toast, minHeight, isDocked, style }: ToastCardProps)
         onAccessibilityEscape={dismissToast}
         style={[
           styles.card,
+          !isDocked && styles.floating,
           entryAnimation,
           {
             minHeight,
@@ -95,7 +96,7 @@ export function ToastCard({ toast, minHeight, isDocked, style }: ToastCardProps)
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, shadows }) => ({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -106,6 +107,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radius.button,
     backgroundColor: colors.toast,
   },
+  floating: { boxShadow: shadows.floating },
   text: { paddingVertical: spacing.xs + spacing.xxs },
   wideText: { minWidth: '80%' },
   // At the bottom, so that a card that grows upwards puts only text over the content behind it.
