@@ -9,8 +9,7 @@ import { SheetHeader } from '@/components/overlays/SheetHeader';
 import { TEXT_LENGTHS } from '@/constants/limits';
 import type { MergeSelection } from '@/hooks/problems/useMergeSelection';
 import { trimInput, truncateText } from '@/utils/common/text';
-import { searchProblems, type ProblemIndex } from '@/utils/matching/problemIndex';
-import { TYPING_OPTIONS } from '@/utils/matching/problemMatcher';
+import { suggestProblems, type ProblemIndex } from '@/utils/matching/problemMatcher';
 import type { MergeCandidate } from '@/utils/problems/mergePlan';
 
 import { MergeFooter } from './MergeFooter';
@@ -32,7 +31,7 @@ export function MergeCandidatesSheet({
   const [searchText, setSearchText] = useState('');
   const query = truncateText(trimInput(searchText), TEXT_LENGTHS.problemTitle.max);
   const items = query
-    ? searchProblems(index, query, TYPING_OPTIONS).map(({ problem }) => problem)
+    ? suggestProblems(index, query, candidates.length).map(({ problem }) => problem)
     : candidates;
   return (
     <OverlaySheet label="All problems" isTall onClose={onClose}>

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import type { MergeData } from '@/services/queries/merge';
 import type { RootStackParamList } from '@/types/navigation';
-import { searchProblems } from '@/utils/matching/problemIndex';
-import { TYPING_OPTIONS } from '@/utils/matching/problemMatcher';
+import { suggestProblems } from '@/utils/matching/problemMatcher';
 import { selectTarget, type MergeCandidate, type MergePlan } from '@/utils/problems/mergePlan';
 
 export interface MergeSelection {
@@ -29,7 +28,7 @@ function listCandidates({ candidates, index }: MergeData, params: MergeParams): 
   }
   const ownProblem = candidates.find(({ id }) => id === params.problemId);
   if (!ownProblem) return [];
-  const matches = searchProblems(index, ownProblem.title, TYPING_OPTIONS);
+  const matches = suggestProblems(index, ownProblem.title, candidates.length);
   return [...new Set([ownProblem, ...matches.map(({ problem }) => problem), ...candidates])];
 }
 

@@ -1,15 +1,8 @@
-import type { Dataset, Problem } from '@/types/model';
+import type { Dataset } from '@/types/model';
 import { createPairKey, orderPair } from '@/utils/problems/distinctions';
 
-import {
-  createEmptyIndex,
-  insertProblem,
-  searchProblems,
-  type SearchOptions,
-} from './problemIndex';
-import { groupAliasTitles, SAVE_OPTIONS } from './problemMatcher';
-
-type TitledProblem = Pick<Problem, 'id' | 'title'>;
+import { indexProblems, searchProblems, type SearchOptions, type TitledProblem } from './problemIndex';
+import { SAVE_OPTIONS } from './problemMatcher';
 
 export interface LookAlikeInput extends Pick<Dataset, 'aliases' | 'distinctions'> {
   problems: TitledProblem[];
@@ -23,12 +16,7 @@ export interface LookAlikeGroup {
 }
 
 /** Every word counts in full, so "Train late" and "Missed train" score 0.5. */
-const CLOSE_OPTIONS: SearchOptions = {
-  minScore: 0.7,
-  complaintWeight: 1,
-  frequencyExponent: 0,
-  matchesPrefixes: false,
-};
+const CLOSE_OPTIONS: SearchOptions = { minScore: 0.7, complaintWeight: 1, frequencyExponent: 0 };
 const LOOSE_OPTIONS: SearchOptions = { ...SAVE_OPTIONS, minScore: 0.5, frequencyExponent: 0 };
 const MAX_GROUP_SIZE = 8;
 /** Once this many problems have been tried, the largest group so far will do. */
@@ -43,10 +31,7 @@ export function* findLookAlikes({
   aliases,
   distinctions,
 }: LookAlikeInput): Generator<void, LookAlikeGroup | null> {
-  const index = createEmptyIndex<TitledProblem>();
-  const aliasTitles = groupAliasTitles(aliases);
-  for (const problem of problems) yield insertProblem(index, problem, aliasTitles.get(problem.id));
-
+  const index = yield* indexProblems(problems, aliases);
   const distinctKeys = new Set(distinctions.map(createPairKey));
   function extendGroup(
     group: TitledProblem[],

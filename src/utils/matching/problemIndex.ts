@@ -1,25 +1,20 @@
-import {
-  createTermIndex,
-  findSimilarTerms,
-  insertTerm,
-  type Term,
-  type TermIndex,
-} from './termIndex';
+import type { Alias, Problem } from '@/types/model';
+
+import { findSimilarTerms, insertTerm, type Term, type TermIndex } from './termIndex';
 import { getStem, isComplaint, tokenizeText } from './tokenize';
 
-interface IndexedText<Item> {
+export type TitledProblem = Pick<Problem, 'id' | 'title'>;
+
+export interface ProblemMatch<Item> {
   problem: Item;
-  /** Null for the title. */
+  /** The alias that matched, when it did clearly better than the title. */
   alias: string | null;
-  subjectCount: number;
-  complaintCount: number;
 }
 
-/** An inverted index. An insertion changes no stored weight, so it can be built in slices. */
 export interface ProblemIndex<Item> {
   terms: TermIndex;
   /** Each title is followed by its problem's aliases. */
-  texts: IndexedText<Item>[];
+  texts: (ProblemMatch<Item> & { subjectCount: number; complaintCount: number })[];
 }
 
 export interface SearchOptions {
@@ -28,100 +23,89 @@ export interface SearchOptions {
   complaintWeight: number;
   /** A word that n problems have weighs n to the power of this. */
   frequencyExponent: number;
-  matchesPrefixes: boolean;
-}
-
-export interface ProblemMatch<Item> {
-  problem: Item;
-  /** The alias that matched, when it did clearly better than the title. */
-  alias: string | null;
-}
-
-export interface ScoredMatch<Item> extends ProblemMatch<Item> {
-  score: number;
+  isTyping?: boolean;
 }
 
 const ALIAS_SCORE_RATIO = 1.5;
+/** Bounds a keystroke among thousands of long, similar texts. The lightest terms are left out. */
+const MAX_TYPING_POSTING_COUNT = 30_000;
 
-export function createEmptyIndex<Item>(): ProblemIndex<Item> {
-  return { terms: createTermIndex(), texts: [] };
-}
+/** Builds an inverted index. It yields after each problem, so that it can be run in slices. */
+export function* indexProblems<Item extends TitledProblem>(
+  problems: Item[],
+  aliases: Alias[],
+): Generator<void, ProblemIndex<Item>> {
+  const terms = { stem: new Map(), typo: new Map(), trigram: new Map(), initial: new Map() };
+  const texts: ProblemIndex<Item>['texts'] = [];
+  const termsByToken = new Map<string, Term>();
+  const aliasesById = new Map(problems.map(({ id }) => [id, [] as string[]]));
+  for (const { problemId, title } of aliases) aliasesById.get(problemId)?.push(title);
 
-export function insertProblem<Item extends { title: string }>(
-  { terms, texts }: ProblemIndex<Item>,
-  problem: Item,
-  aliases: string[] = [],
-): void {
-  const titleIndex = texts.length;
-  for (const alias of [null, ...aliases]) {
-    const tokens = tokenizeText(alias ?? problem.title);
-    let complaintCount = 0;
-    for (const token of tokens) {
-      const term = terms.byToken.get(token) ?? insertTerm(terms, token);
-      if ((term.textIndexes.at(-1) ?? -1) < titleIndex) term.problemCount += 1;
-      if (term.isComplaint) complaintCount += 1;
-      term.textIndexes.push(texts.length);
+  for (const problem of problems) {
+    const titleIndex = texts.length;
+    for (const alias of [null, ...aliasesById.get(problem.id)!]) {
+      const text = { problem, alias, subjectCount: 0, complaintCount: 0 };
+      tokenizeText(alias ?? problem.title).forEach((token) => {
+        if (!termsByToken.has(token)) termsByToken.set(token, insertTerm(terms, token));
+        const term = termsByToken.get(token)!;
+        if ((term.textIndexes.at(-1) ?? -1) < titleIndex) term.problemCount += 1;
+        term.textIndexes.push(texts.length);
+        text[term.isComplaint ? 'complaintCount' : 'subjectCount'] += 1;
+      });
+      texts.push(text);
     }
-    texts.push({ problem, alias, subjectCount: tokens.length - complaintCount, complaintCount });
+    yield;
   }
+  return { terms, texts };
 }
 
-/** Returns `text` as a unit vector, with each token's weight spread to the terms that resemble it. */
-function createQueryVector(
-  terms: TermIndex,
-  text: string,
-  options: SearchOptions,
-): Map<Term, number> {
-  const { complaintWeight, frequencyExponent, matchesPrefixes } = options;
-  const tokens = tokenizeText(text).map((token) => {
-    const stemTerms = terms.byStem.get(getStem(token)) ?? [];
+/** Spreads the unit vector of `text` to the terms that resemble its tokens. Heaviest first. */
+function weighTerms(terms: TermIndex, text: string, options: SearchOptions): [Term, number][] {
+  const { complaintWeight, frequencyExponent, isTyping = false } = options;
+  const weights = new Map<Term, number>();
+  let squaredNorm = 0;
+  for (const token of tokenizeText(text)) {
+    const stemTerms = terms.stem.get(getStem(token)) ?? [];
     const problemCount = stemTerms.reduce((sum, term) => sum + term.problemCount, 0) || 1;
-    return { token, problemCount, roleWeight: isComplaint(token) ? complaintWeight : 1 };
-  });
-  const norm = Math.hypot(
-    ...tokens.map(({ roleWeight, problemCount }) => roleWeight * problemCount ** frequencyExponent),
-  );
-
-  const vector = new Map<Term, number>();
-  for (const { token, problemCount, roleWeight } of tokens) {
-    findSimilarTerms(terms, token, matchesPrefixes).forEach((similarity, term) => {
+    const roleWeight = isComplaint(token) ? complaintWeight : 1;
+    squaredNorm += (roleWeight * problemCount ** frequencyExponent) ** 2;
+    findSimilarTerms(terms, token, isTyping).forEach((similarity, term) => {
       // A rare synonym of a common word is no better evidence than that word.
       const rarity = Math.max(problemCount, term.problemCount) ** frequencyExponent;
-      vector.set(term, (vector.get(term) ?? 0) + (similarity * roleWeight * rarity) / norm);
+      const weight = similarity * rarity * roleWeight * (term.isComplaint ? complaintWeight : 1);
+      weights.set(term, (weights.get(term) ?? 0) + weight);
     });
   }
-  return vector;
+  weights.forEach((weight, term) => weights.set(term, weight / Math.sqrt(squaredNorm)));
+  return [...weights].sort((left, right) => right[1] - left[1]);
 }
 
-/** Scores each problem by its best soft cosine with `text`. Best first; ties keep index order. */
+/** Ranks problems by the soft cosine of `text` with their best wording. Ties keep index order. */
 export function searchProblems<Item>(
   { terms, texts }: ProblemIndex<Item>,
   text: string,
   options: SearchOptions,
-): ScoredMatch<Item>[] {
-  const { minScore, complaintWeight } = options;
+): ProblemMatch<Item>[] {
   const dotProducts = new Float64Array(texts.length);
-  createQueryVector(terms, text, options).forEach((queryWeight, term) => {
-    const product = term.isComplaint ? queryWeight * complaintWeight : queryWeight;
-    const { textIndexes } = term;
-    // The hottest loop of a keystroke. Without a JIT, a callback or an iterator doubles its time.
-    for (let index = textIndexes.length - 1; index >= 0; index -= 1) {
-      dotProducts[textIndexes[index]!]! += product;
-    }
-  });
+  let postingCount = 0;
+  for (const [{ textIndexes }, weight] of weighTerms(terms, text, options)) {
+    if (options.isTyping && postingCount > MAX_TYPING_POSTING_COUNT) break;
+    postingCount += textIndexes.length;
+    for (const textIndex of textIndexes) dotProducts[textIndex]! += weight;
+  }
 
-  const matches: ScoredMatch<Item>[] = [];
+  const matches: (ProblemMatch<Item> & { score: number })[] = [];
+  const squaredComplaintWeight = options.complaintWeight ** 2;
   dotProducts.forEach((dotProduct, textIndex) => {
     if (dotProduct === 0) return;
     const { problem, alias, subjectCount, complaintCount } = texts[textIndex]!;
-    const score = dotProduct / Math.sqrt(subjectCount + complaintCount * complaintWeight ** 2);
-    if (score < minScore) return;
-    const lastMatch = matches[matches.length - 1];
-    if (lastMatch?.problem !== problem) matches.push({ problem, alias, score });
-    else if (score > lastMatch.score) {
-      if (lastMatch.alias !== null || score > ALIAS_SCORE_RATIO * lastMatch.score)
-        lastMatch.alias = alias;
-      lastMatch.score = score;
+    const score = dotProduct / Math.sqrt(subjectCount + complaintCount * squaredComplaintWeight);
+    if (score < options.minScore) return;
+    const match = matches[matches.length - 1];
+    if (match?.problem !== problem) matches.push({ problem, alias, score });
+    else if (score > match.score) {
+      if (match.alias !== null || score > ALIAS_SCORE_RATIO * match.score) match.alias = alias;
+      match.score = score;
     }
   });
   return matches.sort((left, right) => right.score - left.score);

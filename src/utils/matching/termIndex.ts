@@ -1,89 +1,54 @@
-import { findSynonyms, getStem, isComplaint } from './tokenize';
+import { findEntry, getStem, isComplaint } from './tokenize';
 
 /** A distinct token of the indexed texts. */
 export interface Term {
   token: string;
   isComplaint: boolean;
   isKnownWord: boolean;
-  /** The number of problems with the token in their title or an alias. */
   problemCount: number;
   /** The indexes of the texts that contain the token, ascending. */
   textIndexes: number[];
 }
 
-export interface TermIndex {
-  byToken: Map<string, Term>;
-  byStem: Map<string, Term[]>;
-  byTypoKey: Map<string, Term[]>;
-  byTrigram: Map<string, Term[]>;
-  byInitial: Map<string, Term[]>;
-}
+export type TermIndex = Record<'stem' | 'typo' | 'trigram' | 'initial', Map<string, Term[]>>;
 
-const PREFIX_SIMILARITY = 0.85;
-const SYNONYM_SIMILARITY = 0.8;
-const TYPO_SIMILARITY = 0.75;
+const SIMILARITY = { stem: 1, prefix: 0.85, synonym: 0.8, typo: 0.75 };
 const MIN_TRIGRAM_COSINE = 0.3;
-/** Another digit makes another number, and trigrams suffice for a longer token. */
-const TYPO_CANDIDATE_PATTERN = /^\D{3,16}$/;
-
-export function createTermIndex(): TermIndex {
-  return {
-    byToken: new Map(),
-    byStem: new Map(),
-    byTypoKey: new Map(),
-    byTrigram: new Map(),
-    byInitial: new Map(),
-  };
-}
 
 function isKnownWord(token: string): boolean {
-  return !token.includes(' ') && findSynonyms(token) !== undefined;
+  return !token.includes(' ') && findEntry(token) !== undefined;
 }
 
 function listTrigrams(token: string): string[] {
-  const padded = ` ${token} `;
-  return Array.from({ length: token.length }, (_, index) => padded.slice(index, index + 3));
+  return token.split('').map((_, index) => ` ${token} `.slice(index, index + 3));
 }
 
 /** Two tokens share a key when one letter is added, dropped, replaced or swapped with the next. */
 function listTypoKeys(token: string): string[] {
-  if (!TYPO_CANDIDATE_PATTERN.test(token)) return [];
+  // Another digit makes another number, and trigrams suffice for a longer token.
+  if (!/^\D{3,16}$/.test(token)) return [];
+  const letters = token.split('');
   // Two letters of three say too little, so such a token matches only its own letters.
-  if (token.length === 3) return [token, [...token].sort().join('')];
-  return [
-    token,
-    ...Array.from(token, (_, index) => token.slice(0, index) + token.slice(index + 1)),
-  ];
-}
-
-function appendTerm(termsByKey: Map<string, Term[]>, key: string, term: Term): void {
-  const terms = termsByKey.get(key);
-  if (!terms) termsByKey.set(key, [term]);
-  else if (terms[terms.length - 1] !== term) terms.push(term);
+  if (letters.length === 3) return [token, letters.sort().join('')];
+  return [token, ...letters.map((_, index) => token.slice(0, index) + token.slice(index + 1))];
 }
 
 export function insertTerm(index: TermIndex, token: string): Term {
-  const term = {
-    token,
-    isComplaint: isComplaint(token),
-    isKnownWord: isKnownWord(token),
-    problemCount: 0,
-    textIndexes: [],
-  };
-  index.byToken.set(token, term);
-  appendTerm(index.byStem, getStem(token), term);
-  for (const word of token.split(' ')) appendTerm(index.byInitial, word.charAt(0), term);
-  for (const key of listTypoKeys(token)) appendTerm(index.byTypoKey, key, term);
-  for (const trigram of listTrigrams(token)) appendTerm(index.byTrigram, trigram, term);
-  return term;
-}
-
-function countSharedTrigrams(index: TermIndex, token: string): Map<Term, number> {
-  const counts = new Map<Term, number>();
-  for (const trigram of new Set(listTrigrams(token))) {
-    index.byTrigram.get(trigram)?.forEach((term) => counts.set(term, (counts.get(term) ?? 0) + 1));
+  const traits = { isComplaint: isComplaint(token), isKnownWord: isKnownWord(token) };
+  const term: Term = { token, ...traits, problemCount: 0, textIndexes: [] };
+  function addKeys(termsByKey: Map<string, Term[]>, keys: string[]): void {
+    for (const key of new Set(keys)) {
+      const terms = termsByKey.get(key);
+      if (terms) terms.push(term);
+      else termsByKey.set(key, [term]);
+    }
   }
-  return counts;
+  addKeys(index.stem, [getStem(token)]);
+  addKeys(index.typo, listTypoKeys(token));
+  addKeys(index.trigram, listTrigrams(token));
+  const initials = token.split(' ').map((word) => word.charAt(0));
+  addKeys(index.initial, initials);
+  return term;
 }
 
 /** Returns the terms that resemble `token`, each with a similarity from 0 to 1. */
@@ -92,31 +57,34 @@ export function findSimilarTerms(
   token: string,
   canBePrefix: boolean,
 ): Map<Term, number> {
-  const isKnown = isKnownWord(token);
   const similarities = new Map<Term, number>();
   function addMatch(term: Term, similarity: number): void {
     if (similarity > (similarities.get(term) ?? 0)) similarities.set(term, similarity);
   }
-  // Two known words, such as "car" and "card", are never spellings of each other.
+  const isKnown = isKnownWord(token);
   function addSpelling(term: Term, similarity: number): void {
+    // Two known words, such as "car" and "card", are never spellings of each other.
     if (!isKnown || !term.isKnownWord) addMatch(term, similarity);
   }
 
-  index.byStem.get(getStem(token))?.forEach((term) => addMatch(term, 1));
-  findSynonyms(token)?.forEach((stem) =>
-    index.byStem.get(stem)?.forEach((term) => addMatch(term, SYNONYM_SIMILARITY)),
-  );
-  for (const key of listTypoKeys(token)) {
-    index.byTypoKey.get(key)?.forEach((term) => addSpelling(term, TYPO_SIMILARITY));
+  index.stem.get(getStem(token))?.forEach((term) => addMatch(term, SIMILARITY.stem));
+  for (const stem of findEntry(token)?.synonyms ?? []) {
+    index.stem.get(stem)?.forEach((term) => addMatch(term, SIMILARITY.synonym));
   }
-  countSharedTrigrams(index, token).forEach((count, term) => {
+  for (const key of listTypoKeys(token)) {
+    index.typo.get(key)?.forEach((term) => addSpelling(term, SIMILARITY.typo));
+  }
+  const counts = new Map<Term, number>();
+  for (const trigram of new Set(listTrigrams(token))) {
+    index.trigram.get(trigram)?.forEach((term) => counts.set(term, (counts.get(term) ?? 0) + 1));
+  }
+  counts.forEach((count, term) => {
     const cosine = count / Math.sqrt(token.length * term.token.length);
     if (count > 1 && cosine >= MIN_TRIGRAM_COSINE) addSpelling(term, cosine);
   });
-  if (canBePrefix) {
-    index.byInitial.get(token.charAt(0))?.forEach((term) => {
-      if (` ${term.token}`.includes(` ${token}`)) addMatch(term, PREFIX_SIMILARITY);
-    });
-  }
+  if (!canBePrefix) return similarities;
+  index.initial.get(token.charAt(0))?.forEach((term) => {
+    if (` ${term.token}`.includes(` ${token}`)) addMatch(term, SIMILARITY.prefix);
+  });
   return similarities;
 }

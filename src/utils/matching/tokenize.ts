@@ -4,12 +4,10 @@ import { createSearchKey } from '@/utils/common/text';
 
 import { COMPLAINT_SYNONYMS, STOP_WORDS, SUBJECT_SYNONYMS } from './vocabulary';
 
-interface Vocabulary {
-  synonymsByStem: Map<string, string[]>;
-  complaintStems: Set<string>;
-  /** The stems of the first words of the two-word entries. */
-  phraseStarts: Set<string>;
-  stopWords: Set<string>;
+interface Entry {
+  /** The stems of every group that the entry is in. */
+  synonyms: string[];
+  isComplaint: boolean;
 }
 
 const HAN = '\\u3005\\u3400-\\u9FFF';
@@ -24,65 +22,55 @@ export const WORD_PATTERN = new RegExp(
 );
 const HIRAGANA_PATTERN = new RegExp(`^[${HIRAGANA}]`);
 
-let vocabulary: Vocabulary | undefined;
+const stopWords = new Set(STOP_WORDS.trim().split(/\s+/));
 const stemsByToken = new Map<string, string>();
+const entriesByStem = new Map<string, Entry>();
 
 /** Applies the English stemmer to each word. Endings in other languages are matched by trigrams. */
 export function getStem(token: string): string {
-  let tokenStem = stemsByToken.get(token);
-  if (tokenStem === undefined) {
-    tokenStem = token.replace(/[a-z]+/g, (word) => stem(word));
-    stemsByToken.set(token, tokenStem);
+  if (!stemsByToken.has(token)) stemsByToken.set(token, token.replace(/[a-z]+/g, stem));
+  return stemsByToken.get(token)!;
+}
+
+function loadEntries(table: string, isComplaint: boolean): void {
+  for (const line of table.trim().split('\n')) {
+    const stems = line.split(', ').map(getStem);
+    for (const key of stems) {
+      const entry = entriesByStem.get(key) ?? { synonyms: [], isComplaint };
+      entriesByStem.set(key, { ...entry, synonyms: entry.synonyms.concat(stems) });
+    }
   }
-  return tokenStem;
 }
 
-function parseSynonyms(table: string): string[][] {
-  const lines = table.trim().split('\n');
-  return lines.map((line) => line.split(', ').map(getStem));
-}
-
-function parseVocabulary(): Vocabulary {
-  const complaintGroups = parseSynonyms(COMPLAINT_SYNONYMS);
-  const synonymsByStem = new Map<string, string[]>();
-  for (const group of [...complaintGroups, ...parseSynonyms(SUBJECT_SYNONYMS)]) {
-    for (const key of group) synonymsByStem.set(key, group.concat(synonymsByStem.get(key) ?? []));
+/** The vocabulary is parsed on first use, to keep that work out of the app's start-up. */
+function getEntries(): Map<string, Entry> {
+  if (entriesByStem.size === 0) {
+    loadEntries(COMPLAINT_SYNONYMS, true);
+    loadEntries(SUBJECT_SYNONYMS, false);
   }
-  const phrases = [...synonymsByStem.keys()].filter((key) => key.includes(' '));
-  return {
-    synonymsByStem,
-    complaintStems: new Set(complaintGroups.flat()),
-    phraseStarts: new Set(phrases.map((phrase) => phrase.slice(0, phrase.indexOf(' ')))),
-    stopWords: new Set(STOP_WORDS.trim().split(/\s+/)),
-  };
+  return entriesByStem;
 }
 
-/** Parses on first use, to keep that work out of the app's start-up. */
-function getVocabulary(): Vocabulary {
-  return (vocabulary ??= parseVocabulary());
-}
-
-/** Returns the stems of the synonyms of `token`, or undefined when it is not in the vocabulary. */
-export function findSynonyms(token: string): string[] | undefined {
-  return getVocabulary().synonymsByStem.get(getStem(token));
+export function findEntry(token: string): Entry | undefined {
+  return getEntries().get(getStem(token));
 }
 
 /** Hiragana counts too: it spells verb endings and negation, while nouns use the other scripts. */
 export function isComplaint(token: string): boolean {
-  return getVocabulary().complaintStems.has(getStem(token)) || HIRAGANA_PATTERN.test(token);
+  return findEntry(token)?.isComplaint ?? HIRAGANA_PATTERN.test(token);
 }
 
 /** Returns the distinct words and vocabulary phrases, without stop words unless it has no others. */
 export function tokenizeText(text: string): string[] {
-  const { phraseStarts, stopWords } = getVocabulary();
   const words = createSearchKey(text).match(WORD_PATTERN) ?? [];
+  const stems = words.map(getStem);
+  const entries = getEntries();
   const tokens = new Set<string>();
   for (let index = 0; index < words.length; index += 1) {
     const word = words[index]!;
-    const phrase = phraseStarts.has(getStem(word)) && `${word} ${words[index + 1] ?? ''}`;
-    if (phrase && findSynonyms(phrase)) {
-      tokens.add(phrase);
+    if (entries.has(`${stems[index]} ${stems[index + 1]}`)) {
       index += 1;
+      tokens.add(`${word} ${words[index]}`);
     } else if (!stopWords.has(word)) tokens.add(word);
   }
   return tokens.size > 0 ? [...tokens] : words;

@@ -1,6 +1,7 @@
 // General vocabulary, in the form that `createSearchKey` returns: lower case, and without accents,
 // apostrophes or hyphens. Each line is one group of synonyms. An entry has one or two words, can be
-// in several groups, and covers its regular English endings.
+// in several groups, and covers its regular English endings. Two kinds of one thing go on separate
+// lines with their common word, or they would be proposed as look-alikes of each other.
 
 /** Words for what went wrong. They weigh less than the thing that it happened to. */
 export const COMPLAINT_SYNONYMS = `
@@ -31,7 +32,16 @@ restart, reboot, reset, redo, retry
 close, shut, unavailable, busy, occupied, taken
 problem, issue, trouble, hassle, struggle, bad, poor, annoying
 not, cant, cannot, couldnt, wont, wouldnt, doesnt, didnt, isnt, dont, never, unable, no
-start, begin, began, stop, open, load, work, need, take, took, go, went, come, came, make, made, put, try, show, turn, run, ran, use
+start, begin, began, boot, launch
+open, load
+work, function
+need, require
+take, took
+go, went
+come, came, arrive
+make, made
+run, ran
+stop, halt
 `;
 
 /** Words for things, places, people and activities. */
@@ -39,19 +49,22 @@ export const SUBJECT_SYNONYMS = `
 wifi, wi fi, wlan, wireless, internet, network, connection, broadband, router, modem, online, net, hotspot
 signal, reception, coverage, connection, mobile data
 vpn, remote access, tunnel
-computer, laptop, pc, mac, macbook, notebook, desktop, workstation, machine
+computer, laptop, pc, mac, macbook, notebook, desktop, workstation
 phone, mobile, cell, cellphone, smartphone, iphone, android
 tablet, ipad
 battery, charge, batt, power
 charger, cable, cord, lead, adapter, dongle, plug, wire, usb
-screen, monitor, display, projector, beamer, hdmi
+screen, monitor, display, hdmi
+screen, projector, beamer, hdmi
 headphones, headset, earbuds, earphones, airpods, buds
-microphone, mic, audio, sound, mute, speaker
+audio, sound, microphone, mic, mute
+audio, sound, speaker, volume
 camera, webcam, cam, video
 bluetooth, bt, pairing
 keyboard, typing
 mouse, trackpad, touchpad
-printer, print, copier, photocopier, printout, scanner
+printer, print, copier, photocopier, printout
+scanner, scan, copier
 ink, toner, cartridge
 paper, page, sheet
 television, tv, telly
@@ -62,7 +75,10 @@ update, upgrade, patch, install
 app, application, program, software, tool
 website, site, webpage, web, portal, browser, chrome, firefox, safari
 email, e mail, mail, inbox, outlook, gmail, spam, newsletter
-message, msg, chat, text, dm, slack, teams, whatsapp, ping, notification, alert, popup
+message, msg, chat, dm, ping, notification, slack
+message, msg, chat, dm, ping, notification, teams
+message, msg, chat, text, sms, whatsapp
+notification, alert, popup
 file, document, doc, folder, pdf, attachment, paperwork, papers
 spreadsheet, excel, sheet, workbook, xls
 slides, presentation, deck, powerpoint, ppt
@@ -72,12 +88,15 @@ database, db, sql, query
 build, compile, ci, pipeline, compiler
 deploy, deployment, release, rollout
 test, spec, ci
-review, pr, pull request, approval, approve, signoff, sign off
+review, pr, pull request
+approval, approve, signoff, sign off
 ide, editor, vscode, intellij
 environment, env, setup, config, configuration, settings
 social media, instagram, tiktok, facebook, twitter, youtube, reddit, scroll, doomscroll, feed
 meeting, mtg, standup, stand up, call, conference, huddle, session, sync
-zoom, teams, video call, videocall, skype, webex, facetime
+video call, videocall, zoom
+video call, videocall, teams
+video call, videocall, skype, webex, facetime
 calendar, schedule, diary, agenda, invite, booking, book, reservation
 appointment, appt, booking, visit
 colleague, coworker, teammate, workmate, people
@@ -94,8 +113,10 @@ desk, workspace, hotdesk, seat
 room, rm
 elevator, lift
 stairs, escalator
-door, gate, entrance, lock, barrier, turnstile
-train, rail, railway, subway, metro, tube, underground, tram
+door, entrance, lock
+gate, entrance, barrier, turnstile
+train, rail, railway, subway, metro, tube, underground
+tram, streetcar
 bus, coach, shuttle
 taxi, cab, uber, lyft, ride
 flight, plane, airport, airline, boarding
@@ -120,13 +141,16 @@ luggage, suitcase, baggage, pack
 umbrella, brolly
 shoes, trainers, sneakers, boots, footwear
 coat, jacket
-clothes, clothing, outfit, wear, dress, wardrobe, closet, uniform, shirt, trousers, pants
+clothes, clothing, outfit, wear, dress, wardrobe, closet, uniform
+clothes, shirt, blouse
+clothes, trousers, pants, jeans
 socks, tights
-laundry, wash, washer, washing machine, dryer
+laundry, wash, washer, washing machine
+laundry, dryer
 iron, crease, wrinkle
-dishes, dishwasher, dish washer, washing up, plates, pans, sink
+dishes, dishwasher, dish washer, washing up, plates, pans
 fridge, refrigerator, freezer
-oven, stove, cooker, hob, microwave
+oven, stove, cooker, hob
 coffee, espresso, latte, cappuccino, cafe, barista, starbucks
 kettle, tea
 dinner, supper, meal, cook, food, eat, recipe
@@ -137,7 +161,8 @@ groceries, grocery, supermarket, shop, store, market
 checkout, check out, till, cashier, register
 pharmacy, chemist, drugstore, prescription
 medicine, medication, meds, pills, tablets
-doctor, dr, doc, gp, physician, clinic, surgery, dentist, hospital
+doctor, dr, doc, gp, physician, clinic, surgery, hospital
+dentist, dental, clinic
 bank, atm, cashpoint, cash
 parcel, package, pkg, delivery, deliver, courier, shipment, post, order
 trash, rubbish, garbage, bin, recycling, waste
@@ -179,8 +204,8 @@ decide, decision, choose, chose, choice, pick, indecision
 export const STOP_WORDS = `
 a about after again all always am an and another any are as at be because been before being but by
 can constantly could did do does during each every for from get gets getting got had has have he her
-his i im in into is it its ive just keep keeps kept me more much my of off on or our out over really
-she so some still than that the their them then there they this to today too up us very was we were
+his i im in into is it its ive just keep keeps kept me more much my of off on or our out over put really
+she so some still than that the their them then there they this to today too try trying up us use using very was we were
 what when which while who why will with would yet you your
 am auf beim das dem den der ein eine im ist mal mein meine mit nicht schon und war wieder zu zum zur
 al con de del el en es esta la las los mi mis otra para por que se un una vez y
