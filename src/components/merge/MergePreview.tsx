@@ -26,6 +26,7 @@ export function MergePreview({ plan }: { plan: MergePlan }): ReactElement {
   return (
     <Card>
       <DurationFigure
+        icon="git-merge-outline"
         label="Together"
         minutes={minutes}
         caption={joinCaption(formatCount(count, 'event'), status)}

@@ -22,6 +22,8 @@ export function MergeRow({ problem, isSelected, onToggle }: MergeRowProps): Reac
   );
   return (
     <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
       aria-label={`${title}, ${caption}`}
       leading={
         <Icon

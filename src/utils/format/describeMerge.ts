@@ -1,4 +1,4 @@
-import type { MergePlan } from '@/utils/problems/mergePlan';
+import type { MergeCandidate, MergePlan } from '@/utils/problems/mergePlan';
 
 import { formatCount } from './formatNumber';
 import { isolateText, quoteText } from './formatText';
@@ -14,34 +14,33 @@ function quoteList(texts: string[]): string {
   return [quotes.slice(0, -1).join(', '), quotes.at(-1)].filter(Boolean).join(' and ');
 }
 
+function joinSentences(...sentences: (string | false)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+function describeReopening({ title, solutions }: MergeCandidate): string {
+  const fixes = solutions.filter(({ reopenedAt }) => reopenedAt === null);
+  const names = quoteList(fixes.map(({ intervention }) => intervention));
+  return joinSentences(
+    `${quoteText(title)} is solved, and will count as reopened today.`,
+    fixes.length === 1 && `Its fix ${names} stays in the history.`,
+    fixes.length > 1 && `Its fixes ${names} stay in the history.`,
+    'Pick that name to keep it solved.',
+  );
+}
+
 function describeFixes({ target, sources }: MergePlan): string[] {
-  const sentences: string[] = [];
-  const movedSolutions = sources.flatMap(({ solutions }) => solutions);
-  let describedCount = 0;
-  if (target.status === 'solved') {
-    sentences.push(`It stays solved, because ${quoteText(target.title)} is solved.`);
-  } else {
-    for (const { title, solutions } of sources) {
-      const fixes = solutions
-        .filter(({ reopenedAt }) => reopenedAt === null)
-        .map(({ intervention }) => intervention);
-      if (fixes.length === 0) continue;
-      describedCount += fixes.length;
-      sentences.push(
-        `${quoteText(title)} is solved, and will count as reopened today. ${quoteList(fixes)} ` +
-          `${fixes.length === 1 ? 'stays' : 'stay'} among the fixes. Pick its name to keep it solved.`,
-      );
-    }
-  }
-  const otherCount = movedSolutions.length - describedCount;
-  if (otherCount > 0) {
-    const fixCount =
-      describedCount > 0
-        ? formatCount(otherCount, 'other fix', 'other fixes')
-        : formatCount(otherCount, 'fix', 'fixes');
-    sentences.push(`${fixCount} will move to ${quoteText(target.title)}.`);
-  }
-  return sentences;
+  const isSolved = target.status === 'solved';
+  const reopenedSources = isSolved ? [] : sources.filter(({ status }) => status === 'solved');
+  const movedCount = sources
+    .filter((source) => !reopenedSources.includes(source))
+    .flatMap(({ solutions }) => solutions).length;
+  const summary = joinSentences(
+    isSolved && `It stays solved, because ${quoteText(target.title)} is solved.`,
+    movedCount > 0 &&
+      `${formatCount(movedCount, 'fix', 'fixes')} will move to ${quoteText(target.title)}.`,
+  );
+  return [...reopenedSources.map(describeReopening), summary].filter(Boolean);
 }
 
 function describePresets({ target, sources }: MergePlan): string[] {
