@@ -18,6 +18,12 @@ const REVIEW_BUTTON = /^Review/;
 const KEY_TITLES = ['cant find keys', 'Lost keys', 'keys missing', 'Door key sticks'];
 const OTHER_TITLES = ['Bus late', 'Printer jam', 'Slow laptop'];
 
+/** The card mounts with the list, and only then starts its own read and search. */
+async function openProblems() {
+  await openTab('Problems');
+  await advanceTime(100);
+}
+
 /** A problem's ID is its title. Each has one occurrence of 5 minutes, and "Lost keys" a second. */
 async function renderProblems(titles = [...OTHER_TITLES, ...KEY_TITLES]) {
   const problemIds = [...titles, ...titles.filter((title) => title === 'Lost keys')];
@@ -27,7 +33,7 @@ async function renderProblems(titles = [...OTHER_TITLES, ...KEY_TITLES]) {
       occurrences: problemIds.map((problemId) => createOccurrence({ problemId })),
     }),
   );
-  await openTab('Problems');
+  await openProblems();
   return app;
 }
 
@@ -60,8 +66,8 @@ describe('the look-alike card', () => {
     const findLookAlikes = jest.spyOn(lookAlikes, 'findLookAlikes');
     await renderProblems();
     await openTab('Log');
-    await pressButton(/^Log again.*Lost keys|^Log Lost keys again/);
-    await openTab('Problems');
+    await pressButton('Log again: Door key sticks');
+    await openProblems();
     expect(findLookAlikes).toHaveBeenCalledTimes(1);
   });
 
@@ -74,7 +80,7 @@ describe('the look-alike card', () => {
     await renderProblems();
     expect(screen.queryByRole('button', { name: REVIEW_BUTTON })).toBeNull();
     await openTab('Log');
-    await openTab('Problems');
+    await openProblems();
     expect(getButton(REVIEW_BUTTON)).toBeOnTheScreen();
   });
 });

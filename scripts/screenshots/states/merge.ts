@@ -1,3 +1,4 @@
+import { getButton } from '../../../e2e/support/app';
 import {
   LONGEST,
   SAMPLE,
@@ -16,14 +17,16 @@ const tapCheckbox =
   (page) =>
     page.getByRole('checkbox', { name }).last().click();
 
+const waitForCard: Step = (page) => getButton(page, /^Review/).waitFor();
+const waitForToast: Step = (page) => getButton(page, 'Undo').waitFor();
 const openMerge = selectAction('Merge into another problem');
 const openLookAlikes = [selectTab('Problems'), tapButton(/^Review/)];
 const openAllProblems = tapButton(/^All [\d,]+ problems/);
 
 export const MERGE_STATES: State[] = [
-  ['merge-card', SAMPLE, selectTab('Problems')],
+  ['merge-card', SAMPLE, selectTab('Problems'), waitForCard],
   ['merge-look-alikes', SAMPLE, ...openLookAlikes],
-  ['merge-done', SAMPLE, ...openLookAlikes, tapButton(/^Merge \d/)],
+  ['merge-done', SAMPLE, ...openLookAlikes, tapButton(/^Merge \d/), waitForToast],
   ['merge-menu', SAMPLE, selectPrinter, openMerge],
   ['merge-solved', SAMPLE, selectPrinter, openMerge, tapCheckbox(/^Printer out/)],
   [
