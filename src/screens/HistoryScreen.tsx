@@ -33,12 +33,14 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
   const { problemId, day } = route.params ?? {};
   const [searchText, setSearchText] = useState('');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [jumpCount, setJumpCount] = useState(0);
   const { query, hasNextPageFailed, loadNextPage } = useHistory({ searchText, problemId, day });
   const hasNoEvents = query.data?.days.length === 0 && !query.data.isSearch;
   const hasControls = !hasNoEvents || searchText !== '';
 
   function selectDay(nextDay?: Timestamp): void {
     navigation.setParams({ day: nextDay });
+    setJumpCount(jumpCount + 1);
   }
 
   /** A search starts at the newest match, whatever day the list had jumped to. */
@@ -59,8 +61,8 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
   function renderList({ days, ...summary }: History): ReactElement {
     return (
       <VirtualCardSections
-        // Another search or day starts at the top. A refetch keeps the scroll position.
-        key={JSON.stringify(summary.request)}
+        // A search or a jump, even to the same day, starts at the top. A refetch keeps the position.
+        key={JSON.stringify([summary.request, jumpCount])}
         sections={days.map((entry) => ({ key: entry.start, data: entry.occurrences, entry }))}
         renderHeading={({ entry }) => <HistoryDayHeading day={entry} />}
         renderRow={(occurrence) => (

@@ -31,6 +31,7 @@ export const HISTORY_STATES: State[] = [
     openHistory,
     tapButton(/^Edit event/),
     tapButton('Delete event'),
+    (page) => page.getByRole('heading', { name: 'No events yet' }).waitFor(),
   ],
   ['history-search', SAMPLE, openHistory, typeText('Search events', 'floor')],
   ['history-no-matches', SAMPLE, openHistory, typeText('Search events', 'zebra')],

@@ -19,6 +19,8 @@ interface HistoryListHeaderProps {
   onSelectDay: (day?: Timestamp) => void;
 }
 
+const MAX_TITLE_LINE_COUNT = 3;
+
 /** Says what the list is limited to and, after a jump, leads back to the newer days. */
 export function HistoryListHeader({ summary, onSelectDay }: HistoryListHeaderProps): ReactElement {
   const { problemTitle, totals, isSearch, newerDay } = summary;
@@ -28,7 +30,12 @@ export function HistoryListHeader({ summary, onSelectDay }: HistoryListHeaderPro
       {totals && (
         <Column gap="xxs" style={styles.totals}>
           {problemTitle !== null && (
-            <AppText variant="heading" role="heading" isCentered>
+            <AppText
+              variant="heading"
+              role="heading"
+              numberOfLines={MAX_TITLE_LINE_COUNT}
+              isCentered
+            >
               {problemTitle}
             </AppText>
           )}
@@ -58,6 +65,6 @@ export function HistoryListHeader({ summary, onSelectDay }: HistoryListHeaderPro
 }
 
 const styles = StyleSheet.create({
-  totals: { paddingVertical: spacing.xs },
+  totals: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   newerDays: { justifyContent: 'space-between', rowGap: 0 },
 });

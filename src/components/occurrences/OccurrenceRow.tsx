@@ -7,6 +7,7 @@ import { Row } from '@/components/common/Layout';
 import { ListRow } from '@/components/common/ListRow';
 import { SEVERITY_LABELS } from '@/constants/logging';
 import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { spacing } from '@/theme/metrics';
 import type { LabeledOccurrence } from '@/types/aggregates';
@@ -33,6 +34,7 @@ export function OccurrenceRow({
   const { id, occurredAt, minutes, severity, context, note } = occurrence;
   const navigation = useRootNavigation();
   const clock = useClock();
+  const { isNarrow, isStacked } = useLayoutMode();
   const dateTime = formatDateTime(occurredAt, clock);
   const time = isDateHidden ? formatTime(occurredAt, clock) : dateTime;
   const duration = formatDuration(minutes);
@@ -53,7 +55,7 @@ export function OccurrenceRow({
       isTitleClamped
       caption={joinCaption(label && time, context, note.replace(/\s+/g, ' '))}
       value={
-        <Row style={styles.value}>
+        <Row style={[styles.value, isNarrow && !isStacked && styles.narrowValue]}>
           <SeverityBars severity={severity} />
           <AppText variant="labelStrong" style={styles.duration}>
             {duration}
@@ -67,5 +69,7 @@ export function OccurrenceRow({
 
 const styles = StyleSheet.create({
   value: { flexShrink: 0 },
+  // With the bars under the duration, the title keeps enough width for whole words.
+  narrowValue: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: spacing.xs },
   duration: { minWidth: spacing.xxl + spacing.xs, textAlign: 'right' },
 });
