@@ -3,7 +3,7 @@ import type { Dataset, RecordCounts } from '@/types/model';
 import type { DataContext, Writer } from '@/types/repository';
 
 import { selectAdditions } from './backup/selectAdditions';
-import { countRecords, readDataset } from './readDataset';
+import { countRecords, readDatasetOutline } from './readDataset';
 
 const INSERT_BATCH_SIZE = 1000;
 
@@ -44,7 +44,7 @@ export function addDataset(
   onProgress?: (fraction: number) => void,
 ): Promise<RecordCounts> {
   return context.repository.write(async (transaction) => {
-    const stored = await readDataset(transaction);
+    const stored = await readDatasetOutline(transaction);
     const additions = selectAdditions(stored, dataset, context.getNow().toISOString());
     const insertAdditions = (): Promise<void> => insertDataset(transaction, additions, onProgress);
     const isBulk = additions.occurrences.length > stored.occurrences.length;

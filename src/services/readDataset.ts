@@ -2,6 +2,9 @@ import type { Dataset, RecordCounts, TableName, TableRecord } from '@/types/mode
 import type { Reader } from '@/types/repository';
 import { mapValues } from '@/utils/common/mapValues';
 
+/** A dataset whose occurrences, which are nearly all of its size, have only their IDs. */
+export type DatasetOutline = Omit<Dataset, 'occurrences'> & { occurrences: { id: string }[] };
+
 async function readTable<Table extends TableName>(
   reader: Reader,
   table: Table,
@@ -11,11 +14,10 @@ async function readTable<Table extends TableName>(
   return records;
 }
 
-export async function readDataset(reader: Reader): Promise<Dataset> {
+async function readOtherTables(reader: Reader): Promise<Omit<Dataset, 'occurrences'>> {
   return {
     categories: await readTable(reader, 'categories'),
     problems: await readTable(reader, 'problems'),
-    occurrences: await readTable(reader, 'occurrences'),
     solutions: await readTable(reader, 'solutions'),
     presets: await readTable(reader, 'presets'),
     aliases: await readTable(reader, 'aliases'),
@@ -23,6 +25,18 @@ export async function readDataset(reader: Reader): Promise<Dataset> {
   };
 }
 
-export function countRecords(dataset: Dataset): RecordCounts {
+export async function readDataset(reader: Reader): Promise<Dataset> {
+  return {
+    ...(await readOtherTables(reader)),
+    occurrences: await readTable(reader, 'occurrences'),
+  };
+}
+
+export async function readDatasetOutline(reader: Reader): Promise<DatasetOutline> {
+  const occurrences = (await reader.listOccurrenceIds()).map((id) => ({ id }));
+  return { ...(await readOtherTables(reader)), occurrences };
+}
+
+export function countRecords(dataset: DatasetOutline): RecordCounts {
   return mapValues(dataset, (records) => records.length);
 }

@@ -7,6 +7,4 @@ export interface RestorePreview {
   addedCounts: RecordCounts | null;
   /** The stored records whose IDs the backup lacks, which `replaceDataset` would delete. */
   deletedCounts: RecordCounts;
-  /** The stored records that `replaceDataset` would overwrite with other values. */
-  overwrittenCount: number;
 }

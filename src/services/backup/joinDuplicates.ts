@@ -2,8 +2,8 @@ import type { Alias, Dataset } from '@/types/model';
 import { createTextKey } from '@/utils/common/text';
 import { createPairKey } from '@/utils/problems/distinctions';
 
+import { selectUnique } from './recordFilters';
 import { redirectReferences, type JoinedIds } from './redirectReferences';
-import { selectUnique } from './selectUnique';
 
 /** Joins each record to the first one whose name has the same key. */
 function joinByName<Value extends { id: string }>(

@@ -1,3 +1,4 @@
+import type { DatasetOutline } from '@/services/readDataset';
 import type { Dataset, Problem } from '@/types/model';
 import { createTextKey } from '@/utils/common/text';
 import { findProblemByTitle } from '@/utils/problems/joinRules';
@@ -15,7 +16,7 @@ function groupBy<Value>(values: Value[], getKey: (value: Value) => string): Map<
   return groups;
 }
 
-function listCandidates({ problems, solutions }: Dataset): Candidate[] {
+function listCandidates({ problems, solutions }: DatasetOutline): Candidate[] {
   const solutionsByProblem = groupBy(solutions, ({ problemId }) => problemId);
   return problems.map((problem) => {
     const solvedTimes = solutionsByProblem.get(problem.id)?.map(({ solvedAt }) => solvedAt);
@@ -25,7 +26,7 @@ function listCandidates({ problems, solutions }: Dataset): Candidate[] {
 }
 
 /** Finds the stored problem that each problem of `backup` with an unknown ID is the same as. */
-export function joinProblems(stored: Dataset, backup: Dataset): JoinedIds {
+export function joinProblems(stored: DatasetOutline, backup: Dataset): JoinedIds {
   const storedIds = new Set(stored.problems.map(({ id }) => id));
   const candidatesByTitleKey = groupBy(listCandidates(stored), ({ titleKey }) => titleKey);
   const ownerIdsByAliasKey = new Map(

@@ -1,29 +1,22 @@
+import type { DatasetOutline } from '@/services/readDataset';
 import type { Alias, Dataset, Preset, Solution, Timestamp } from '@/types/model';
 import { createTextKey } from '@/utils/common/text';
 import { createPairKey } from '@/utils/problems/distinctions';
 
 import { joinProblems } from './joinProblems';
+import { excludeIds, selectUnique } from './recordFilters';
 import { redirectReferences, type JoinedIds } from './redirectReferences';
-import { selectUnique } from './selectUnique';
 
 function getTitleKey({ title }: { title: string }): string {
   return createTextKey(title);
 }
 
-function excludeStoredIds<Value extends { id: string }>(
-  records: Value[],
-  storedRecords: { id: string }[],
-): Value[] {
-  const storedIds = new Set(storedRecords.map(({ id }) => id));
-  return records.filter(({ id }) => !storedIds.has(id));
-}
-
-function joinCategories(stored: Dataset, backup: Dataset): JoinedIds {
+function joinCategories(stored: DatasetOutline, backup: Dataset): JoinedIds {
   const storedIdsByKey = new Map(
     stored.categories.map(({ id, name }) => [createTextKey(name), id]),
   );
   const joinedIds: JoinedIds = new Map();
-  for (const { id, name } of excludeStoredIds(backup.categories, stored.categories)) {
+  for (const { id, name } of excludeIds(backup.categories, stored.categories)) {
     const targetId = storedIdsByKey.get(createTextKey(name));
     if (targetId) joinedIds.set(id, targetId);
   }
@@ -50,7 +43,11 @@ function createJoinAliases({ problems }: Dataset, problemIds: JoinedIds): Alias[
 }
 
 /** An open problem has no active solution, so one that is added to it ends at `now`. */
-function endActiveSolutions(solutions: Solution[], stored: Dataset, now: Timestamp): Solution[] {
+function endActiveSolutions(
+  solutions: Solution[],
+  stored: DatasetOutline,
+  now: Timestamp,
+): Solution[] {
   const openProblems = stored.problems.filter(({ status }) => status === 'open');
   const openIds = new Set(openProblems.map(({ id }) => id));
   return solutions.map((solution) =>
@@ -68,32 +65,32 @@ function orderAfter(presets: Preset[], storedPresets: Preset[]): Preset[] {
 }
 
 /** Returns the records to insert so that `stored` also holds `backup`. No stored record changes. */
-export function selectAdditions(stored: Dataset, backup: Dataset, now: Timestamp): Dataset {
+export function selectAdditions(stored: DatasetOutline, backup: Dataset, now: Timestamp): Dataset {
   const problemIds = joinProblems(stored, backup);
   const joined = redirectReferences(backup, joinCategories(stored, backup), problemIds);
-  const occurrences = excludeStoredIds(joined.occurrences, stored.occurrences);
-  const solutions = excludeStoredIds(joined.solutions, stored.solutions);
-  const presets = excludeStoredIds(joined.presets, stored.presets);
+  const occurrences = excludeIds(joined.occurrences, stored.occurrences);
+  const solutions = excludeIds(joined.solutions, stored.solutions);
+  const presets = excludeIds(joined.presets, stored.presets);
 
   // A problem whose records are all stored under other problems would come back empty.
   const usedIds = collectUsedProblemIds(joined);
   const neededIds = collectUsedProblemIds({ occurrences, solutions, presets });
-  const problems = excludeStoredIds(joined.problems, stored.problems).filter(
+  const problems = excludeIds(joined.problems, stored.problems).filter(
     ({ id }) => neededIds.has(id) || !usedIds.has(id),
   );
 
   const allProblems = [...stored.problems, ...problems];
   const allProblemIds = new Set(allProblems.map(({ id }) => id));
-  const aliases = excludeStoredIds(
+  const aliases = excludeIds(
     [...createJoinAliases(backup, problemIds), ...joined.aliases],
     stored.aliases,
   ).filter(({ problemId }) => allProblemIds.has(problemId));
-  const distinctions = excludeStoredIds(joined.distinctions, stored.distinctions).filter(
+  const distinctions = excludeIds(joined.distinctions, stored.distinctions).filter(
     (pair) => allProblemIds.has(pair.problemId) && allProblemIds.has(pair.otherProblemId),
   );
 
   return {
-    categories: excludeStoredIds(joined.categories, stored.categories),
+    categories: excludeIds(joined.categories, stored.categories),
     problems,
     occurrences,
     solutions: endActiveSolutions(solutions, stored, now),

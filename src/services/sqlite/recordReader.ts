@@ -82,6 +82,12 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
         [limit, limit],
       ),
 
+    // One JSON value crosses from native code faster than a row for each ID.
+    async listOccurrenceIds() {
+      const sql = 'SELECT json_group_array(id) AS ids FROM occurrences';
+      return JSON.parse((await connection.selectRow<{ ids: string }>(sql)).ids);
+    },
+
     listLastInsertedOccurrences: (limit) =>
       connection.selectRows(
         `SELECT ${TABLE_COLUMNS.occurrences} FROM occurrences ORDER BY rowid DESC ${LIMIT}`,

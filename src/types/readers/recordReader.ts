@@ -31,6 +31,8 @@ export interface RecordReader {
   findOccurrence(id: string): Promise<Occurrence | null>;
   /** Newest first. */
   listLatestOccurrences(limit: number): Promise<LabeledOccurrence[]>;
+  /** In no particular order. */
+  listOccurrenceIds(): Promise<string[]>;
   /** In reverse order of insertion. */
   listLastInsertedOccurrences(limit: number): Promise<Occurrence[]>;
   /** Newest first. */

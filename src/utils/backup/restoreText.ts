@@ -24,7 +24,7 @@ export function describeRestore(preview: RestorePreview): string {
       : 'There is nothing new to add.';
     return `This phone has ${deleted} that the backup lacks. ${effect}`;
   }
-  if (preview.overwrittenCount === 0) return 'Nothing on this phone will be lost.';
-  const overwritten = formatCount(preview.overwrittenCount, 'record differs', 'records differ');
-  return `${overwritten} on this phone, and will get the backup’s version.`;
+  return summarizeCounts(preview.storedCounts)
+    ? 'Everything on this phone is in the backup. Where they differ, the backup’s version wins.'
+    : 'This phone has no data yet, so nothing is lost.';
 }

@@ -40,9 +40,7 @@ const minutes = createIntegerSchema(MINUTES_RANGE);
 const severity = createIntegerSchema(SEVERITY_RANGE);
 const title = createTextSchema(TEXT_LENGTHS.problemTitle);
 const context = createTextSchema(TEXT_LENGTHS.context);
-export const timestampSchema = z
-  .string(TIMESTAMP_REQUIREMENT)
-  .refine(isTimestamp, TIMESTAMP_REQUIREMENT);
+const timestampSchema = z.string(TIMESTAMP_REQUIREMENT).refine(isTimestamp, TIMESTAMP_REQUIREMENT);
 
 export const RECORD_SCHEMAS = {
   categories: z.strictObject({
@@ -91,7 +89,7 @@ export const RECORD_SCHEMAS = {
   distinctions: z.strictObject({ id, problemId: id, otherProblemId: id }),
 } satisfies { [Table in TableName]: z.ZodType<TableRecord<Table>> };
 
-export function formatReceivedValue(value: unknown): string {
+function formatReceivedValue(value: unknown): string {
   const json = JSON.stringify(value) ?? 'nothing';
   return truncateText(json.slice(0, 4 * MAX_REPORTED_VALUE_LENGTH), MAX_REPORTED_VALUE_LENGTH);
 }

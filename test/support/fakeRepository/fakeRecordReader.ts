@@ -71,6 +71,7 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
           ...getLabels(occurrence.problemId, occurrence.categoryId),
         })),
 
+    listOccurrenceIds: async () => data.occurrences.map(({ id }) => id),
     listLastInsertedOccurrences: async (limit) => data.occurrences.slice(-limit).reverse(),
 
     listProblemOccurrences: async (problemId, limit) => listNewestFirst(problemId).slice(0, limit),

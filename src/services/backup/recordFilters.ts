@@ -12,3 +12,13 @@ export function selectUnique<Value extends Keyed, Keyed>(
     return isFirst;
   });
 }
+
+/** Returns the records whose IDs are not in `excludedRecords`. */
+export function excludeIds<Value extends { id: string }>(
+  records: Value[],
+  excludedRecords: { id: string }[],
+): Value[] {
+  if (records.length === 0) return records;
+  const excludedIds = new Set(excludedRecords.map(({ id }) => id));
+  return records.filter(({ id }) => !excludedIds.has(id));
+}
