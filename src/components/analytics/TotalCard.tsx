@@ -19,15 +19,16 @@ interface PeriodChangeProps {
 }
 
 function PeriodChange({ period, changeMinutes }: PeriodChangeProps): ReactElement {
-  const previousPeriod = `the ${PERIOD_NAMES[period]} before`;
-  if (changeMinutes === 0) return <>as much time as {previousPeriod}</>;
+  // No-break spaces keep "before" from standing alone on a second line.
+  const previousPeriod = `${PERIOD_NAMES[period]} before`.replace(/ /g, '\u00A0');
+  if (changeMinutes === 0) return <>as much time as the {previousPeriod}</>;
   const isLower = changeMinutes < 0;
   return (
     <>
       <AppText variant="captionStrong" color={isLower ? 'primary' : 'textPrimary'}>
         {formatDuration(Math.abs(changeMinutes))} {isLower ? 'less' : 'more'}
       </AppText>{' '}
-      than {previousPeriod}
+      than the {previousPeriod}
     </>
   );
 }

@@ -53,9 +53,11 @@ export function TrendPlot({ frame, buckets, ticks, selectedIndex }: TrendPlotPro
           stroke={colors.border}
         />
       ))}
-      <Path d={paths.area} fill="url(#trendFill)" />
-      <Path {...lineProps} d={paths.solid} />
-      <Path {...lineProps} d={paths.dashed} strokeDasharray={DASH_PATTERN} />
+      {paths.area ? <Path d={paths.area} fill="url(#trendFill)" /> : null}
+      {paths.solid ? <Path {...lineProps} d={paths.solid} /> : null}
+      {paths.dashed ? (
+        <Path {...lineProps} d={paths.dashed} strokeDasharray={DASH_PATTERN} />
+      ) : null}
       {marker && (
         <>
           <Line

@@ -31,7 +31,7 @@ export function LabelValueRow(props: LabelValueRowProps): ReactElement {
   const { fontScale } = useLayoutMode();
   const flexBasis = estimateTextWidth(getMinLineLength(label), variant, fontScale);
   return (
-    <Row wrap style={styles.row}>
+    <Row wrap gap="md" style={styles.row}>
       <Row wrap style={[styles.label, { flexBasis }]}>
         <AppText variant={variant}>{label}</AppText>
         {badge}

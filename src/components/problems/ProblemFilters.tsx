@@ -63,7 +63,9 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
         {!isSearching && !filter && <LookAlikeCard />}
       </Column>
       <Row wrap style={styles.summary}>
-        <Caption>{isNarrow ? summaryParts.join('\n') : joinCaption(...summaryParts)}</Caption>
+        <Caption style={styles.total}>
+          {isNarrow && !filter ? summaryParts.join('\n') : joinCaption(...summaryParts)}
+        </Caption>
         {filter ? (
           <Chip
             role="button"
@@ -87,5 +89,6 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  total: { paddingVertical: spacing.xs },
   summary: { justifyContent: 'space-between', rowGap: 0, marginBottom: -spacing.sm },
 });
