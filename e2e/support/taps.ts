@@ -6,7 +6,8 @@ export interface Point {
 }
 
 const START_TIME = '2026-03-30T14:00:00+02:00';
-const PAUSE_TIME = '2026-03-30T14:10:00+02:00';
+/** The clock pauses this far ahead, because it keeps running until the command arrives. */
+const PAUSE_DELAY_MS = 60_000;
 const CONTROL_SELECTOR = 'button, input, textarea, [tabindex="0"][role]';
 
 export function installClock(page: Page): Promise<void> {
@@ -14,8 +15,8 @@ export function installClock(page: Page): Promise<void> {
 }
 
 /** From here on only the test advances the page's time, so that load cannot stretch an interval. */
-export function pauseClock(page: Page): Promise<void> {
-  return page.clock.pauseAt(PAUSE_TIME);
+export async function pauseClock(page: Page): Promise<void> {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
 }
 
 /** Scrolls the control as low as it goes. The point is right of its center, in line with Undo. */
