@@ -26,9 +26,13 @@ export interface SearchOptions {
   isTyping?: boolean;
 }
 
+type ScoredMatch<Item> = ProblemMatch<Item> & { score: number };
+
 const ALIAS_SCORE_RATIO = 1.5;
+/** Surplus matches are dropped this many at a time, so that a search never sorts them all. */
+const PRUNING_BATCH_SIZE = 30;
 /** Bounds a keystroke among thousands of long, similar texts. The lightest terms are left out. */
-const MAX_TYPING_POSTING_COUNT = 30_000;
+const MAX_TYPING_POSTING_COUNT = 20_000;
 
 /** Builds an inverted index. It yields after each problem, so that it can be run in slices. */
 export function* indexProblems<Item extends TitledProblem>(
@@ -80,33 +84,48 @@ function weighTerms(terms: TermIndex, text: string, options: SearchOptions): [Te
   return [...weights].sort((left, right) => right[1] - left[1]);
 }
 
+function selectBest<Item>(matches: ScoredMatch<Item>[], limit: number): ScoredMatch<Item>[] {
+  return matches.sort((left, right) => right.score - left.score).slice(0, limit);
+}
+
 /** Ranks problems by the soft cosine of `text` with their best wording. Ties keep index order. */
 export function searchProblems<Item>(
   { terms, texts }: ProblemIndex<Item>,
   text: string,
   options: SearchOptions,
+  limit = texts.length,
 ): ProblemMatch<Item>[] {
   const dotProducts = new Float64Array(texts.length);
   let postingCount = 0;
   for (const [{ textIndexes }, weight] of weighTerms(terms, text, options)) {
     if (options.isTyping && postingCount > MAX_TYPING_POSTING_COUNT) break;
     postingCount += textIndexes.length;
-    for (const textIndex of textIndexes) dotProducts[textIndex]! += weight;
+    // The hottest loop of a keystroke. Without a JIT, an iterator makes it far slower.
+    for (let index = textIndexes.length - 1; index >= 0; index -= 1) {
+      dotProducts[textIndexes[index]!]! += weight;
+    }
   }
 
-  const matches: (ProblemMatch<Item> & { score: number })[] = [];
+  let matches: ScoredMatch<Item>[] = [];
+  let { minScore } = options;
   const squaredComplaintWeight = options.complaintWeight ** 2;
-  dotProducts.forEach((dotProduct, textIndex) => {
-    if (dotProduct === 0) return;
+  for (let textIndex = 0; textIndex < texts.length; textIndex += 1) {
+    if (dotProducts[textIndex] === 0) continue;
     const { problem, alias, subjectCount, complaintCount } = texts[textIndex]!;
-    const score = dotProduct / Math.sqrt(subjectCount + complaintCount * squaredComplaintWeight);
-    if (score < options.minScore) return;
+    const norm = Math.sqrt(subjectCount + complaintCount * squaredComplaintWeight);
+    const score = dotProducts[textIndex]! / norm;
+    if (score < minScore) continue;
     const match = matches[matches.length - 1];
-    if (match?.problem !== problem) matches.push({ problem, alias, score });
-    else if (score > match.score) {
+    if (match?.problem !== problem) {
+      if (matches.length > limit + PRUNING_BATCH_SIZE) {
+        matches = selectBest(matches, limit);
+        minScore = matches[limit - 1]!.score;
+      }
+      matches.push({ problem, alias, score });
+    } else if (score > match.score) {
       if (match.alias !== null || score > ALIAS_SCORE_RATIO * match.score) match.alias = alias;
       match.score = score;
     }
-  });
-  return matches.sort((left, right) => right.score - left.score);
+  }
+  return selectBest(matches, limit);
 }

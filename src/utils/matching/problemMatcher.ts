@@ -16,7 +16,7 @@ export interface TextSegment {
 const REPEAT_CANDIDATE_COUNT = 3;
 /** A shared complaint alone, as in "Lost keys" and "Lost wallet", scores 0.17. */
 export const SAVE_OPTIONS = { minScore: 0.25, complaintWeight: 0.45, frequencyExponent: -0.3 };
-const TYPING_OPTIONS = { ...SAVE_OPTIONS, minScore: 0.1, isTyping: true };
+const TYPING_OPTIONS = { ...SAVE_OPTIONS, minScore: 0.05, isTyping: true };
 
 /** Equal scores keep the order of `problems`. */
 export function createProblemIndex<Item extends TitledProblem>(
@@ -35,7 +35,7 @@ export function suggestProblems<Item>(
   text: string,
   limit = SUGGESTION_COUNT,
 ): ProblemMatch<Item>[] {
-  return searchProblems(index, text, TYPING_OPTIONS).slice(0, limit);
+  return searchProblems(index, text, TYPING_OPTIONS, limit);
 }
 
 /** Returns up to three problems that the finished `title` may repeat, best first. */
@@ -43,7 +43,7 @@ export function findRepeatCandidates<Item>(
   index: ProblemIndex<Item>,
   title: string,
 ): ProblemMatch<Item>[] {
-  return searchProblems(index, title, SAVE_OPTIONS).slice(0, REPEAT_CANDIDATE_COUNT);
+  return searchProblems(index, title, SAVE_OPTIONS, REPEAT_CANDIDATE_COUNT);
 }
 
 /** Splits `title` into words and the text between them, and marks those that `typedText` starts. */

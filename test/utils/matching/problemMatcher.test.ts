@@ -109,6 +109,12 @@ describe('suggestions', () => {
     expect(listTitles(suggestProblems(indexTitles(titles), 'room'))).toEqual(titles.slice(0, 5));
   });
 
+  it('are the start of the full ranking when many problems match', () => {
+    const index = indexTitles(generateTitles(500, createDatasetBuilder(NOW)));
+    const ranking = suggestProblems(index, 'office printer slow', 500);
+    expect(suggestProblems(index, 'office printer slow')).toEqual(ranking.slice(0, 5));
+  });
+
   it('name the alias that matched', () => {
     const index = indexTitles(
       ['Door badge'],
