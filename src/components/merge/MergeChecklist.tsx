@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
+import { Column } from '@/components/common/Layout';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { ScrollContent } from '@/components/common/ScrollContent';
@@ -12,6 +13,7 @@ import { Section } from '@/components/common/Section';
 import { Chip, ChipGroup } from '@/components/forms/Chip';
 import { EmptyState } from '@/components/states/EmptyState';
 import { GoBackButton } from '@/components/states/GoBackButton';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useMergeActions } from '@/hooks/problems/useMerge';
 import { useMergeSelection } from '@/hooks/problems/useMergeSelection';
 import type { MergeData } from '@/services/queries/merge';
@@ -35,6 +37,7 @@ export function MergeChecklist({ data, params }: MergeChecklistProps): ReactElem
   const { candidates, rows, selected, plan, toggleProblem, setTargetId } = selection;
   const detailProblemId = 'problemId' in params ? params.problemId : undefined;
   const { handleMerge, handleMarkDistinct } = useMergeActions(detailProblemId);
+  const { isStacked } = useLayoutMode();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (candidates.length < 2) {
@@ -50,64 +53,72 @@ export function MergeChecklist({ data, params }: MergeChecklistProps): ReactElem
     );
   }
 
+  const footer = (
+    <MergeFooter>
+      {plan ? (
+        <Button
+          label={`Merge ${formatCount(selected.length, 'problem')}`}
+          onPress={() => handleMerge(plan)}
+        />
+      ) : (
+        <Notice>Tick two or more to merge them.</Notice>
+      )}
+      {'lookAlikeIds' in params && (
+        <Button
+          label="They’re all different"
+          variant="plain"
+          onPress={() => handleMarkDistinct(rows.map(({ id }) => id))}
+        />
+      )}
+    </MergeFooter>
+  );
+
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        <AppText variant="label" color="textSecondary" isCentered>
-          Ticked problems become one. Every event, fix and preset is kept, and so are their names.
-        </AppText>
-        <CardList>
-          {rows.map((problem) => (
-            <MergeRow
-              key={problem.id}
-              problem={problem}
-              isSelected={selected.includes(problem)}
-              onToggle={toggleProblem}
-            />
-          ))}
-          {rows.length < candidates.length && (
-            <ListRow
-              leading={<Icon name="list-outline" size="lg" />}
-              title={`All ${formatCount(candidates.length, 'problem')}…`}
-              titleVariant="label"
-              titleColor="textSecondary"
-              onPress={() => setIsSheetOpen(true)}
-            />
+      <ScrollView>
+        <Column gap="lg" style={styles.content}>
+          <AppText variant="label" color="textSecondary" isCentered>
+            Ticked problems become one. Every event, fix and preset is kept, and so are their names.
+          </AppText>
+          <CardList>
+            {rows.map((problem) => (
+              <MergeRow
+                key={problem.id}
+                problem={problem}
+                isSelected={selected.includes(problem)}
+                onToggle={toggleProblem}
+              />
+            ))}
+            {rows.length < candidates.length && (
+              <ListRow
+                leading={<Icon name="list-outline" size="lg" />}
+                title={`All ${formatCount(candidates.length, 'problem')}…`}
+                titleVariant="label"
+                titleColor="textSecondary"
+                onPress={() => setIsSheetOpen(true)}
+              />
+            )}
+          </CardList>
+          {plan && (
+            <Section title="Call it">
+              <ChipGroup label="Call it">
+                {selected.map(({ id, title, status }) => (
+                  <Chip
+                    key={id}
+                    label={joinCaption(title, status === 'solved' && 'Solved')}
+                    isSelected={id === plan.target.id}
+                    onPress={() => setTargetId(id)}
+                  />
+                ))}
+              </ChipGroup>
+            </Section>
           )}
-        </CardList>
-        {plan && (
-          <Section title="Call it">
-            <ChipGroup label="Call it">
-              {selected.map(({ id, title, status }) => (
-                <Chip
-                  key={id}
-                  label={joinCaption(title, status === 'solved' && 'Solved')}
-                  isSelected={id === plan.target.id}
-                  onPress={() => setTargetId(id)}
-                />
-              ))}
-            </ChipGroup>
-          </Section>
-        )}
-        {plan && <MergePreview plan={plan} />}
+          {plan && <MergePreview plan={plan} />}
+        </Column>
+        {/* With very large text, fixed buttons would leave little room for the list. */}
+        {isStacked && footer}
       </ScrollView>
-      <MergeFooter>
-        {plan ? (
-          <Button
-            label={`Merge ${formatCount(selected.length, 'problem')}`}
-            onPress={() => handleMerge(plan)}
-          />
-        ) : (
-          <Notice>Tick two or more to merge them.</Notice>
-        )}
-        {'lookAlikeIds' in params && (
-          <Button
-            label="They’re all different"
-            variant="plain"
-            onPress={() => handleMarkDistinct(rows.map(({ id }) => id))}
-          />
-        )}
-      </MergeFooter>
+      {!isStacked && footer}
       {isSheetOpen && (
         <MergeCandidatesSheet
           index={data.index}
@@ -120,5 +131,5 @@ export function MergeChecklist({ data, params }: MergeChecklistProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });
