@@ -25,7 +25,7 @@ function describeFailure({ error, repository }: DatabaseFailure): [title: string
     return [
       'Unsnag’s database is damaged',
       repository
-        ? 'Part of it can’t be read. A repair copies your history into a new one.'
+        ? 'The last action didn’t finish. A repair copies your history into a new database.'
         : 'It can’t be read. A backup brings back your history up to the day you saved it.',
     ];
   }

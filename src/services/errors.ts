@@ -57,13 +57,16 @@ export function isCorruptionError(error: unknown): boolean {
   );
 }
 
-/** Whether a failure to open is the file's fault: corruption, or a schema unlike its `user_version`. */
+/**
+ * Whether a failure to open is the file's fault: corruption, a schema unlike its `user_version`, or
+ * a header whose write version is unknown, which SQLite reports as read-only.
+ */
 export function isDamagedDatabaseError(error: unknown): boolean {
   return (
     isCorruptionError(error) ||
     matchesMessage(
       error,
-      /no such (table|column)|(table|index) \w+ already exists|duplicate column name/,
+      /no such (table|column)|(table|index) \w+ already exists|duplicate column name|readonly database/,
     )
   );
 }

@@ -16,7 +16,7 @@ const EMPTY_DATASET: Dataset = {
 
 /**
  * Copies every record into a new database. Start-up reads each table whole, so corruption that shows
- * later lies in an index or in unused pages, and the records are intact.
+ * later usually lies in an index, and the records are intact.
  */
 export async function repairDatabase(
   database: Database,

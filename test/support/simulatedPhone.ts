@@ -15,17 +15,17 @@ import { disk, resetDisk } from './nativeMocks/fileSystemOnDisk';
 
 // Runs the real phone services and expo-sqlite's JavaScript over files on disk.
 
-jest.mock('expo-file-system', () => require('./nativeMocks/fileSystemOnDisk'));
+jest.mock('expo-file-system', () => jest.requireActual('./nativeMocks/fileSystemOnDisk'));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo/devtools', () => ({
   getDevToolsPluginClientAsync: async () => ({ addMessageListener: jest.fn() }),
 }));
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
-  const { expoSqliteModule } = require('./nativeMocks/expoSqliteModule');
+  const { expoSqliteModule } = jest.requireActual('./nativeMocks/expoSqliteModule');
   return {
     ...expo,
     requireNativeModule: (name) =>

@@ -43,7 +43,7 @@ function describeReplacementError(error: unknown): string {
   return 'Unsnag couldn’t write a new database. Check that your phone has free storage.';
 }
 
-/** The ways out of a database that fails. */
+/** The actions of the database error screen. */
 export function useRecovery(): Recovery {
   const { database, backupFiles } = useServices();
   const reopenDatabase = useReopenDatabase();

@@ -3,6 +3,7 @@ import { isDamagedDatabaseError } from '@/services/errors';
 import { reportHandledError } from '@/services/reportHandledError';
 import type { SqlDatabase } from '@/services/sqlite/connection';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
+import type { Dataset } from '@/types/model';
 import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
 import { createSerialQueue } from '@/utils/common/serialQueue';
@@ -16,7 +17,7 @@ import {
   setCurrentDirectoryAside,
 } from './databaseFiles';
 
-/** These files can hold text that has since been deleted. A failure must not keep the data shut. */
+/** These files can hold deleted text. A failure must not prevent the database from opening. */
 function deleteLeftoverFiles(): void {
   try {
     deleteDirectory('deleted');
@@ -27,7 +28,10 @@ function deleteLeftoverFiles(): void {
   }
 }
 
-const createReplacement: Database['replace'] = async (dataset, onProgress) => {
+async function createReplacement(
+  dataset: Dataset,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
   deleteDirectory('replacement');
   const replacement = await openDatabaseFile('replacement');
   try {
@@ -36,7 +40,7 @@ const createReplacement: Database['replace'] = async (dataset, onProgress) => {
   } finally {
     await replacement.closeAsync();
   }
-};
+}
 
 /**
  * Holds one connection for the JavaScript runtime, which outlives `App` when Android recreates its
@@ -66,7 +70,7 @@ export function createPhoneDatabase(): Database {
     });
   }
 
-  /** SQLite writes nothing when it closes a file that has been moved. */
+  /** SQLite skips its checkpoint when it closes a file that has moved (`databaseIsUnmoved`). */
   async function closeMovedDatabase(): Promise<void> {
     await connection?.closeAsync().catch((error) => reportHandledError('closeAsync', error));
     connection = null;

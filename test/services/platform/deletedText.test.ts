@@ -33,16 +33,19 @@ it.each([
 });
 
 it('keeps no copy that a page split has left in unused space', async () => {
-  const context = await openWithDataset();
-  const occurrences = Array.from({ length: 1000 }, (_, index) => {
-    const word = index % 3 === 0 ? 'ordinary' : 'confidential';
-    const note = word.repeat((index * 31) % 40);
-    return createOccurrence({ context: `${(index * 7919) % 1000} ${word}`, note });
-  });
+  // Rows of varied sizes, edited in scattered order. `secure_delete` alone leaves a few copies.
+  const occurrences = Array.from({ length: 1200 }, (_, index) =>
+    createOccurrence({ note: 'confidential'.repeat((index * 31) % 40) }),
+  );
+  const context = await openContext(restartPhone());
+  await replaceDataset(context, createDataset({ occurrences }));
   await context.repository.write(async (transaction) => {
-    await transaction.insertRecords('occurrences', occurrences);
-    for (const { id } of occurrences.filter((_, index) => index % 3 !== 0)) {
-      await transaction.deleteRecord('occurrences', id);
+    for (const step of occurrences.keys()) {
+      const occurrence = occurrences[(step * 7919) % occurrences.length];
+      await transaction.updateRecord('occurrences', {
+        ...occurrence,
+        note: 'x'.repeat(step % 700),
+      });
     }
   });
 

@@ -1,5 +1,6 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 import Database from 'better-sqlite3';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { useStartup } from '@/hooks/common/useStartup';
@@ -73,6 +74,16 @@ describe('open', () => {
     failStatements(/wal_checkpoint/, 'database or disk is full');
     expect((await readDataset(await openContext(database))).occurrences).toHaveLength(1);
     expect(reportHandledError).toHaveBeenCalledWith('eraseDeletedText', expect.any(Error));
+  });
+
+  it('takes an unknown write version in the header for damage', async () => {
+    const bytes = readFileSync(join(__dirname, '../../fixtures/databaseV1.sqlite')).fill(
+      0xfe,
+      18,
+      19,
+    );
+    const database = restartPhone({ [DATABASE_FILE]: bytes });
+    expect(await database.open().catch(isDamagedDatabaseError)).toBe(true);
   });
 
   it('takes a schema that does not match its user_version for damage', async () => {

@@ -21,7 +21,7 @@ const SCHEMA_CHANGES = `
     CHECK (problem_id <> other_problem_id)
   );
 
-  -- Version 1 did not track deleted text, so an existing database starts with a request.
+  -- Version 1 did not track deleted text, so a database with records starts with a request.
   CREATE TABLE vacuum_requests AS SELECT true AS is_requested FROM categories LIMIT 1;
 
   CREATE TABLE quarantined_aliases AS SELECT * FROM aliases;
