@@ -59,6 +59,14 @@ describe('restoring', () => {
     expect(await readStored()).toEqual(BACKUP);
   });
 
+  it('shows progress until the write commits', async () => {
+    const { repository } = await chooseFile(PHONE, createPickedBackup(BACKUP));
+    const { write } = repository;
+    repository.write = (task) => write(task).then(() => new Promise(() => undefined));
+    await pressOverlayButton('Add to this phone');
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100 });
+  });
+
   it('keeps the data when the write fails', async () => {
     const { repository, readStored } = await chooseFile(PHONE, createPickedBackup(BACKUP));
     repository.failNextWrite();

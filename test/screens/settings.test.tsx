@@ -47,7 +47,7 @@ it.each([
   await renderApp(createDataset({ occurrences: [createOccurrence()] }));
   await openTab('Analytics');
   await pressRadio('90 days');
-  expect(screen.getByText(`${expectedWeek} · 5 min`)).toBeOnTheScreen();
+  expect(screen.getByText(`${expectedWeek} · 5 min so far`)).toBeOnTheScreen();
 });
 
 it('moves a preset through its accessibility action', async () => {
