@@ -40,6 +40,11 @@ describe('a release build', () => {
     );
   });
 
+  it('has room on Android to read the largest backup', () => {
+    const [application] = nativeConfig.android.manifest.manifest.application;
+    expect(application.$['android:largeHeap']).toBe('true');
+  });
+
   it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
     expect(nativeConfig.ios.infoPlist.UIApplicationSceneManifest).toHaveProperty(
       'UISceneConfigurations',

@@ -35,8 +35,8 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [jumpCount, setJumpCount] = useState(0);
   const { query, hasNextPageFailed, loadNextPage } = useHistory({ searchText, problemId, day });
-  const hasNoEvents = query.data?.days.length === 0 && !query.data.isSearch;
-  const hasControls = !hasNoEvents || searchText !== '';
+  const hasNoOccurrences = query.data?.days.length === 0 && !query.data.isSearch;
+  const hasControls = !hasNoOccurrences || searchText !== '';
 
   function selectDay(nextDay?: Timestamp): void {
     navigation.setParams({ day: nextDay });

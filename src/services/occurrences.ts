@@ -90,8 +90,8 @@ export function logOccurrence(context: DataContext, input: OccurrenceInput): Pro
   });
 }
 
-/** A problem with a single occurrence follows that occurrence into another category. */
-async function followOnlyOccurrence(
+/** A problem with a single occurrence takes that occurrence's new category. */
+async function syncCategoryWithOnlyOccurrence(
   { transaction, timestamp }: WriteScope,
   problem: Problem,
   categoryId: string,
@@ -120,7 +120,7 @@ export function editOccurrence(
 
     if (isMoved) await deleteProblemIfUnused(scope, stored.problemId);
     else if (occurrence.categoryId !== stored.categoryId) {
-      await followOnlyOccurrence(scope, problem, occurrence.categoryId);
+      await syncCategoryWithOnlyOccurrence(scope, problem, occurrence.categoryId);
     }
   });
 }

@@ -175,6 +175,14 @@ describe('the category', () => {
     expect(await readNewCategoryName(app)).toBe('Office');
   });
 
+  it('keeps a typed name while a starter chip is selected', async () => {
+    await openForm(createEmptyDataset());
+    await typeText('New category name', 'Job');
+    await pressRadio('Work');
+    await pressRadio('Job');
+    expect(screen.getByLabelText('New category name')).toHaveDisplayValue('Job');
+  });
+
   it('keeps a typed name while another chip is selected', async () => {
     await openForm();
     await pressRadio('New category');

@@ -29,6 +29,14 @@ describe.each(REPOSITORIES)('undo on %s', (_name, openContext) => {
     expect(await readDataset(context)).toEqual(createEmptyDataset());
   });
 
+  it('restores the order of insertion', async () => {
+    await context.repository.undo('deletion');
+    const occurrences = await context.repository.read((reader) =>
+      reader.listLastInsertedOccurrences(2),
+    );
+    expect(occurrences.map(({ id }) => id)).toEqual(['train-1', 'printer-1']);
+  });
+
   it('applies once', async () => {
     await context.repository.undo('deletion');
     expect(await context.repository.undo('deletion')).toBe(false);

@@ -47,7 +47,8 @@ export function CategoryField(props: CategoryFieldProps): ReactElement {
       />
     </>
   );
-  const starterChips = STARTER_CATEGORY_NAMES.map((name) => (
+  const replacedName = typedName?.trim() && typedName !== newName ? [typedName] : [];
+  const starterChips = [...new Set([...STARTER_CATEGORY_NAMES, ...replacedName])].map((name) => (
     <Chip
       key={name}
       label={name}

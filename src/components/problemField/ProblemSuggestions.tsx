@@ -68,7 +68,7 @@ function SuggestionRow({ problem, alias, typedText, onPress }: SuggestionRowProp
   );
 }
 
-function QuietRow({
+function SecondaryRow({
   icon,
   title,
   onPress,
@@ -94,7 +94,7 @@ export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement
   if (search.isError) {
     return (
       <CardList>
-        <QuietRow
+        <SecondaryRow
           icon="refresh"
           title="Couldn’t load your problems. Try again"
           onPress={search.loadCatalog}
@@ -116,9 +116,9 @@ export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement
           onPress={() => onChoose({ kind: 'existing', problem: match.problem })}
         />
       ))}
-      <QuietRow icon="list-outline" title="Another problem…" onPress={onOpenList} />
+      <SecondaryRow icon="list-outline" title="Another problem…" onPress={onOpenList} />
       {canCreate && (
-        <QuietRow
+        <SecondaryRow
           icon="add"
           title={`New problem ${quoteText(title)}`}
           onPress={() => onChoose({ kind: 'new', title, distinctFromIds })}

@@ -58,10 +58,10 @@ function createRenameRequest(
   };
 }
 
-/** The questions that Save asks in the occurrence form and the preset form. */
+/** The questions that Save asks. The form keeps each answer, so that a second Save does not ask. */
 export function useSavePrompts(
   loadedCatalog: ProblemCatalog | undefined,
-  onChoose: (choice: ProblemChoice) => void,
+  onAnswer: (choice: ProblemChoice) => void,
 ): SavePrompts {
   const { repository } = useDataContext();
   const { askQuestion } = usePrompts();
@@ -92,10 +92,13 @@ export function useSavePrompts(
     const id =
       candidates.length > 0 &&
       (await askQuestion(createRepeatRequest(await Promise.all(candidates.map(createOption)))));
-    if (id) return { id, alias: title };
-    const distinctFromIds = [...distinctIds, ...candidates.map((problem) => problem.id)];
-    // The form keeps an answer, so that Save does not ask again after a failed write.
-    if (distinctFromIds.length > 0) onChoose({ kind: 'new', title, distinctFromIds });
+    const problem = candidates.find((candidate) => candidate.id === id);
+    if (problem) {
+      onAnswer({ kind: 'existing', problem, alias: title });
+      return { id: problem.id, alias: title };
+    }
+    const distinctFromIds = [...distinctIds, ...candidates.map((candidate) => candidate.id)];
+    if (distinctFromIds.length > 0) onAnswer({ kind: 'new', title, distinctFromIds });
     return { title, distinctFromIds };
   }
 
@@ -116,7 +119,7 @@ export function useSavePrompts(
       const catalog = await getCatalog();
       const joined = findJoinedMatch(catalog, title);
       const bestMatch = joined ?? findRepeatCandidates(catalog.index, title)[0];
-      const isCorrection = bestMatch?.problem.id === id && title !== storedTitle;
+      const isCorrection = bestMatch?.problem.id === id && title !== storedTitle && !joined?.alias;
       if (!isCorrection) return { problem: await confirmProblem(choice) };
 
       const answer = await askQuestion(createRenameRequest(storedTitle, title, !joined));

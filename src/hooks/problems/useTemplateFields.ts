@@ -48,7 +48,6 @@ export function useTemplateFields<Values extends TemplateValues>(
   const severity = useField(form, 'severity');
   const context = useField(form, 'context');
   const search = useProblemSearch(problem.value);
-  const { askForCategory, ...prompts } = useSavePrompts(search.catalog, problem.onChange);
   const defaults = getTemplateDefaults(
     search.problem,
     search.matches[0]?.problem.categoryId ?? data.lastCategoryId,
@@ -65,6 +64,15 @@ export function useTemplateFields<Values extends TemplateValues>(
     severity: { ...severity, value: severity.value ?? defaults.severity },
     context: { ...context, problemId: search.problem?.id },
   };
+
+  /** The values on screen at Save stay, instead of following the problem that the answer names. */
+  function keepAnswer(choice: ProblemChoice): void {
+    minutes.onChange(fields.minutes.value);
+    severity.onChange(fields.severity.value);
+    problem.onChange(choice);
+  }
+
+  const { askForCategory, ...prompts } = useSavePrompts(search.catalog, keepAnswer);
 
   async function getCategory(reference: ProblemReference): Promise<CategoryReference | undefined> {
     if (category.value) return category.value;

@@ -10,9 +10,9 @@ import { listColumns } from './rows';
 const IS_RECORDING = 'WHEN (SELECT undo_id FROM undo_state) NOTNULL';
 
 function buildRecordingSql(table: TableName): string {
-  const copyRow = `INSERT INTO undo_${table} SELECT * FROM ${table} WHERE rowid = old.rowid`;
+  const copyRow = `INSERT INTO undo_${table} SELECT rowid, * FROM ${table} WHERE rowid = old.rowid`;
   return `
-    CREATE TEMP TABLE IF NOT EXISTS undo_${table} AS SELECT * FROM ${table} WHERE false;
+    CREATE TEMP TABLE IF NOT EXISTS undo_${table} AS SELECT rowid AS row_id, * FROM ${table} WHERE false;
     CREATE TEMP TRIGGER IF NOT EXISTS record_${table}_insert AFTER INSERT ON ${table} ${IS_RECORDING}
       BEGIN INSERT INTO undo_insertions VALUES ('${table}', new.id); END;
     CREATE TEMP TRIGGER IF NOT EXISTS record_${table}_update BEFORE UPDATE ON ${table} ${IS_RECORDING}
@@ -47,7 +47,8 @@ function buildRestoreSql(table: TableName): string {
   const assignments = listColumns(table)
     .slice(1)
     .map((column) => `${column} = excluded.${column}`);
-  return `INSERT INTO ${table} SELECT * FROM undo_${table}
+  const columns = listColumns(table).join(', ');
+  return `INSERT INTO ${table} (rowid, ${columns}) SELECT row_id, ${columns} FROM undo_${table}
     WHERE id NOT IN (${selectInsertedIds(table)}) ORDER BY rowid DESC
     ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')};`;
 }

@@ -17,7 +17,7 @@ export function createInitialTimeChoice(storedTimestamp: Timestamp | undefined):
 }
 
 /** Returns the same local time of day on the day before `now`. */
-export function moveToYesterday(timestamp: Timestamp, now: Date): Timestamp {
+function moveToYesterday(timestamp: Timestamp, now: Date): Timestamp {
   const yesterday = moment(now).hour(12).subtract(1, 'day');
   if (yesterday.isSame(timestamp, 'day')) return timestamp;
   return combineDateAndTime(yesterday.toDate(), new Date(timestamp)).toISOString();
