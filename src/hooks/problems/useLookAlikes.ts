@@ -10,7 +10,7 @@ import { findLookAlikes, type LookAlikeGroup } from '@/utils/matching/lookAlikes
 interface LookAlikeResult {
   serializedInput: string;
   group: LookAlikeGroup | null;
-  /** Set when a new card would now move rows that a finger is aiming at. The next fetch clears it. */
+  /** Set when a late card would shift rows during interaction. The next fetch clears it. */
   isDeferred: boolean;
 }
 

@@ -25,6 +25,13 @@ export function useMergeActions(detailProblemId: string | undefined): MergeActio
   const performWrite = useWrite();
   const { runWithLock } = useLock();
 
+  function closeScreen(nextProblemId?: string): void {
+    // The user can close the screen during a slow write.
+    if (!navigation.isFocused()) return;
+    if (nextProblemId) navigation.popTo('ProblemDetail', { problemId: nextProblemId });
+    else navigation.goBack();
+  }
+
   function handleMerge({ target, sources, distinctProblems }: MergePlan): void {
     const sourceIds = sources.map(({ id }) => id);
     const distinctIds = distinctProblems.map(({ id }) => id);
@@ -40,10 +47,7 @@ export function useMergeActions(detailProblemId: string | undefined): MergeActio
           ),
         }),
         failureTitle: 'Couldn’t merge',
-        onSuccess: () =>
-          isDetailDeleted
-            ? navigation.popTo('ProblemDetail', { problemId: target.id })
-            : navigation.goBack(),
+        onSuccess: () => closeScreen(isDetailDeleted ? target.id : undefined),
       }),
     );
   }
@@ -53,7 +57,7 @@ export function useMergeActions(detailProblemId: string | undefined): MergeActio
       performWrite({
         write: (context) => markProblemsDistinct(context, problemIds),
         describeResult: () => ({ title: 'Kept separate', detail: 'They won’t be proposed again.' }),
-        onSuccess: () => navigation.goBack(),
+        onSuccess: () => closeScreen(),
       }),
     );
   }

@@ -1,7 +1,12 @@
 import type { Dataset } from '@/types/model';
 import { createPairKey, orderPair } from '@/utils/problems/distinctions';
 
-import { indexProblems, searchProblems, type SearchOptions, type TitledProblem } from './problemIndex';
+import {
+  indexProblems,
+  scoreProblems,
+  type SearchOptions,
+  type TitledProblem,
+} from './problemIndex';
 import { SAVE_OPTIONS } from './problemMatcher';
 
 export interface LookAlikeInput extends Pick<Dataset, 'aliases' | 'distinctions'> {
@@ -19,7 +24,7 @@ export interface LookAlikeGroup {
 const CLOSE_OPTIONS: SearchOptions = { minScore: 0.7, complaintWeight: 1, frequencyExponent: 0 };
 const LOOSE_OPTIONS: SearchOptions = { ...SAVE_OPTIONS, minScore: 0.5, frequencyExponent: 0 };
 const MAX_GROUP_SIZE = 8;
-/** Once this many problems have been tried, the largest group so far will do. */
+/** After this many seeds, the search returns the largest group that it has found. */
 const SUFFICIENT_SEED_COUNT = 100;
 
 /**
@@ -39,7 +44,7 @@ export function* findLookAlikes({
     options: SearchOptions,
   ): TitledProblem[] {
     const members = [...group];
-    for (const { problem } of searchProblems(index, seed.title, options)) {
+    for (const { problem } of scoreProblems(index, seed.title, options)) {
       if (members.length === MAX_GROUP_SIZE) break;
       const isExcluded = members.some(
         ({ id }) => id === problem.id || distinctKeys.has(createPairKey(orderPair(id, problem.id))),

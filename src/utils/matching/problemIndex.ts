@@ -89,7 +89,7 @@ function selectBest<Item>(matches: ScoredMatch<Item>[], limit: number): ScoredMa
 }
 
 /** Ranks problems by the soft cosine of `text` with their best wording. Ties keep index order. */
-export function searchProblems<Item>(
+export function scoreProblems<Item>(
   { terms, texts }: ProblemIndex<Item>,
   text: string,
   options: SearchOptions,

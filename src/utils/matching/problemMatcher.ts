@@ -2,7 +2,7 @@ import { SUGGESTION_COUNT } from '@/constants/logging';
 import type { Alias } from '@/types/model';
 import { createSearchKey } from '@/utils/common/text';
 
-import { indexProblems, searchProblems } from './problemIndex';
+import { indexProblems, scoreProblems } from './problemIndex';
 import type { ProblemIndex, ProblemMatch, TitledProblem } from './problemIndex';
 import { getStem, tokenizeText, WORD_PATTERN } from './tokenize';
 
@@ -35,7 +35,7 @@ export function suggestProblems<Item>(
   text: string,
   limit = SUGGESTION_COUNT,
 ): ProblemMatch<Item>[] {
-  return searchProblems(index, text, TYPING_OPTIONS, limit);
+  return scoreProblems(index, text, TYPING_OPTIONS, limit);
 }
 
 /** Returns up to three problems that the finished `title` may repeat, best first. */
@@ -43,7 +43,7 @@ export function findRepeatCandidates<Item>(
   index: ProblemIndex<Item>,
   title: string,
 ): ProblemMatch<Item>[] {
-  return searchProblems(index, title, SAVE_OPTIONS, REPEAT_CANDIDATE_COUNT);
+  return scoreProblems(index, title, SAVE_OPTIONS, REPEAT_CANDIDATE_COUNT);
 }
 
 /** Splits `title` into words and the text between them, and marks those that `typedText` starts. */
