@@ -123,10 +123,19 @@ describe('corruption after start-up', () => {
     expect(screen.getByText(DAMAGE_TITLE)).toBeOnTheScreen();
   });
 
+  it('sets nothing aside when the repair is cancelled', async () => {
+    const { services } = await failNextCall('read');
+    await openTab('Problems');
+    await pressOverlayButton('Repair my data');
+    await pressOverlayButton('Cancel');
+    expect(services.database.replace).not.toHaveBeenCalled();
+  });
+
   it('is repaired with every record', async () => {
     const { services } = await failNextCall('read');
     await openTab('Problems');
-    await pressButton('Repair my data');
+    await pressOverlayButton('Repair my data');
+    await pressOverlayButton('Repair');
     expect(services.database.replace.mock.lastCall[0]).toEqual(createPopulatedDataset());
     expect(screen.getByText('Your data is repaired')).toBeOnTheScreen();
   });

@@ -4,7 +4,10 @@ import { openForm, SAMPLE, selectTab, tapButton, typeText, type State, type Step
 const BACKUP_PATH = 'test/fixtures/backupV1.json';
 
 const openDeleteAll = [selectTab('Settings'), tapButton('Delete all data')];
-const confirmDeleteAll = [typeText('Type DELETE to confirm', 'DELETE'), tapButton('Delete everything')];
+const confirmDeleteAll = [
+  typeText('Type DELETE to confirm', 'DELETE'),
+  tapButton('Delete everything'),
+];
 const logPrinterJam = [openForm, tapButton(/^Printer jam/), tapButton('Save')];
 
 const pickRecoveryFile =
@@ -34,5 +37,5 @@ export const SETTINGS_STATES: State[] = [
   ['recovery-wrong-file', 'fault=open', pickRecoveryFile('package.json')],
   ['recovery-restored', 'fault=open', pickRecoveryFile(BACKUP_PATH), tapButton('Restore')],
   ['recovery-later', `${SAMPLE}&fault=corrupt`, ...logPrinterJam],
-  ['recovery-repaired', `${SAMPLE}&fault=corrupt`, ...logPrinterJam, tapButton('Repair my data')],
+  ['recovery-repair', `${SAMPLE}&fault=corrupt`, ...logPrinterJam, tapButton('Repair my data')],
 ];

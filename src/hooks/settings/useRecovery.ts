@@ -88,10 +88,10 @@ export function useRecovery(): Recovery {
     setProgress(null);
     if (!backup) return;
     const { dataset, exportedAt } = backup;
-    const eventCount = formatCount(dataset.occurrences.length, 'event');
+    const occurrenceCountText = formatCount(dataset.occurrences.length, 'event');
     const isConfirmed = await showDialog({
       title: 'Restore this backup?',
-      message: `It was saved ${formatRelativeDate(exportedAt, new Date())} and holds ${eventCount}. Anything logged since then won’t be in Unsnag. ${SET_ASIDE_MESSAGE}`,
+      message: `It was saved ${formatRelativeDate(exportedAt, new Date())} and holds ${occurrenceCountText}. Anything logged since then won’t be in Unsnag. ${SET_ASIDE_MESSAGE}`,
       choices: [{ value: true, label: 'Restore', variant: 'primary' }],
     });
     if (!isConfirmed) return;
@@ -118,8 +118,14 @@ export function useRecovery(): Recovery {
     });
   }
 
-  function repairData(repository: Repository): Promise<void> {
-    return runReplacement({
+  async function repairData(repository: Repository): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: 'Repair your data?',
+      message: `Your history is copied into a new database. ${SET_ASIDE_MESSAGE} Any records that Unsnag had skipped stay in it, and Settings stops counting them.`,
+      choices: [{ value: true, label: 'Repair', variant: 'primary' }],
+    });
+    if (!isConfirmed) return;
+    await runReplacement({
       replaceDatabase: (onProgress) => repairDatabase(database, repository, onProgress),
       progressTitle: 'Repairing…',
       successTitle: 'Your data is repaired',
