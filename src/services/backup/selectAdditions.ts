@@ -43,7 +43,7 @@ function createJoinAliases({ problems }: Dataset, problemIds: JoinedIds): Alias[
 }
 
 /** An open problem has no active solution, so one that is added to it ends at `now`. */
-function endActiveSolutions(
+function markSolutionsReopened(
   solutions: Solution[],
   stored: DatasetOutline,
   now: Timestamp,
@@ -93,7 +93,7 @@ export function selectAdditions(stored: DatasetOutline, backup: Dataset, now: Ti
     categories: excludeIds(joined.categories, stored.categories),
     problems,
     occurrences,
-    solutions: endActiveSolutions(solutions, stored, now),
+    solutions: markSolutionsReopened(solutions, stored, now),
     presets: orderAfter(presets, stored.presets),
     aliases: selectUnique(aliases, getTitleKey, [...stored.aliases, ...allProblems]),
     distinctions: selectUnique(distinctions, createPairKey, stored.distinctions),

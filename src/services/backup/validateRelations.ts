@@ -1,18 +1,14 @@
 import type { Dataset, TableName, TableRecord } from '@/types/model';
-import { createTextKey } from '@/utils/common/text';
-import { createPairKey } from '@/utils/problems/distinctions';
 
 import { BackupError, type RecordDefect } from './backupFormat';
 
 type Rule<Value> = (record: Value) => RecordDefect | null;
 
-function createUniqueRule<Value>(getKey: (record: Value) => string | null): Rule<Value> {
-  const seenKeys = new Set<string>();
-  return (record) => {
-    const key = getKey(record);
-    if (key === null) return null;
-    if (seenKeys.has(key)) return { kind: 'duplicate' };
-    seenKeys.add(key);
+function createUniqueIdRule(): Rule<{ id: string }> {
+  const seenIds = new Set<string>();
+  return ({ id }) => {
+    if (seenIds.has(id)) return { kind: 'duplicate' };
+    seenIds.add(id);
     return null;
   };
 }
@@ -32,7 +28,7 @@ function validateTable<Table extends TableName>(
   rules: Rule<TableRecord<Table>>[],
 ): void {
   const records: TableRecord<Table>[] = dataset[table];
-  for (const rule of [createUniqueRule<TableRecord<Table>>((record) => record.id), ...rules]) {
+  for (const rule of [createUniqueIdRule(), ...rules]) {
     records.forEach((record, index) => {
       const defect = rule(record);
       if (defect) throw new BackupError({ kind: 'invalidRecord', table, index, defect });
@@ -40,18 +36,15 @@ function validateTable<Table extends TableName>(
   }
 }
 
-/** Throws a `BackupError` for a record that breaks a reference or a uniqueness rule. */
+/** Throws a `BackupError` for a record that repeats an ID or breaks a reference. */
 export function validateRelations(dataset: Dataset): void {
   const hasCategory = createReferenceRule(dataset, 'categoryId', 'categories');
   const hasProblem = createReferenceRule(dataset, 'problemId', 'problems');
   const openProblems = dataset.problems.filter((problem) => problem.status === 'open');
   const openProblemIds = new Set(openProblems.map((problem) => problem.id));
 
-  validateTable(dataset, 'categories', [createUniqueRule(({ name }) => createTextKey(name))]);
-  validateTable(dataset, 'problems', [
-    hasCategory,
-    createUniqueRule(({ title, status }) => (status === 'open' ? createTextKey(title) : null)),
-  ]);
+  validateTable(dataset, 'categories', []);
+  validateTable(dataset, 'problems', [hasCategory]);
   validateTable(dataset, 'occurrences', [hasProblem, hasCategory]);
   validateTable(dataset, 'solutions', [
     hasProblem,
@@ -61,15 +54,9 @@ export function validateRelations(dataset: Dataset): void {
         : null,
   ]);
   validateTable(dataset, 'presets', [hasProblem]);
-  validateTable(dataset, 'aliases', [
-    hasProblem,
-    createUniqueRule(({ title }) => createTextKey(title)),
-  ]);
+  validateTable(dataset, 'aliases', [hasProblem]);
   validateTable(dataset, 'distinctions', [
     hasProblem,
     createReferenceRule(dataset, 'otherProblemId', 'problems'),
-    createUniqueRule(createPairKey),
-    ({ problemId, otherProblemId }) =>
-      problemId === otherProblemId ? { kind: 'duplicate' } : null,
   ]);
 }

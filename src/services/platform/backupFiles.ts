@@ -27,14 +27,15 @@ function deleteCachedFiles(): void {
   if (directory.exists) directory.delete();
 }
 
-/** The file stays in the cache afterwards: an Android app may read it after the sheet closes. */
+/** The file stays in the cache until the next start-up: an Android app may read it much later. */
 async function shareFile({ fileName, format, bytes }: ExportFile): Promise<void> {
-  deleteCachedFiles();
-  const directory = getCacheDirectory();
-  directory.create();
-  const file = new File(directory, fileName);
-  file.create();
+  const file = new File(getCacheDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
+  // On Android, `write` ignores a short write to a local file, as on a nearly full disk.
+  if (file.size !== bytes.length) {
+    throw new Error(`${fileName} must have ${bytes.length} bytes, received ${file.size}`);
+  }
   await shareAsync(file.uri, FILE_TYPES[format]);
 }
 

@@ -98,11 +98,9 @@ function describeIssue(issue: z.core.$ZodIssue, record: unknown): string {
   if (issue.code === 'unrecognized_keys') {
     return `${formatReceivedValue(issue.keys[0])} is not a known field`;
   }
-  const [field] = issue.path;
-  if (field === undefined)
-    return `record must be an object, received ${formatReceivedValue(record)}`;
-  const value = (record as Record<PropertyKey, unknown>)[field];
-  return `${String(field)} ${issue.message}, received ${formatReceivedValue(value)}`;
+  const field = String(issue.path[0]);
+  const value = (record as Record<string, unknown>)[field];
+  return `${field} ${issue.message}, received ${formatReceivedValue(value)}`;
 }
 
 /** Returns `record` with its text trimmed, or throws a `ValidationError` for its first bad field. */

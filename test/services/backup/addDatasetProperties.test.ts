@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 
 import { TABLE_NAMES } from '@/constants/tables';
 import { previewRestore } from '@/services/backup/previewRestore';
-import { validateRelations } from '@/services/backup/validateRelations';
 import { addDataset } from '@/services/dataset';
 import { countRecords } from '@/services/readDataset';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
 
 import { openFakeContext, openSqliteContext, readDataset } from '../../support/dataContext';
 import { createPopulatedDataset } from '../../support/factories';
+import { assertConstraints } from '../../support/fakeRepository/constraints';
 import { commandsArbitrary, runCommand } from '../../support/useCaseCommands';
 
 /** Logs, merges, renames, solves and deletes on one phone, whose new IDs start with `idPrefix`. */
@@ -72,7 +72,7 @@ it('leaves data that the next start-up and the next backup accept', () =>
     const result = await readDataset(context);
     const repository = await openSqliteRepository(context.connection);
     expect(await readDataset({ repository })).toEqual(result);
-    expect(() => validateRelations(result)).not.toThrow();
+    expect(() => assertConstraints(result)).not.toThrow();
   }));
 
 it('ends with the counts that the preview showed', () =>

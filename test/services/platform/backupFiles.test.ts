@@ -68,16 +68,25 @@ describe('sharing', () => {
     expect(shareAsync.mock.lastCall[1]).toEqual({ mimeType, UTI });
   });
 
-  it('keeps only the latest file in the cache', async () => {
+  it('keeps an earlier file, which the receiving app may still read', async () => {
     const earlierFile = await shareFile(await createFile(createCsv));
     await shareFile(await createFile(createBackup));
-    expect(earlierFile.exists).toBe(false);
+    expect(earlierFile.exists).toBe(true);
   });
 
-  it.each([createBackup, createCsv])('deletes the cached file of %p on request', async (create) => {
-    await shareFile(await createFile(create));
+  it('deletes every cached file on request', async () => {
+    await shareFile(await createFile(createCsv));
+    await shareFile(await createFile(createBackup));
     backupFiles.deleteCachedFiles();
     expect(Paths.cache.list()).toEqual([]);
+  });
+
+  it('does not share a file that was written in part', async () => {
+    const { write } = File.prototype;
+    replaceMethod(File.prototype, 'write', function (bytes) {
+      write.call(this, bytes.subarray(0, 100));
+    });
+    expect(await shareFile(await createFile()).catch(describeExportError)).toMatch('free storage');
   });
 
   it('blames the storage when the cached file cannot be written', async () => {
@@ -131,7 +140,10 @@ describe('picking', () => {
 
   it('reads a backup from a pipe, whose handle has no bytes', async () => {
     await stageBackup();
-    replaceMethod(File.prototype, 'open', () => ({ readBytes: () => new Uint8Array(), close() {} }));
+    replaceMethod(File.prototype, 'open', () => ({
+      readBytes: () => new Uint8Array(),
+      close() {},
+    }));
     expect(await pickDataset()).toEqual(createPopulatedDataset());
   });
 

@@ -1,8 +1,8 @@
-import { validateRelations } from '@/services/backup/validateRelations';
 import type { Dataset } from '@/types/model';
 import type { Repository, Transaction } from '@/types/repository';
 import { createSerialQueue } from '@/utils/common/serialQueue';
 
+import { assertConstraints } from './constraints';
 import { createFakeAggregateReader } from './fakeAggregateReader';
 import { createFakeFindingReader } from './fakeFindingReader';
 import { createFakeRecordReader } from './fakeRecordReader';
@@ -47,7 +47,7 @@ export function createFakeRepository(): FakeRepository {
       enqueueTask(async () => {
         const draft = { ...data };
         const result = await task(createArrayTransaction(draft));
-        validateRelations(draft);
+        assertConstraints(draft);
         throwPendingFailure('write');
         undoState = { undoId, data };
         data = draft;
