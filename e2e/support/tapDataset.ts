@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { isDeepStrictEqual } from 'node:util';
 
+import { BACKUP_FORMAT, BACKUP_VERSION } from '@/services/backup/backupFormat';
+import type { Dataset } from '@/types/model';
+
 import { chooseBackupFile, downloadBackup, getButton, getTab, getToast, openTab } from './app';
 import { createDatasetBuilder } from '../../dev/data/datasetBuilder';
-import { BACKUP_FORMAT, BACKUP_VERSION } from '../../src/services/backup/backupFormat';
-import type { Dataset } from '../../src/types/model';
 
 /** For each table that differs, its counts of added, changed and removed records, as "+1 ~1 -1". */
 export type Changes = Partial<Record<keyof Dataset, string>>;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CategoryBars } from '@/components/analytics/CategoryBars';
 import { CostliestProblems } from '@/components/analytics/CostliestProblems';
-import { FixesCard } from '@/components/analytics/FixesCard';
+import { SolutionsCard } from '@/components/analytics/SolutionsCard';
 import { TotalCard } from '@/components/analytics/TotalCard';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
@@ -77,7 +77,9 @@ export function AnalyticsScreen(): ReactElement {
           {(analytics) => (
             <>
               <PeriodCards analytics={analytics} />
-              {analytics.fixes.length > 0 && <FixesCard fixes={analytics.fixes} />}
+              {analytics.solutionHeadlines.length > 0 && (
+                <SolutionsCard solutionHeadlines={analytics.solutionHeadlines} />
+              )}
             </>
           )}
         </QueryContent>

@@ -1,8 +1,8 @@
 import { TABLE_NAMES } from '@/constants/tables';
+import { selectAdditions } from '@/services/backup/selectAdditions';
 import type { Dataset, RecordCounts } from '@/types/model';
 import type { DataContext, Writer } from '@/types/repository';
 
-import { selectAdditions } from './backup/selectAdditions';
 import { countRecords, readDatasetOutline } from './readDataset';
 
 const INSERT_BATCH_SIZE = 1000;

@@ -1,20 +1,20 @@
 import type { Occurrence, Solution, Timestamp } from './model';
 
 /** The latest solution of a solved problem that has not been reopened. */
-export interface CurrentFix extends Omit<Solution, 'note'> {
+export interface CurrentSolution extends Omit<Solution, 'note'> {
   problemTitle: string;
   firstOccurredAt: Timestamp | null;
 }
 
 /** The before window `[start, anchor)` and the after window `[anchor, end)` of one problem. */
-export interface FixWindows {
+export interface SolutionWindows {
   problemId: string;
   start: Timestamp;
   anchor: Timestamp;
   end: Timestamp;
 }
 
-export interface FixWindowTotals {
+export interface SolutionWindowTotals {
   beforeCount: number;
   beforeMinutes: number;
   afterCount: number;

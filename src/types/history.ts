@@ -1,6 +1,7 @@
+import type { OccurrenceCursor } from '@/types/readers/searchReader';
+
 import type { LabeledOccurrence, Totals } from './aggregates';
 import type { Timestamp } from './model';
-import type { OccurrenceCursor } from './readers/searchReader';
 
 export interface HistoryRequest {
   searchText: string;

@@ -38,14 +38,14 @@ function getCompareCard() {
 }
 
 describe('a solved problem whose latest fix failed', () => {
-  const failedFix = { solvedAt: getDaysAgo(3), reopenedAt: getDaysAgo(2) };
+  const failedSolution = { solvedAt: getDaysAgo(3), reopenedAt: getDaysAgo(2) };
 
   beforeEach(() =>
     renderDetail(
       createSolvedDataset({
         solutions: [
           createSolution({ solvedAt: getDaysAgo(12) }),
-          createSolution({ id: 'restart', intervention: 'Restarted it', ...failedFix }),
+          createSolution({ id: 'restart', intervention: 'Restarted it', ...failedSolution }),
         ],
         occurrences: createOccurrences([18, 17, 16, 15, 10]),
       }),

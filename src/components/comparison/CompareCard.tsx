@@ -7,23 +7,23 @@ import { Notice } from '@/components/common/Notice';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { QueryContent } from '@/components/states/QueryContent';
 import { useComparison } from '@/hooks/comparison/useComparison';
-import type { ComparisonChoice, FixComparison } from '@/services/queries/comparison';
+import type { ComparisonChoice, SolutionComparison } from '@/services/queries/comparison';
 import type { Solution } from '@/types/model';
 import { isChangeSignificant } from '@/utils/comparison/chance';
 import { explainHeadline, selectNote } from '@/utils/comparison/comparisonText';
 import { WINDOW_DAY_CHOICES } from '@/utils/comparison/windows';
 
 import { CompareChart } from './CompareChart';
-import { ComparedFix } from './ComparedFix';
+import { ComparedSolution } from './ComparedSolution';
 import { CompareTable } from './CompareTable';
 import { HeadlineText } from './HeadlineText';
 
 interface ComparisonProps {
-  comparison: FixComparison;
+  comparison: SolutionComparison;
 }
 
 interface CompareCardProps {
-  preselected: FixComparison;
+  preselected: SolutionComparison;
   /** Latest first. */
   solutions: Solution[];
   choice: ComparisonChoice | null;
@@ -65,7 +65,7 @@ export function CompareCard(props: CompareCardProps): ReactElement {
       {(comparison) => (
         <Card role="region" aria-label="Compare">
           <CardHeading icon="git-compare-outline" label="Compare" />
-          <ComparedFix
+          <ComparedSolution
             solution={comparison.solution}
             solutions={solutions}
             onSelect={(solutionId) => onChange({ solutionId })}

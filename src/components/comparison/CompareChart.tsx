@@ -6,7 +6,7 @@ import { AppText, Caption } from '@/components/common/AppText';
 import { Column, Row } from '@/components/common/Layout';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { useMeasuredWidth } from '@/hooks/common/useMeasuredWidth';
-import type { FixComparison } from '@/services/queries/comparison';
+import type { SolutionComparison } from '@/services/queries/comparison';
 import { spacing } from '@/theme/metrics';
 import { TONE_COLORS } from '@/theme/tones';
 import { formatWindowDates } from '@/utils/comparison/comparisonText';
@@ -20,7 +20,7 @@ const BAR_WIDTH_RATIO = 0.72;
 const BAR_RADIUS = 3;
 const CENTER_GAP = spacing.md;
 
-export function CompareChart({ comparison }: { comparison: FixComparison }): ReactElement {
+export function CompareChart({ comparison }: { comparison: SolutionComparison }): ReactElement {
   const { colors } = useTheme();
   const { width, handleLayout } = useMeasuredWidth();
   const { dailyMinutes, windowDays, elapsedDays, isComplete, headline } = comparison;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DataTable } from '@/components/common/DataTable';
-import type { FixComparison } from '@/services/queries/comparison';
+import type { SolutionComparison } from '@/services/queries/comparison';
 import { TONE_COLORS } from '@/theme/tones';
 import { createComparisonRows } from '@/utils/comparison/comparisonRows';
 
@@ -11,7 +11,7 @@ const COLUMNS = [
   { heading: 'Change', weight: 0.95 },
 ];
 
-export function CompareTable({ comparison }: { comparison: FixComparison }): ReactElement {
+export function CompareTable({ comparison }: { comparison: SolutionComparison }): ReactElement {
   const rows = createComparisonRows(comparison.headline, comparison).map(
     ({ label, before, after, change, tone }) => ({
       label,

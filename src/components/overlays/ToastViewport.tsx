@@ -24,7 +24,7 @@ export function ToastViewport({ position }: { position: ToastPosition }): ReactE
   const visibleToast = isFocused && !isOutdated ? toast : null;
   const actionToastId = visibleToast?.action && visibleToast.id;
 
-  // An action can appear under the finger. A control above it, such as "Log again", stays tappable.
+  // An action can appear at the last touch point. A control above it, such as "Log again", stays tappable.
   const guardAction = useEffectEvent(() =>
     startTapGuardBelow('bottom' in position ? position.bottom + sizes.toast * fontScale : Infinity),
   );

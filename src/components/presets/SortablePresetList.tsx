@@ -49,7 +49,7 @@ export function SortablePresetList({ presets }: { presets: LabeledPreset[] }): R
         rowGap={spacing.sm}
         customHandle
         dragActivationDelay={0}
-        // By default a finger that moves 5 points within the first frame cancels the drag.
+        // By default a touch that moves 5 points within the first frame cancels the drag.
         dragActivationFailOffset={sizes.touchTarget}
         activeItemScale={DRAGGED_SCALE}
         inactiveItemOpacity={1}

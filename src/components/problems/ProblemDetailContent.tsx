@@ -25,7 +25,7 @@ interface ProblemDetailContentProps {
 
 export function ProblemDetailContent(props: ProblemDetailContentProps): ReactElement {
   const { detail, onScrollRequest } = props;
-  const { problem, currentFix, latestFix, patterns, solutions, aliases } = detail;
+  const { problem, currentComparison, latestComparison, patterns, solutions, aliases } = detail;
   const { navigate } = useRootNavigation();
   const { handleLogAgain, handleReopen, handleRemoveAlias } = useProblemActions(detail);
   const startTapGuard = useStartTapGuard();
@@ -36,7 +36,7 @@ export function ProblemDetailContent(props: ProblemDetailContentProps): ReactEle
   /** After a merge the current fix need not be the latest, which Compare preselects. */
   function showCurrentComparison(): void {
     startTapGuard();
-    setChoice({ solutionId: currentFix?.solution.id });
+    setChoice({ solutionId: currentComparison?.solution.id });
     if (!contentRef.current) return;
     compareRef.current?.measureLayout(contentRef.current, (_x, y) => onScrollRequest(y));
   }
@@ -69,12 +69,15 @@ export function ProblemDetailContent(props: ProblemDetailContentProps): ReactEle
       <ButtonRow buttons={[logButton, statusButton]} />
       <LatestProblemOccurrences detail={detail} />
       {aliases.length > 0 && <AliasChips aliases={aliases} onRemove={handleRemoveAlias} />}
-      {latestFix && (
+      {latestComparison && (
         <>
-          <SolutionHistory solutions={solutions} currentSolutionId={currentFix?.solution.id} />
+          <SolutionHistory
+            solutions={solutions}
+            currentSolutionId={currentComparison?.solution.id}
+          />
           <View ref={compareRef} collapsable={false}>
             <CompareCard
-              preselected={latestFix}
+              preselected={latestComparison}
               solutions={solutions}
               choice={choice}
               onChange={setChoice}

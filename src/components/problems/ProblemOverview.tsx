@@ -6,7 +6,7 @@ import { ColorDot } from '@/components/common/ColorDot';
 import { DurationFigure } from '@/components/common/DurationFigure';
 import { Column, Row } from '@/components/common/Layout';
 import { Notice } from '@/components/common/Notice';
-import { FixResult } from '@/components/comparison/FixResult';
+import { SolutionResult } from '@/components/comparison/SolutionResult';
 import { RECENT_DAYS } from '@/constants/time';
 import { useClock } from '@/contexts/ClockProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
@@ -27,8 +27,8 @@ interface Statistic {
 }
 
 function describeStatus(detail: ProblemDetail, now: Date): string {
-  const { problem, currentFix, solutions, firstOccurredAt } = detail;
-  if (currentFix) return `Solved ${formatDate(currentFix.solution.solvedAt, now)}`;
+  const { problem, currentComparison, solutions, firstOccurredAt } = detail;
+  if (currentComparison) return `Solved ${formatDate(currentComparison.solution.solvedAt, now)}`;
   if (problem.status === 'solved') return 'Solved';
   const lastReopenedAt = solutions
     .flatMap(({ reopenedAt }) => reopenedAt ?? [])
@@ -39,13 +39,13 @@ function describeStatus(detail: ProblemDetail, now: Date): string {
 }
 
 /** Under a fix's headline, the total takes the place of the average. */
-function listStatistics({ problem, currentFix }: ProblemDetail): Statistic[] {
+function listStatistics({ problem, currentComparison }: ProblemDetail): Statistic[] {
   const { count, minutes, recentCount } = problem;
   const counts = [
     { value: formatNumber(count), label: count === 1 ? 'event' : 'events' },
     { value: formatNumber(recentCount), label: `last ${RECENT_DAYS} days` },
   ];
-  return currentFix
+  return currentComparison
     ? [{ value: formatDuration(minutes), label: 'in total' }, ...counts]
     : [...counts, { value: count === 0 ? '—' : formatDuration(minutes / count), label: 'average' }];
 }
@@ -75,7 +75,7 @@ function StatisticRow({ statistics }: { statistics: Statistic[] }): ReactElement
 export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewProps): ReactElement {
   const styles = useStyles();
   const { now } = useClock();
-  const { problem, currentFix, yearlyMinutes } = detail;
+  const { problem, currentComparison, yearlyMinutes } = detail;
 
   return (
     <>
@@ -89,8 +89,8 @@ export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewPro
         </Row>
       </Column>
       <Card>
-        {currentFix ? (
-          <FixResult comparison={currentFix} onPress={onShowComparison} />
+        {currentComparison ? (
+          <SolutionResult comparison={currentComparison} onPress={onShowComparison} />
         ) : (
           <DurationFigure label="Total time lost" minutes={problem.minutes} />
         )}

@@ -7,7 +7,7 @@ import { Section } from '@/components/common/Section';
 import { useClock } from '@/contexts/ClockProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { Solution } from '@/types/model';
-import { describeFixDates } from '@/utils/format/describeFix';
+import { describeSolutionDates } from '@/utils/format/describeSolution';
 import { joinCaption } from '@/utils/format/formatText';
 
 interface SolutionHistoryProps {
@@ -22,7 +22,7 @@ function SolutionRow(props: { solution: Solution; isCurrent: boolean }): ReactEl
   const navigation = useRootNavigation();
   const { now } = useClock();
   const caption = joinCaption(
-    describeFixDates(solution, now),
+    describeSolutionDates(solution, now),
     isCurrent && 'current fix',
     note.replace(/\s+/g, ' '),
   );

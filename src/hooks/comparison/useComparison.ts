@@ -4,14 +4,14 @@ import { useRepositoryQuery, type QueryState } from '@/hooks/common/useRepositor
 import {
   loadComparison,
   type ComparisonChoice,
-  type FixComparison,
+  type SolutionComparison,
 } from '@/services/queries/comparison';
 
 /** Reads nothing until the user makes a choice, and shows `preselected` until that has loaded. */
 export function useComparison(
-  preselected: FixComparison,
+  preselected: SolutionComparison,
   choice: ComparisonChoice | null,
-): QueryState<FixComparison> {
+): QueryState<SolutionComparison> {
   const { problemId } = preselected;
   const { data, isError, refetch } = useRepositoryQuery({
     queryKey: ['comparison', problemId, choice],

@@ -32,7 +32,7 @@ export function useHome(): Home {
   const isLogShowing = isFocused && (hasToast || pendingLogCount > 0);
   if (frozenLayout && !isLogShowing) setFrozenLayout(null);
 
-  // When the toast goes, rows move under a finger that may be about to tap the same one again.
+  // When the toast goes, rows move, and a repeated tap would reach another row.
   const isFrozen = frozenLayout !== null;
   const guardMovedRows = useEffectEvent(() => {
     if (!hasToast) startTapGuard();

@@ -24,15 +24,15 @@ function createReopenRequest(
 ): DialogRequest<SolvedAction> {
   const reopen = { value: 'reopen', label: 'Reopen and log' } as const;
   const keepSolved = { value: 'keepSolved', label: 'Log only' } as const;
-  const isBeforeFix = solution && occurredAt && occurredAt < solution.solvedAt;
-  const [main, other] = isBeforeFix ? [keepSolved, reopen] : [reopen, keepSolved];
+  const isBeforeSolution = solution && occurredAt && occurredAt < solution.solvedAt;
+  const [main, other] = isBeforeSolution ? [keepSolved, reopen] : [reopen, keepSolved];
   const title = abbreviateText(problem.title);
   const history =
     solution &&
     `“${title}” was solved ${formatRelativeDate(solution.solvedAt, new Date())} with “${abbreviateText(solution.intervention)}”.`;
   return {
     title: 'This problem is marked solved. Reopen it?',
-    message: isBeforeFix ? `${history} This event happened before that.` : (history ?? title),
+    message: isBeforeSolution ? `${history} This event happened before that.` : (history ?? title),
     choices: [
       { ...main, variant: 'primary' },
       { ...other, variant: 'secondary' },

@@ -12,7 +12,7 @@ import {
 } from '@/utils/common/timeRanges';
 import { sumTotals } from '@/utils/common/totals';
 
-import { loadFixHeadlines, type FixHeadline } from './comparison';
+import { loadSolutionHeadlines, type SolutionHeadline } from './comparison';
 
 export interface Analytics {
   period: AnalyticsPeriod;
@@ -26,7 +26,7 @@ export interface Analytics {
   /** Most minutes first. */
   costliestProblems: LabeledProblemTotals[];
   /** Of every solved problem, whatever the period. Latest fix first. */
-  fixes: FixHeadline[];
+  solutionHeadlines: SolutionHeadline[];
   /** Whether any occurrence exists, in this period or another. */
   hasHistory: boolean;
 }
@@ -53,13 +53,14 @@ export async function loadAnalytics(
   const occurrenceBounds = await reader.findOccurrenceBounds();
   const historyStart = getLocalDayRange(new Date(occurrenceBounds?.first ?? now)).start;
   const { unit, range, buckets } = planBuckets(period, { now, firstWeekday, occurrenceBounds });
-  const [bucketTotals, previousTotals, categories, costliestProblems, fixes] = await Promise.all([
-    reader.sumByRange(buckets),
-    loadPreviousTotals(reader, now, period, historyStart),
-    reader.sumByCategory(range),
-    reader.listCostliestProblems(range, COSTLIEST_PROBLEM_COUNT),
-    loadFixHeadlines(reader, now),
-  ]);
+  const [bucketTotals, previousTotals, categories, costliestProblems, solutionHeadlines] =
+    await Promise.all([
+      reader.sumByRange(buckets),
+      loadPreviousTotals(reader, now, period, historyStart),
+      reader.sumByCategory(range),
+      reader.listCostliestProblems(range, COSTLIEST_PROBLEM_COUNT),
+      loadSolutionHeadlines(reader, now),
+    ]);
   return {
     period,
     totals: sumTotals(bucketTotals),
@@ -75,7 +76,7 @@ export async function loadAnalytics(
         right.minutes - left.minutes || compareText(left.categoryName, right.categoryName),
     ),
     costliestProblems,
-    fixes,
+    solutionHeadlines,
     hasHistory: occurrenceBounds !== null,
   };
 }

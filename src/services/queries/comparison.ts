@@ -5,14 +5,14 @@ import { compareWindows, type Comparison } from '@/utils/comparison/comparison';
 import { createHeadline, type Headline } from '@/utils/comparison/headline';
 import { planWindows, type WindowDays, type WindowPlan } from '@/utils/comparison/windows';
 
-export interface FixHeadline extends Headline {
+export interface SolutionHeadline extends Headline {
   problemId: string;
   problemTitle: string;
   intervention: string;
   solvedAt: Timestamp;
 }
 
-export interface FixComparison extends DailyComparison {
+export interface SolutionComparison extends DailyComparison {
   solution: Solution;
   headline: Headline;
   /** The problem's occurrences after the end of the after window. */
@@ -26,32 +26,37 @@ export interface ComparisonChoice {
 }
 
 async function loadWindowComparisons(reader: Reader, plans: WindowPlan[]): Promise<Comparison[]> {
-  const totals = await reader.sumFixWindows(
+  const totals = await reader.sumSolutionWindows(
     plans.map(({ problemId, start, anchor, end }) => ({ problemId, start, anchor, end })),
   );
   return plans.map((plan, index) => compareWindows(plan, totals[index]!));
 }
 
 /** The headline of each solved problem's current fix, latest first, in two statements. */
-export async function loadFixHeadlines(reader: Reader, now: Date): Promise<FixHeadline[]> {
-  const fixes = await reader.listCurrentFixes();
-  const plans = fixes.map((fix) => planWindows(fix, fix.firstOccurredAt, now));
+export async function loadSolutionHeadlines(
+  reader: Reader,
+  now: Date,
+): Promise<SolutionHeadline[]> {
+  const solutions = await reader.listCurrentSolutions();
+  const plans = solutions.map((solution) => planWindows(solution, solution.firstOccurredAt, now));
   const comparisons = await loadWindowComparisons(reader, plans);
-  return fixes.map(({ problemId, problemTitle, intervention, solvedAt, reopenedAt }, index) => ({
-    problemId,
-    problemTitle,
-    intervention,
-    solvedAt,
-    ...createHeadline(comparisons[index]!, reopenedAt),
-  }));
+  return solutions.map(
+    ({ problemId, problemTitle, intervention, solvedAt, reopenedAt }, index) => ({
+      problemId,
+      problemTitle,
+      intervention,
+      solvedAt,
+      ...createHeadline(comparisons[index]!, reopenedAt),
+    }),
+  );
 }
 
-export async function loadFixComparison(
+export async function loadSolutionComparison(
   reader: Reader,
   now: Date,
   solution: Solution,
   windowDays?: WindowDays,
-): Promise<FixComparison> {
+): Promise<SolutionComparison> {
   const { problemId } = solution;
   const bounds = await reader.findOccurrenceBounds(problemId);
   const plan = planWindows(solution, bounds?.first ?? null, now, windowDays);
@@ -78,8 +83,8 @@ export async function loadComparison(
   now: Date,
   problemId: string,
   { solutionId, windowDays }: ComparisonChoice = {},
-): Promise<FixComparison | null> {
+): Promise<SolutionComparison | null> {
   const solutions = await reader.listSolutions(problemId);
   const solution = solutions.find(({ id }) => id === solutionId) ?? solutions[0];
-  return solution ? loadFixComparison(reader, now, solution, windowDays) : null;
+  return solution ? loadSolutionComparison(reader, now, solution, windowDays) : null;
 }

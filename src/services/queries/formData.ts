@@ -1,5 +1,5 @@
 import { RECENT_CONTEXT_COUNT, RECENT_PROBLEM_COUNT } from '@/constants/logging';
-import { CATCH_UP_MS } from '@/constants/time';
+import { BACK_DATED_OFFER_MS } from '@/constants/time';
 import type { KeyedAlias, ProblemOption, Totals } from '@/types/aggregates';
 import type { Category, Occurrence, Timestamp } from '@/types/model';
 import type { Reader } from '@/types/repository';
@@ -33,7 +33,7 @@ export interface ProblemCatalog {
 
 function isRecentlyBackDated({ occurredAt, createdAt }: Occurrence, now: Date): boolean {
   const ageMs = now.getTime() - Date.parse(createdAt);
-  return occurredAt < createdAt && ageMs >= 0 && ageMs <= CATCH_UP_MS;
+  return occurredAt < createdAt && ageMs >= 0 && ageMs <= BACK_DATED_OFFER_MS;
 }
 
 export async function loadTemplateFormData(

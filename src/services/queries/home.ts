@@ -2,7 +2,7 @@ import { LATEST_OCCURRENCE_COUNT } from '@/constants/logging';
 import type { LabeledOccurrence, LabeledPreset, TimeRange, Totals } from '@/types/aggregates';
 import type { Problem, Timestamp } from '@/types/model';
 import type { Reader } from '@/types/repository';
-import { getRecentSince } from '@/utils/common/timeRanges';
+import { getDayStart, getLocalDayRange, getRecentSince } from '@/utils/common/timeRanges';
 
 export interface HomePreset extends LabeledPreset {
   /** Today's occurrences of the preset's problem on that problem's first preset, else 0. */
@@ -29,11 +29,6 @@ const DAY_COUNT = 7;
 const SUGGESTION_PRESET_LIMIT = 6;
 const SUGGESTION_MIN_RECENT_COUNT = 3;
 
-/** Uses `Date`, because moment would take longer than all of Home's queries together. */
-function getDayStart(now: Date, dayOffset: number): Timestamp {
-  return new Date(now.getFullYear(), now.getMonth(), now.getDate() + dayOffset).toISOString();
-}
-
 async function loadDays(reader: Reader, now: Date): Promise<HomeDay[]> {
   const ranges: TimeRange[] = [];
   for (let offset = 1 - DAY_COUNT; offset <= 0; offset += 1) {
@@ -55,10 +50,7 @@ async function loadPresets(reader: Reader, today: TimeRange): Promise<HomePreset
 }
 
 export async function loadHome(reader: Reader, now: Date): Promise<HomeData> {
-  const presets = await loadPresets(reader, {
-    start: getDayStart(now, 0),
-    end: getDayStart(now, 1),
-  });
+  const presets = await loadPresets(reader, getLocalDayRange(now));
   return {
     days: await loadDays(reader, now),
     presets,

@@ -5,18 +5,18 @@ import type { Reader } from '@/types/repository';
 import { addExactDays, getRecentSince } from '@/utils/common/timeRanges';
 import { estimateYearlyMinutes, PACE_WINDOW_DAYS } from '@/utils/problems/yearlyPace';
 
-import { loadFixComparison, type FixComparison } from './comparison';
+import { loadSolutionComparison, type SolutionComparison } from './comparison';
 import { loadPatterns, type Patterns } from './patterns';
 
 /** Each fix is measured over its preselected window. The two differ only after a merge or a reopening. */
-interface MeasuredFixes {
+interface DetailComparisons {
   /** The latest solution, which Compare preselects. */
-  latestFix: FixComparison | null;
+  latestComparison: SolutionComparison | null;
   /** The latest solution of a solved problem that has not been reopened. */
-  currentFix: FixComparison | null;
+  currentComparison: SolutionComparison | null;
 }
 
-export interface ProblemDetail extends MeasuredFixes {
+export interface ProblemDetail extends DetailComparisons {
   problem: ProblemSummary;
   firstOccurredAt: Timestamp | null;
   /** Null for a solved problem and for one with too little history. */
@@ -32,18 +32,19 @@ export interface ProblemDetail extends MeasuredFixes {
 
 const MIN_PATTERN_OCCURRENCE_COUNT = 5;
 
-async function measureFixes(
+async function loadDetailComparisons(
   reader: Reader,
   now: Date,
   solutions: Solution[],
   isOpen: boolean,
-): Promise<MeasuredFixes> {
+): Promise<DetailComparisons> {
   const [latest] = solutions;
   const current = isOpen ? undefined : solutions.find(({ reopenedAt }) => reopenedAt === null);
-  const latestFix = latest ? await loadFixComparison(reader, now, latest) : null;
-  if (!current) return { latestFix, currentFix: null };
-  const currentFix = current === latest ? latestFix : await loadFixComparison(reader, now, current);
-  return { latestFix, currentFix };
+  const latestComparison = latest ? await loadSolutionComparison(reader, now, latest) : null;
+  if (!current) return { latestComparison, currentComparison: null };
+  const currentComparison =
+    current === latest ? latestComparison : await loadSolutionComparison(reader, now, current);
+  return { latestComparison, currentComparison };
 }
 
 export async function loadProblemDetail(
@@ -70,7 +71,7 @@ export async function loadProblemDetail(
     problem,
     firstOccurredAt: bounds?.first ?? null,
     yearlyMinutes: isOpen && bounds ? estimateYearlyMinutes(paceTotals, bounds.first, now) : null,
-    ...(await measureFixes(reader, now, solutions, isOpen)),
+    ...(await loadDetailComparisons(reader, now, solutions, isOpen)),
     patterns: hasPatterns ? await loadPatterns(reader, now, problemId, firstWeekday) : null,
     latestOccurrences,
     solutions,

@@ -4,7 +4,7 @@ import type { AnalyticsPeriod } from '@/types/preferences';
 import type { Reader } from '@/types/repository';
 import { getPeriodRange, getRecentSince } from '@/utils/common/timeRanges';
 
-import { loadFixHeadlines, type FixHeadline } from './comparison';
+import { loadSolutionHeadlines, type SolutionHeadline } from './comparison';
 
 /** Identifies a category bar of Analytics. */
 export interface BarReference {
@@ -24,7 +24,7 @@ export interface ProblemList {
   filter: BarFilter | null;
   /** Whether any problem exists, whatever the filter. */
   hasProblems: boolean;
-  headlines: FixHeadline[];
+  headlines: SolutionHeadline[];
   /** Solved problems that have recurred recently, since their fix. */
   stillHappeningIds: string[];
 }
@@ -59,7 +59,7 @@ async function listStillHappeningIds(
   reader: Reader,
   recentSince: Timestamp,
   problems: ProblemSummary[],
-  headlines: FixHeadline[],
+  headlines: SolutionHeadline[],
 ): Promise<string[]> {
   const frequentIds = new Set(
     problems
@@ -83,7 +83,7 @@ export async function loadProblemList(
 ): Promise<ProblemList> {
   const [problems, headlines, filter] = await Promise.all([
     loadProblemSummaries(reader, now),
-    loadFixHeadlines(reader, now),
+    loadSolutionHeadlines(reader, now),
     bar ? findBarFilter(reader, bar) : null,
   ]);
   return {

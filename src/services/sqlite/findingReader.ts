@@ -1,11 +1,11 @@
 import { DAY_MS } from '@/constants/time';
-import type { FixWindowTotals } from '@/types/findings';
+import type { SolutionWindowTotals } from '@/types/findings';
 import type { FindingReader } from '@/types/readers/findingReader';
 
 import { IN_RANGE, NEWEST_FIRST, OWN_OCCURRENCES, TOTALS_COLUMNS } from './columns';
 import type { SqlConnection } from './connection';
 
-const SELECT_CURRENT_FIXES = `
+const SELECT_CURRENT_SOLUTIONS = `
   SELECT solutions.id, problems.id AS problemId, problems.title AS problemTitle, intervention,
     solved_at AS solvedAt, reopened_at AS reopenedAt,
     (SELECT min(occurred_at) ${OWN_OCCURRENCES}) AS firstOccurredAt
@@ -33,10 +33,10 @@ const SELECT_WINDOW_TOTALS = `
 
 export function createFindingReader(connection: SqlConnection): FindingReader {
   return {
-    listCurrentFixes: () => connection.selectRows(SELECT_CURRENT_FIXES),
+    listCurrentSolutions: () => connection.selectRows(SELECT_CURRENT_SOLUTIONS),
 
-    async sumFixWindows(windows) {
-      const rows = await connection.selectRows<Record<keyof FixWindowTotals, number>>(
+    async sumSolutionWindows(windows) {
+      const rows = await connection.selectRows<Record<keyof SolutionWindowTotals, number>>(
         SELECT_WINDOW_TOTALS,
         [JSON.stringify(windows)],
       );

@@ -1,12 +1,17 @@
 import type { DayTotals, TimeRange } from '@/types/aggregates';
-import type { CurrentFix, FixWindows, FixWindowTotals, PatternOccurrence } from '@/types/findings';
+import type {
+  CurrentSolution,
+  SolutionWindows,
+  SolutionWindowTotals,
+  PatternOccurrence,
+} from '@/types/findings';
 
 /** The figures behind Compare and Patterns. */
 export interface FindingReader {
   /** Latest `solvedAt` first, then in descending ID order. */
-  listCurrentFixes(): Promise<CurrentFix[]>;
+  listCurrentSolutions(): Promise<CurrentSolution[]>;
   /** One entry for each of `windows`, in the same order. */
-  sumFixWindows(windows: FixWindows[]): Promise<FixWindowTotals[]>;
+  sumSolutionWindows(windows: SolutionWindows[]): Promise<SolutionWindowTotals[]>;
   /** The 24-hour periods from `range.start` in which the problem occurred, in order. */
   sumProblemByDay(problemId: string, range: TimeRange): Promise<DayTotals[]>;
   /** Newest first. */

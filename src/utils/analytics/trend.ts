@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/constants/time';
+import { DAY_MS, DAYS_PER_WEEK } from '@/constants/time';
 import type { TimeRange, Totals } from '@/types/aggregates';
 import type { Timestamp } from '@/types/model';
 import type { BucketUnit } from '@/utils/common/timeRanges';
@@ -19,8 +19,6 @@ interface CoverageOptions {
   /** The start of the local day of the first occurrence. */
   historyStart: Timestamp;
 }
-
-const DAYS_PER_WEEK = 7;
 
 export function getBucketCoverage(
   { start, end }: TimeRange,

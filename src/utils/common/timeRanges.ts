@@ -31,13 +31,13 @@ function getNoon(instant: Date): Moment {
   return moment(instant).hour(12);
 }
 
-function getDayStart(noon: Moment, dayOffset: number): Timestamp {
-  return noon
-    .clone()
-    .date(noon.date() + dayOffset)
-    .startOf('day')
-    .toDate()
-    .toISOString();
+/** Local `hour` on the day that is `dayOffset` days after `day`. Hour 24 is the next midnight. */
+export function getLocalTime(day: Date, dayOffset: number, hour = 0): Date {
+  return new Date(day.getFullYear(), day.getMonth(), day.getDate() + dayOffset, hour);
+}
+
+export function getDayStart(day: Date, dayOffset: number): Timestamp {
+  return getLocalTime(day, dayOffset).toISOString();
 }
 
 function getMonthStart(noon: Moment, monthOffset: number): Timestamp {
@@ -50,8 +50,7 @@ function getMonthStart(noon: Moment, monthOffset: number): Timestamp {
 }
 
 export function getLocalDayRange(now: Date): TimeRange {
-  const noon = getNoon(now);
-  return { start: getDayStart(noon, 0), end: getDayStart(noon, 1) };
+  return { start: getDayStart(now, 0), end: getDayStart(now, 1) };
 }
 
 /** Returns the integers from `first` to `last`, inclusive. */
@@ -67,23 +66,23 @@ function createBucketPlan(unit: BucketUnit, boundaries: Timestamp[]): BucketPlan
   return { unit, range, buckets };
 }
 
-function planDays(noon: Moment, dayCount: number): BucketPlan {
+function planDays(now: Date, dayCount: number): BucketPlan {
   return createBucketPlan(
     'day',
-    listOffsets(1 - dayCount, 1).map((offset) => getDayStart(noon, offset)),
+    listOffsets(1 - dayCount, 1).map((offset) => getDayStart(now, offset)),
   );
 }
 
 /** The first and the last week are clipped to the period. */
-function planWeeks(noon: Moment, dayCount: number, firstWeekday: number): BucketPlan {
+function planWeeks(now: Date, dayCount: number, firstWeekday: number): BucketPlan {
   const firstOffset = 1 - dayCount;
-  const offsetFromWeekStart = noon.day() - firstWeekday;
+  const offsetFromWeekStart = now.getDay() - firstWeekday;
   const offsets = listOffsets(firstOffset, 1).filter(
     (offset) => offset === firstOffset || offset === 1 || (offsetFromWeekStart + offset) % 7 === 0,
   );
   return createBucketPlan(
     'week',
-    offsets.map((offset) => getDayStart(noon, offset)),
+    offsets.map((offset) => getDayStart(now, offset)),
   );
 }
 
@@ -111,9 +110,9 @@ export function planBuckets(period: AnalyticsPeriod, options: BucketOptions): Bu
   switch (period) {
     case '7d':
     case '30d':
-      return planDays(noon, PERIOD_DAYS[period]);
+      return planDays(options.now, PERIOD_DAYS[period]);
     case '90d':
-      return planWeeks(noon, PERIOD_DAYS[period], options.firstWeekday);
+      return planWeeks(options.now, PERIOD_DAYS[period], options.firstWeekday);
     case '12m':
       return planMonths(noon, 1 - PERIOD_MONTHS, 0);
     case 'all': {
@@ -147,7 +146,7 @@ export function getPreviousPeriodRange(
     };
   }
   return {
-    start: getDayStart(noon, 1 - 2 * PERIOD_DAYS[period]),
+    start: getDayStart(now, 1 - 2 * PERIOD_DAYS[period]),
     end: moment(now).subtract(PERIOD_DAYS[period], 'days').toISOString(),
   };
 }

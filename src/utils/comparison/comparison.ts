@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/constants/time';
-import type { FixWindowTotals } from '@/types/findings';
+import type { SolutionWindowTotals } from '@/types/findings';
 
 import type { WindowPlan } from './windows';
 
@@ -12,7 +12,7 @@ export interface MetricChange<Value = number> {
 
 export interface Comparison extends WindowPlan {
   /** Unscaled. */
-  totals: FixWindowTotals;
+  totals: SolutionWindowTotals;
   /** Whole days since the anchor, at most `windowDays`. */
   elapsedDays: number;
   /** The days of the before window, from the one that holds the problem's first occurrence. */
@@ -57,7 +57,7 @@ function compareRates(before: number, after: number, plan: WindowPlan): MetricCh
   };
 }
 
-function compareAverages(totals: FixWindowTotals): MetricChange<number | null> {
+function compareAverages(totals: SolutionWindowTotals): MetricChange<number | null> {
   const { beforeCount, beforeMinutes, afterCount, afterMinutes } = totals;
   return {
     before: beforeCount === 0 ? null : beforeMinutes / beforeCount,
@@ -69,7 +69,7 @@ function compareAverages(totals: FixWindowTotals): MetricChange<number | null> {
   };
 }
 
-export function compareWindows(plan: WindowPlan, totals: FixWindowTotals): Comparison {
+export function compareWindows(plan: WindowPlan, totals: SolutionWindowTotals): Comparison {
   const elapsedDays = Math.floor(plan.elapsedMs / DAY_MS);
   return {
     ...plan,

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/constants/time';
-import type { FixWindows } from '@/types/findings';
+import type { SolutionWindows } from '@/types/findings';
 import type { Solution, Timestamp } from '@/types/model';
 
 export const WINDOW_DAY_CHOICES = [7, 14, 30] as const;
@@ -7,7 +7,7 @@ export type WindowDays = (typeof WINDOW_DAY_CHOICES)[number];
 
 const MIN_HISTORY_SHARE = 0.75;
 
-export interface WindowPlan extends FixWindows {
+export interface WindowPlan extends SolutionWindows {
   windowDays: WindowDays;
   /** From the anchor to now, at most the window's length. */
   elapsedMs: number;

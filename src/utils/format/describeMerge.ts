@@ -1,7 +1,7 @@
 import type { MergeCandidate, MergePlan } from '@/utils/problems/mergePlan';
 
 import { formatCount } from './formatNumber';
-import { isolateText, quoteText } from './formatText';
+import { joinWithAnd, isolateText, quoteText } from './formatText';
 
 export interface MergeNote {
   topic: 'fix' | 'preset' | 'category' | 'distinction';
@@ -10,8 +10,7 @@ export interface MergeNote {
 
 /** "“A”", "“A” and “B”", "“A”, “B” and “C”". */
 function quoteList(texts: string[]): string {
-  const quotes = texts.map(quoteText);
-  return [quotes.slice(0, -1).join(', '), quotes.at(-1)].filter(Boolean).join(' and ');
+  return joinWithAnd(texts.map(quoteText));
 }
 
 function joinSentences(...sentences: (string | false)[]): string {
@@ -19,17 +18,17 @@ function joinSentences(...sentences: (string | false)[]): string {
 }
 
 function describeReopening({ title, solutions }: MergeCandidate): string {
-  const fixes = solutions.filter(({ reopenedAt }) => reopenedAt === null);
-  const names = quoteList(fixes.map(({ intervention }) => intervention));
+  const activeSolutions = solutions.filter(({ reopenedAt }) => reopenedAt === null);
+  const names = quoteList(activeSolutions.map(({ intervention }) => intervention));
   return joinSentences(
     `${quoteText(title)} is solved, and will count as reopened today.`,
-    fixes.length === 1 && `Its fix ${names} stays in the history.`,
-    fixes.length > 1 && `Its fixes ${names} stay in the history.`,
+    activeSolutions.length === 1 && `Its fix ${names} stays in the history.`,
+    activeSolutions.length > 1 && `Its fixes ${names} stay in the history.`,
     'Pick that name to keep it solved.',
   );
 }
 
-function describeFixes({ target, sources }: MergePlan): string[] {
+function describeSolutions({ target, sources }: MergePlan): string[] {
   const isSolved = target.status === 'solved';
   const reopenedSources = isSolved ? [] : sources.filter(({ status }) => status === 'solved');
   const movedCount = sources
@@ -68,7 +67,7 @@ export function describeMerge(plan: MergePlan): MergeNote[] {
   const createNotes = (topic: MergeNote['topic'], texts: string[]): MergeNote[] =>
     texts.map((text) => ({ topic, text }));
   return [
-    ...createNotes('fix', describeFixes(plan)),
+    ...createNotes('fix', describeSolutions(plan)),
     ...createNotes('preset', describePresets(plan)),
     ...createNotes('category', describeCategory(plan)),
     ...createNotes('distinction', describeDistinctions(plan)),

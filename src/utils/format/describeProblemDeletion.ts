@@ -1,5 +1,5 @@
 import { formatCount } from './formatNumber';
-import { quoteText } from './formatText';
+import { joinWithAnd, quoteText } from './formatText';
 
 interface ProblemContents {
   occurrenceCount: number;
@@ -8,10 +8,6 @@ interface ProblemContents {
 }
 
 /** "a", "a and b" or "a, b and c". */
-function joinWithAnd(items: string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
-}
-
 /** Names what is deleted with a problem, and leaves out what it does not have. */
 export function describeProblemDeletion(contents: ProblemContents): string {
   const { occurrenceCount, solutionCount, presetLabels } = contents;

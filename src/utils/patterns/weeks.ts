@@ -1,18 +1,14 @@
+import { DAYS_PER_WEEK } from '@/constants/time';
 import type { TimeRange } from '@/types/aggregates';
+import { getLocalTime } from '@/utils/common/timeRanges';
 
 export const PATTERN_WEEK_COUNT = 12;
-const DAYS_PER_WEEK = 7;
 
 /** This week and the 11 before it, in the local calendar. */
 export interface WeekPlan {
   firstDay: Date;
   range: TimeRange;
   weeks: TimeRange[];
-}
-
-/** Local `hour` on the day that is `dayOffset` days after `day`. Hour 24 is the next midnight. */
-function getLocalTime(day: Date, dayOffset: number, hour = 0): Date {
-  return new Date(day.getFullYear(), day.getMonth(), day.getDate() + dayOffset, hour);
 }
 
 function createRange(start: Date, end: Date): TimeRange {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { mergeProblems } from '@/services/problems';
-import { loadComparison, loadFixHeadlines } from '@/services/queries/comparison';
+import { loadComparison, loadSolutionHeadlines } from '@/services/queries/comparison';
 import { loadProblemDetail } from '@/services/queries/problemDetail';
 import { isChangeSignificant } from '@/utils/comparison/chance';
 import { explainHeadline } from '@/utils/comparison/comparisonText';
@@ -34,7 +34,7 @@ function createSeries(firstDaysAgo, count, intervalDays, fields) {
 }
 
 /** "Printer jam" with one fix, beside the open problem "Late train". */
-function createFixedDataset(solvedDaysAgo, occurrences, reopenedAt = null) {
+function createDatasetWithSolution(solvedDaysAgo, occurrences, reopenedAt = null) {
   return createDataset({
     problems: [createProblem({ status: reopenedAt ? 'open' : 'solved' }), TRAIN],
     solutions: [createSolution({ solvedAt: getDaysAgo(solvedDaysAgo), reopenedAt })],
@@ -43,7 +43,7 @@ function createFixedDataset(solvedDaysAgo, occurrences, reopenedAt = null) {
 }
 
 describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
-  async function compareFix(dataset, choice) {
+  async function compareSolution(dataset, choice) {
     return runQuery(await openContext(dataset), loadComparison, 'printer', choice);
   }
 
@@ -51,14 +51,14 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
     it('leaves a quiet weekend after a Friday fix to chance', async () => {
       const workdays = [6.3, 5.3, 4.3, 3.3, 2.3].flatMap((day) => [day, day + 7, day + 14]);
       const occurrences = workdays.flatMap((daysAgo) => createSeries(daysAgo, 4, 0.05));
-      const comparison = await compareFix(createFixedDataset(2, occurrences));
+      const comparison = await compareSolution(createDatasetWithSolution(2, occurrences));
       expect(comparison.headline.kind).toBe('measured');
       expect(isChangeSignificant(comparison)).toBe(false);
     });
 
     it('calls as many shorter events unlikely to be chance', async () => {
-      const comparison = await compareFix(
-        createFixedDataset(14, [
+      const comparison = await compareSolution(
+        createDatasetWithSolution(14, [
           ...createSeries(27.5, 14, 1, { minutes: 19 }),
           ...createSeries(13.5, 14, 1, { minutes: 7 }),
         ]),
@@ -68,17 +68,17 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
     });
 
     describe('for 4 days of history and then 20 events in 30 days', () => {
-      const dataset = createFixedDataset(30, [
+      const dataset = createDatasetWithSolution(30, [
         ...createSeries(33.9, 8, 0.5),
         ...createSeries(29.5, 20, 1.5),
       ]);
 
       it('is an improvement in the preselected window', async () => {
-        expect((await compareFix(dataset)).headline.tone).toBe('positive');
+        expect((await compareSolution(dataset)).headline.tone).toBe('positive');
       });
 
       it('is no verdict over 30 days, with the minutes a day', async () => {
-        const comparison = await compareFix(dataset, { windowDays: 30 });
+        const comparison = await compareSolution(dataset, { windowDays: 30 });
         expect(comparison.headline.text).toBe('Only 4 days logged before the fix');
         expect(explainHeadline(comparison.headline, comparison)).toBe(
           '20 min a day then, 7 min a day since',
@@ -91,24 +91,26 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
       ['a verdict when other problems are still logged', [20, 3], '100% less time lost'],
       ['a verdict when no other problem was logged before', [40], '100% less time lost'],
     ])('is %s', async (_case, otherDaysAgo, expected) => {
-      const dataset = createFixedDataset(14, [
+      const dataset = createDatasetWithSolution(14, [
         ...createSeries(27.5, 14, 1),
         ...createOccurrences(otherDaysAgo, { problemId: 'train' }),
       ]);
-      expect((await compareFix(dataset)).headline.text).toBe(expected);
+      expect((await compareSolution(dataset)).headline.text).toBe(expected);
     });
 
     it('says that a problem came back when it was reopened after the window', async () => {
       const occurrences = [...createSeries(99.5, 30, 1), ...createSeries(29.5, 30, 1)];
-      expect(await compareFix(createFixedDataset(70, occurrences, getDaysAgo(30)))).toMatchObject({
+      expect(
+        await compareSolution(createDatasetWithSolution(70, occurrences, getDaysAgo(30))),
+      ).toMatchObject({
         headline: { text: 'Helped at first, then came back', tone: 'neutral' },
         laterCount: 30,
       });
     });
 
     it('speaks of the windows only when both are empty', async () => {
-      const comparison = await compareFix(
-        createFixedDataset(12, createOccurrences([30, 21, 3, 1])),
+      const comparison = await compareSolution(
+        createDatasetWithSolution(12, createOccurrences([30, 21, 3, 1])),
       );
       expect(explainHeadline(comparison.headline, comparison)).toBe(
         'No events in the 7 days before the fix, and none in the 7 days after it',
@@ -118,21 +120,23 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
   });
 
   it('has no comparison without a solution', async () => {
-    expect(await compareFix(createDataset())).toBeNull();
+    expect(await compareSolution(createDataset())).toBeNull();
   });
 
   it('places each occurrence in its 24-hour day', async () => {
-    const dataset = createFixedDataset(7, createOccurrences([14, 7.01, 7, 6.5, 0.01]));
-    expect((await compareFix(dataset)).dailyMinutes).toEqual([
+    const dataset = createDatasetWithSolution(7, createOccurrences([14, 7.01, 7, 6.5, 0.01]));
+    expect((await compareSolution(dataset)).dailyMinutes).toEqual([
       10, 0, 0, 0, 0, 0, 10, 20, 0, 0, 0, 0, 0, 10,
     ]);
   });
 
   describe('after a problem with a newer, failed fix is merged into a solved one', () => {
     async function openMergedContext() {
-      const dataset = createFixedDataset(40, createSeries(60, 10, 2));
-      const failedFix = { solvedAt: getDaysAgo(10), reopenedAt: getDaysAgo(5) };
-      dataset.solutions.push(createSolution({ id: 'failed', problemId: 'train', ...failedFix }));
+      const dataset = createDatasetWithSolution(40, createSeries(60, 10, 2));
+      const failedSolution = { solvedAt: getDaysAgo(10), reopenedAt: getDaysAgo(5) };
+      dataset.solutions.push(
+        createSolution({ id: 'failed', problemId: 'train', ...failedSolution }),
+      );
       const context = await openContext(dataset);
       await mergeProblems(context, { targetId: 'printer', sourceIds: ['train'] });
       return context;
@@ -149,7 +153,7 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
     });
 
     it('gives the headline of the current fix', async () => {
-      expect(await runQuery(await openMergedContext(), loadFixHeadlines)).toMatchObject([
+      expect(await runQuery(await openMergedContext(), loadSolutionHeadlines)).toMatchObject([
         { problemTitle: 'Printer jam', solvedAt: getDaysAgo(40), shortText: '−100%' },
       ]);
     });
@@ -171,13 +175,13 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
         const problemId = `problem-${index}`;
         const status = fixes.some(([, isReopened]) => !isReopened) ? 'solved' : 'open';
         dataset.problems.push(createProblem({ id: problemId, title: problemId, status }));
-        fixes.forEach(([age, isReopened], fixIndex) => {
+        fixes.forEach(([age, isReopened], solutionIndex) => {
           const dates = {
             solvedAt: getDaysAgo(age),
             reopenedAt: isReopened ? getDaysAgo(0) : null,
           };
           dataset.solutions.push(
-            createSolution({ id: `${problemId}-${fixIndex}`, problemId, ...dates }),
+            createSolution({ id: `${problemId}-${solutionIndex}`, problemId, ...dates }),
           );
         });
         for (const [age, minutes] of events) {
@@ -192,12 +196,16 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
       const context = await openContext(dataset);
       const expected = [];
       for (const { id } of dataset.problems) {
-        const { currentFix } = await runQuery(context, loadProblemDetail, id, MONDAY);
-        if (!currentFix) continue;
-        expected.unshift({ problemId: id, solvedAt: currentFix.anchor, ...currentFix.headline });
+        const { currentComparison } = await runQuery(context, loadProblemDetail, id, MONDAY);
+        if (!currentComparison) continue;
+        expected.unshift({
+          problemId: id,
+          solvedAt: currentComparison.anchor,
+          ...currentComparison.headline,
+        });
       }
       expected.sort((left, right) => Date.parse(right.solvedAt) - Date.parse(left.solvedAt));
-      expect(await runQuery(context, loadFixHeadlines)).toMatchObject(expected);
+      expect(await runQuery(context, loadSolutionHeadlines)).toMatchObject(expected);
     });
     await fc.assert(property, { seed: 12, numRuns: 40 });
   });

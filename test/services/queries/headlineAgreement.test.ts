@@ -48,17 +48,22 @@ it.each(REPOSITORIES)(
         fc.constantFrom('7d', '30d', '90d', '12m', 'all'),
         async (dataset, period) => {
           const context = await openContext(dataset);
-          const { currentFix } = await runQuery(context, loadProblemDetail, 'printer', MONDAY);
-          const { fixes } = await runQuery(context, loadAnalytics, period, MONDAY);
+          const { currentComparison } = await runQuery(
+            context,
+            loadProblemDetail,
+            'printer',
+            MONDAY,
+          );
+          const { solutionHeadlines } = await runQuery(context, loadAnalytics, period, MONDAY);
           const { items } = selectProblems(await runQuery(context, loadProblemList), {
             matches: null,
             sort: 'time',
             includesSolved: true,
           });
           const row = items.find(({ id }) => id === 'printer');
-          expect([row.headline, ...fixes]).toMatchObject([
-            currentFix.headline,
-            currentFix.headline,
+          expect([row.headline, ...solutionHeadlines]).toMatchObject([
+            currentComparison.headline,
+            currentComparison.headline,
           ]);
         },
       ),

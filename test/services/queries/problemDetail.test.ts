@@ -38,7 +38,7 @@ describe.each(REPOSITORIES)('problem detail on %s', (_name, openContext) => {
 
   it('has no current fix after reopening', async () => {
     const solutions = [createSolution({ reopenedAt: getDaysAgo(1) })];
-    expect((await loadPrinterDetail(createDataset({ solutions }))).currentFix).toBeNull();
+    expect((await loadPrinterDetail(createDataset({ solutions }))).currentComparison).toBeNull();
   });
 
   it("lists only the problem's own aliases and presets", async () => {

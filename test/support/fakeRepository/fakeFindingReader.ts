@@ -19,7 +19,7 @@ export function createFakeFindingReader(data: Dataset): FindingReader {
   const groupByProblem = () => groupOccurrences(data.occurrences, ({ problemId }) => problemId);
 
   return {
-    async listCurrentFixes() {
+    async listCurrentSolutions() {
       const groups = groupByProblem();
       const solvedTitles = new Map(
         data.problems
@@ -41,7 +41,7 @@ export function createFakeFindingReader(data: Dataset): FindingReader {
         }));
     },
 
-    async sumFixWindows(windows) {
+    async sumSolutionWindows(windows) {
       const groups = groupByProblem();
       return windows.map(({ problemId, start, anchor, end }) => {
         const [beforeRange, afterRange] = [

@@ -7,10 +7,10 @@ import { Chip, ChipGroup } from '@/components/forms/Chip';
 import { useClock } from '@/contexts/ClockProvider';
 import { spacing } from '@/theme/metrics';
 import type { Solution } from '@/types/model';
-import { describeFixDates } from '@/utils/format/describeFix';
+import { describeSolutionDates } from '@/utils/format/describeSolution';
 import { formatDate } from '@/utils/format/formatDate';
 
-interface ComparedFixProps {
+interface ComparedSolutionProps {
   solution: Solution;
   /** Latest first. */
   solutions: Solution[];
@@ -18,7 +18,11 @@ interface ComparedFixProps {
 }
 
 /** Names the fix that Compare measures, under a choice of fixes when there are several. */
-export function ComparedFix({ solution, solutions, onSelect }: ComparedFixProps): ReactElement {
+export function ComparedSolution({
+  solution,
+  solutions,
+  onSelect,
+}: ComparedSolutionProps): ReactElement {
   const { now } = useClock();
   return (
     <Column gap="md">
@@ -41,7 +45,7 @@ export function ComparedFix({ solution, solutions, onSelect }: ComparedFixProps)
         <AppText variant="labelStrong" isCentered>
           {solution.intervention}
         </AppText>
-        <Caption isCentered>{describeFixDates(solution, now)}</Caption>
+        <Caption isCentered>{describeSolutionDates(solution, now)}</Caption>
       </Column>
     </Column>
   );

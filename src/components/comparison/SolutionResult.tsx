@@ -6,7 +6,7 @@ import { CardHeading } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Column, Row } from '@/components/common/Layout';
 import { Touchable } from '@/components/common/Touchable';
-import type { FixComparison } from '@/services/queries/comparison';
+import type { SolutionComparison } from '@/services/queries/comparison';
 import { spacing } from '@/theme/metrics';
 import { TONE_COLORS } from '@/theme/tones';
 import { isChangeSignificant } from '@/utils/comparison/chance';
@@ -17,8 +17,8 @@ import { abbreviateText, joinCaption } from '@/utils/format/formatText';
 
 import { HeadlineText } from './HeadlineText';
 
-interface FixResultProps {
-  comparison: FixComparison;
+interface SolutionResultProps {
+  comparison: SolutionComparison;
   onPress: () => void;
 }
 
@@ -46,13 +46,13 @@ function HeadlineFigure({ headline }: { headline: Headline }): ReactElement {
   );
 }
 
-function describeChance(comparison: FixComparison): string | null {
+function describeChance(comparison: SolutionComparison): string | null {
   if (comparison.headline.kind !== 'measured') return null;
   return isChangeSignificant(comparison) ? 'unlikely to be chance' : 'could still be chance';
 }
 
 /** The headline of a solved problem's current fix, as a button that leads to Compare. */
-export function FixResult({ comparison, onPress }: FixResultProps): ReactElement {
+export function SolutionResult({ comparison, onPress }: SolutionResultProps): ReactElement {
   const { headline, solution } = comparison;
   const caption = joinCaption(explainHeadline(headline, comparison), describeChance(comparison));
   return (

@@ -10,17 +10,17 @@ import { TextButton } from '@/components/common/TextButton';
 import { Touchable } from '@/components/common/Touchable';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import type { FixHeadline } from '@/services/queries/comparison';
+import type { SolutionHeadline } from '@/services/queries/comparison';
 import { sizes, spacing } from '@/theme/metrics';
 import { TONE_COLORS } from '@/theme/tones';
 
-const INITIAL_FIX_COUNT = 5;
+const INITIAL_SOLUTION_COUNT = 5;
 /** The card is not virtualized, so each tap on "Show more" mounts only this many rows. */
-const FIX_PAGE_SIZE = 20;
+const SOLUTION_PAGE_SIZE = 20;
 const MAX_INTERVENTION_LINE_COUNT = 3;
 
-function FixRow({ fix }: { fix: FixHeadline }): ReactElement {
-  const { problemId, problemTitle, intervention, text, shortText, tone } = fix;
+function SolutionRow({ headline }: { headline: SolutionHeadline }): ReactElement {
+  const { problemId, problemTitle, intervention, text, shortText, tone } = headline;
   const navigation = useRootNavigation();
   const styles = useStyles();
   return (
@@ -47,22 +47,26 @@ function FixRow({ fix }: { fix: FixHeadline }): ReactElement {
   );
 }
 
-export function FixesCard({ fixes }: { fixes: FixHeadline[] }): ReactElement {
+export function SolutionsCard({
+  solutionHeadlines,
+}: {
+  solutionHeadlines: SolutionHeadline[];
+}): ReactElement {
   const styles = useStyles();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_FIX_COUNT);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_SOLUTION_COUNT);
   return (
     <Card role="region" aria-label="Your fixes" style={styles.card}>
       <CardHeading icon="checkmark-done-outline" label="Your fixes" />
       <View>
-        {fixes.slice(0, visibleCount).map((fix) => (
-          <FixRow key={fix.problemId} fix={fix} />
+        {solutionHeadlines.slice(0, visibleCount).map((headline) => (
+          <SolutionRow key={headline.problemId} headline={headline} />
         ))}
-        {visibleCount < fixes.length && (
+        {visibleCount < solutionHeadlines.length && (
           <View style={styles.footer}>
             <TextButton
               label="Show more"
               accessibilityLabel="Show more fixes"
-              onPress={() => setVisibleCount(visibleCount + FIX_PAGE_SIZE)}
+              onPress={() => setVisibleCount(visibleCount + SOLUTION_PAGE_SIZE)}
             />
           </View>
         )}

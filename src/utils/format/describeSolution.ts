@@ -4,7 +4,7 @@ import { formatDate } from './formatDate';
 import { joinCaption } from './formatText';
 
 /** "Solved 9 Dec" or "Solved 9 Dec · reopened 21 Dec". */
-export function describeFixDates({ solvedAt, reopenedAt }: Solution, now: Date): string {
+export function describeSolutionDates({ solvedAt, reopenedAt }: Solution, now: Date): string {
   return joinCaption(
     `Solved ${formatDate(solvedAt, now)}`,
     reopenedAt && `reopened ${formatDate(reopenedAt, now)}`,
