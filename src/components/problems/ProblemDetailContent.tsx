@@ -68,7 +68,6 @@ export function ProblemDetailContent(props: ProblemDetailContentProps): ReactEle
       <ProblemOverview detail={detail} onShowComparison={showCurrentComparison} />
       <ButtonRow buttons={[logButton, statusButton]} />
       <LatestProblemOccurrences detail={detail} />
-      {aliases.length > 0 && <AliasChips aliases={aliases} onRemove={handleRemoveAlias} />}
       {latestComparison && (
         <>
           <SolutionHistory
@@ -86,6 +85,7 @@ export function ProblemDetailContent(props: ProblemDetailContentProps): ReactEle
         </>
       )}
       {patterns && <PatternsCard patterns={patterns} color={problem.categoryColor} />}
+      {aliases.length > 0 && <AliasChips aliases={aliases} onRemove={handleRemoveAlias} />}
     </View>
   );
 }

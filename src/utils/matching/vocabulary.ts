@@ -12,7 +12,7 @@ late, delay, overdue, behind, held up, running late, ran late, postpone, tardy
 wait, queue, line, lineup, on hold, pending, chase
 broken, broke, break, fail, failure, faulty, error, bug, glitch, malfunction, not working, wont work, doesnt work, stopped working, acting up, playing up, down, dead, bust, kaput
 crash, freeze, froze, frozen, hang, hung, unresponsive, not responding, lock up, stall, quit
-drop, disconnect, cut out, cutting out, dropout, down, offline, outage, flaky, unstable, spotty, patchy, time out, timeout, wont connect, kick
+drop, disconnect, cut out, cutting out, dropout, down, offline, outage, flaky, flakey, unstable, spotty, patchy, time out, timeout, wont connect, kick
 dead, die, died, dying, flat, drain, empty, low, uncharged, not charged
 empty, run out, ran out, out of, none, no, used up, refill, restock
 jam, stuck, stick, sticky, block, clog, wedge, snag
@@ -69,7 +69,7 @@ ink, toner, cartridge
 paper, page, sheet
 television, tv, telly
 remote, clicker, controller
-password, passcode, passphrase, pw, pwd, pass, pin, credentials, login, log in, logon, log on, signin, sign in, locked out
+password, passcode, passphrase, pw, pwd, pass, pin, credentials, login, log in, logon, log on, signin, sign in, locked out, logout, log out, sign out, 2fa, mfa, sso
 2fa, mfa, otp, authenticator, authentication, auth, two factor, twofactor, verification
 update, upgrade, patch, install
 app, application, program, software, tool
@@ -87,7 +87,7 @@ backup, back up, sync, upload, download
 database, db, sql, query
 build, compile, ci, pipeline, compiler
 deploy, deployment, release, rollout
-test, spec, ci
+test, spec, ci, e2e
 review, pr, pull request
 approval, approve, signoff, sign off
 ide, editor, vscode, intellij
@@ -147,6 +147,7 @@ clothes, trousers, pants, jeans
 socks, tights
 laundry, wash, washer, washing machine
 laundry, dryer
+linen, sheet, bedding, bedsheet
 iron, crease, wrinkle
 dishes, dishwasher, dish washer, washing up, plates, pans
 fridge, refrigerator, freezer
@@ -160,7 +161,7 @@ breakfast, cereal
 groceries, grocery, supermarket, shop, store, market
 checkout, check out, till, cashier, register
 pharmacy, chemist, drugstore, prescription
-medicine, medication, meds, pills, tablets
+medicine, medication, meds, pills, tablets, drugs
 doctor, dr, doc, gp, physician, clinic, surgery, hospital
 dentist, dental, clinic
 bank, atm, cashpoint, cash
