@@ -18,8 +18,9 @@ export interface CategoryLabel {
   categoryColor: string;
 }
 
-/** What the problem field needs of every problem. Unlike totals, it takes no scan of occurrences. */
-export interface ProblemOption extends Pick<Problem, 'id' | 'title' | 'categoryId' | 'status'> {
+/** What the problem field shows of a problem, and fills in from it. */
+export interface ProblemOption
+  extends Pick<Problem, 'id' | 'title' | 'categoryId' | 'status'>, Totals {
   titleKey: string;
   categoryColor: string;
   /** The four `last` fields are null when the problem has no occurrence or no solution. */
@@ -29,7 +30,7 @@ export interface ProblemOption extends Pick<Problem, 'id' | 'title' | 'categoryI
   lastSolvedAt: Timestamp | null;
 }
 
-export interface ProblemSummary extends Problem, ProblemOption, CategoryLabel, Totals {
+export interface ProblemSummary extends Problem, ProblemOption, CategoryLabel {
   recentCount: number;
 }
 

@@ -12,7 +12,7 @@ import type { HomePreset } from '@/services/queries/home';
 import { iconSizes, PRESSED_OPACITY, radius, spacing } from '@/theme/metrics';
 import { getCategoryTint } from '@/theme/tint';
 import { formatDuration, formatNumber, splitDuration } from '@/utils/format/formatNumber';
-import { BLANK_LINE, joinCaption } from '@/utils/format/formatText';
+import { joinCaption } from '@/utils/format/formatText';
 
 interface PresetTileProps {
   preset: HomePreset;
@@ -22,6 +22,7 @@ interface PresetTileProps {
 
 const PRESSED_SCALE = 0.97;
 const MIN_CAPTION_SCALE = 0.75;
+const BLANK_LINE = '\u00A0';
 
 /** A log never changes its height, so the next tap finds every tile where it was. */
 export function PresetTile({ preset, onLog, onPrefill }: PresetTileProps): ReactElement {

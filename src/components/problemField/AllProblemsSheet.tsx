@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
-import { ColorDot } from '@/components/common/ColorDot';
-import { ListRow } from '@/components/common/ListRow';
 import { VirtualCardList } from '@/components/common/VirtualCardList';
 import { OverlaySheet } from '@/components/overlays/OverlaySheet';
 import { SheetHeader } from '@/components/overlays/SheetHeader';
-import { useClock } from '@/contexts/ClockProvider';
-import { useProblemTotals } from '@/hooks/problems/useProblemSearch';
 import type { ProblemOption } from '@/types/aggregates';
-import { describeProblemOption } from '@/utils/format/describeProblemOption';
-import { BLANK_LINE, quoteText } from '@/utils/format/formatText';
+import { quoteText } from '@/utils/format/formatText';
+
+import { ProblemOptionRow } from './ProblemOptionRow';
 
 interface AllProblemsSheetProps {
   /** The typed text, which the selected problem will remember. */
@@ -18,25 +15,6 @@ interface AllProblemsSheetProps {
   problems: ProblemOption[];
   onSelect: (problem: ProblemOption) => void;
   onClose: () => void;
-}
-
-function ProblemOptionRow({
-  problem,
-  onPress,
-}: {
-  problem: ProblemOption;
-  onPress: () => void;
-}): ReactElement {
-  const clock = useClock();
-  const totals = useProblemTotals(problem.id);
-  return (
-    <ListRow
-      leading={<ColorDot color={problem.categoryColor} />}
-      title={problem.title}
-      caption={totals ? describeProblemOption(problem, totals.count, clock) : BLANK_LINE}
-      onPress={onPress}
-    />
-  );
 }
 
 export function AllProblemsSheet({
@@ -50,9 +28,7 @@ export function AllProblemsSheet({
       <SheetHeader title="Which problem?" onClose={onClose} />
       <VirtualCardList
         items={problems}
-        renderRow={(problem) => (
-          <ProblemOptionRow problem={problem} onPress={() => onSelect(problem)} />
-        )}
+        renderRow={(problem) => <ProblemOptionRow problem={problem} onSelect={onSelect} />}
         ListHeaderComponent={
           <AppText variant="label" color="textSecondary" isCentered>
             {quoteText(title)} will lead to it from now on.

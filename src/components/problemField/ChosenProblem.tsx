@@ -1,14 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { CardList } from '@/components/common/Card';
 import { ColorDot } from '@/components/common/ColorDot';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { useProblemTotals } from '@/hooks/problems/useProblemSearch';
-import type { ProblemOption } from '@/types/aggregates';
-import { formatTotals } from '@/utils/format/formatNumber';
-import { BLANK_LINE, joinCaption } from '@/utils/format/formatText';
+import { describeProblemTotals } from '@/utils/format/describeProblemOption';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
 
 interface ChosenProblemProps {
@@ -16,19 +13,17 @@ interface ChosenProblemProps {
   onChange: () => void;
 }
 
-interface ChosenRowProps {
-  title: string;
-  caption: string;
-  leading: ReactNode;
-  onChange: () => void;
-}
-
-function ChosenRow({ title, caption, leading, onChange }: ChosenRowProps): ReactElement {
+export function ChosenProblem({ choice, onChange }: ChosenProblemProps): ReactElement {
+  const problem = choice.kind === 'existing' ? choice.problem : null;
+  const title = choice.kind === 'existing' ? choice.problem.title : choice.title;
+  const caption = problem ? describeProblemTotals(problem) : 'New problem';
   return (
     <CardList>
       <ListRow
         aria-label={`Change problem: ${title}, ${caption}`}
-        leading={leading}
+        leading={
+          problem ? <ColorDot color={problem.categoryColor} /> : <Icon name="add" color="primary" />
+        }
         title={title}
         titleVariant="bodyStrong"
         caption={caption}
@@ -40,40 +35,5 @@ function ChosenRow({ title, caption, leading, onChange }: ChosenRowProps): React
         onPress={onChange}
       />
     </CardList>
-  );
-}
-
-function ExistingProblemRow({
-  problem,
-  onChange,
-}: {
-  problem: ProblemOption;
-  onChange: () => void;
-}): ReactElement {
-  const totals = useProblemTotals(problem.id);
-  return (
-    <ChosenRow
-      title={problem.title}
-      caption={
-        totals
-          ? joinCaption(formatTotals(totals), problem.status === 'solved' && 'Solved')
-          : BLANK_LINE
-      }
-      leading={<ColorDot color={problem.categoryColor} />}
-      onChange={onChange}
-    />
-  );
-}
-
-export function ChosenProblem({ choice, onChange }: ChosenProblemProps): ReactElement {
-  if (choice.kind === 'existing')
-    return <ExistingProblemRow problem={choice.problem} onChange={onChange} />;
-  return (
-    <ChosenRow
-      title={choice.title}
-      caption="New problem"
-      leading={<Icon name="add" color="primary" />}
-      onChange={onChange}
-    />
   );
 }

@@ -9,10 +9,10 @@ import { ListRow } from '@/components/common/ListRow';
 import { Section } from '@/components/common/Section';
 import { useClock } from '@/contexts/ClockProvider';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
-import { useProblemTotals, type ProblemSearch } from '@/hooks/problems/useProblemSearch';
+import type { ProblemSearch } from '@/hooks/problems/useProblemSearch';
 import type { ProblemOption } from '@/types/aggregates';
 import { describeProblemOption } from '@/utils/format/describeProblemOption';
-import { BLANK_LINE, isolateText, quoteText } from '@/utils/format/formatText';
+import { isolateText, quoteText } from '@/utils/format/formatText';
 import { findTitleError } from '@/utils/forms/fieldErrors';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
 import { splitByMatch, type ProblemMatch } from '@/utils/matching/problemMatcher';
@@ -45,8 +45,6 @@ function emphasizeMatches(text: string, typedText: string, props: AppTextProps):
 function SuggestionRow({ problem, alias, typedText, onPress }: SuggestionRowProps): ReactElement {
   const clock = useClock();
   const { isNarrow } = useLayoutMode();
-  const totals = useProblemTotals(problem.id);
-  const usage = totals ? describeProblemOption(problem, totals.count, clock) : BLANK_LINE;
   const aliasCaption = alias && (
     <>
       {problem.status === 'solved' && 'Solved · '}Also called “
@@ -61,7 +59,7 @@ function SuggestionRow({ problem, alias, typedText, onPress }: SuggestionRowProp
     <ListRow
       leading={<ColorDot color={problem.categoryColor} />}
       title={emphasizeMatches(problem.title, typedText, { variant: 'bodyStrong' })}
-      caption={aliasCaption ?? usage}
+      caption={aliasCaption ?? describeProblemOption(problem, clock)}
       value={!isNarrow && <Badge label="Same thing" isLarge />}
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import { SUGGESTION_COUNT } from '@/constants/logging';
-import { useFormQuery, useRepositoryQuery } from '@/hooks/common/useRepositoryQuery';
+import { useFormQuery } from '@/hooks/common/useRepositoryQuery';
 import { loadProblemCatalog, type ProblemCatalog } from '@/services/queries/formData';
-import type { ProblemOption, Totals } from '@/types/aggregates';
+import type { ProblemOption } from '@/types/aggregates';
 import { trimInput } from '@/utils/common/text';
 import { findTitleError } from '@/utils/forms/fieldErrors';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
@@ -57,13 +57,4 @@ export function useProblemSearch(choice: ProblemChoice): ProblemSearch {
     isJoinedByAlias: Boolean(joined?.alias),
     matches: joined ? [joined, ...others].slice(0, SUGGESTION_COUNT) : others,
   };
-}
-
-/** Totals are read for each row that is shown, because reading all of them takes a full scan. */
-export function useProblemTotals(problemId: string): Totals | undefined {
-  return useRepositoryQuery({
-    queryKey: ['problemTotals', problemId],
-    loadData: (reader) => reader.sumProblem(problemId),
-    gcTime: 0,
-  }).data;
 }

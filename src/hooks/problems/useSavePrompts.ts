@@ -1,13 +1,13 @@
 import { STARTER_CATEGORY_NAMES } from '@/constants/logging';
 import { useDataContext } from '@/contexts/DataProvider';
-import type { DialogOption, DialogRequest } from '@/contexts/OverlayContext';
+import type { DialogRequest } from '@/contexts/OverlayContext';
 import type { OccurrenceEdit } from '@/services/occurrences';
 import { loadProblemCatalog, type ProblemCatalog } from '@/services/queries/formData';
 import type { ProblemOption } from '@/types/aggregates';
 import type { CategoryReference, ProblemReference } from '@/types/model';
 import { trimInput } from '@/utils/common/text';
-import { formatTotals } from '@/utils/format/formatNumber';
-import { abbreviateText, joinCaption, quoteText } from '@/utils/format/formatText';
+import { describeProblemTotals } from '@/utils/format/describeProblemOption';
+import { abbreviateText, quoteText } from '@/utils/format/formatText';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
 import { findRepeatCandidates } from '@/utils/matching/problemMatcher';
 
@@ -28,12 +28,17 @@ export interface SavePrompts {
 }
 
 /** The answer is a problem's ID, or false for a new problem. */
-function createRepeatRequest(options: DialogOption<string>[]): DialogRequest<string | false> {
-  const [first, second] = options;
+function createRepeatRequest(candidates: ProblemOption[]): DialogRequest<string | false> {
+  const [first, second] = candidates;
   return {
-    title: first && !second ? `Same as “${abbreviateText(first.label)}”?` : 'Same as one of these?',
+    title: first && !second ? `Same as “${abbreviateText(first.title)}”?` : 'Same as one of these?',
     message: 'Your wording is remembered for next time.',
-    options,
+    options: candidates.map((problem) => ({
+      value: problem.id,
+      label: problem.title,
+      caption: describeProblemTotals(problem),
+      dotColor: problem.categoryColor,
+    })),
     choices: [{ value: false, label: 'No, it’s new', variant: 'plain' }],
     cancelLabel: null,
   };
@@ -70,17 +75,6 @@ export function useSavePrompts(
     return loadedCatalog ?? repository.read(loadProblemCatalog);
   }
 
-  async function createOption({
-    id,
-    title,
-    categoryColor,
-    status,
-  }: ProblemOption): Promise<DialogOption<string>> {
-    const totals = await repository.read((reader) => reader.sumProblem(id));
-    const caption = joinCaption(formatTotals(totals), status === 'solved' && 'Solved');
-    return { value: id, label: title, caption, dotColor: categoryColor };
-  }
-
   /** `distinctIds` are problems that the user has just called different. */
   async function askWhichProblem(
     title: string,
@@ -89,9 +83,7 @@ export function useSavePrompts(
     const candidates = findRepeatCandidates((await getCatalog()).index, title)
       .map(({ problem }) => problem)
       .filter(({ id }) => !distinctIds.includes(id));
-    const id =
-      candidates.length > 0 &&
-      (await askQuestion(createRepeatRequest(await Promise.all(candidates.map(createOption)))));
+    const id = candidates.length > 0 && (await askQuestion(createRepeatRequest(candidates)));
     const problem = candidates.find((candidate) => candidate.id === id);
     if (problem) {
       onAnswer({ kind: 'existing', problem, alias: title });

@@ -1,6 +1,6 @@
 import { RECENT_CONTEXT_COUNT, RECENT_PROBLEM_COUNT } from '@/constants/logging';
 import { BACK_DATED_OFFER_MS } from '@/constants/time';
-import type { KeyedAlias, ProblemOption, Totals } from '@/types/aggregates';
+import type { KeyedAlias, ProblemOption } from '@/types/aggregates';
 import type { Category, Occurrence, Timestamp } from '@/types/model';
 import type { Reader } from '@/types/repository';
 import { createSearchKey } from '@/utils/common/text';
@@ -14,7 +14,7 @@ const INSERTED_OCCURRENCE_COUNT = 8;
 /** What the occurrence form and the preset form need to open. */
 export interface TemplateFormData {
   categories: Category[];
-  recentProblems: (ProblemOption & Totals)[];
+  recentProblems: ProblemOption[];
   /** The problem that the form starts with. */
   problem: ProblemOption | null;
   /** The category used last, else the first one. */

@@ -17,7 +17,7 @@ const EXPORT_BATCH_SIZE = 1000;
 
 const OPTION_COLUMNS = `problems.id, problems.title, problems.title_key AS titleKey,
   problems.category_id AS categoryId, problems.status, ${CATEGORY_COLOR} AS categoryColor,
-  ${LAST_VALUE_COLUMNS}`;
+  ${OWN_TOTALS_COLUMNS}, ${LAST_VALUE_COLUMNS}`;
 
 const OPTION_SOURCE = `problems CROSS JOIN categories ON categories.id = problems.category_id
   ${JOIN_LATEST_OCCURRENCE}`;
@@ -46,7 +46,7 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
     // The subquery selects the problems first, so that only their totals are computed.
     listRecentProblems: (limit) =>
       connection.selectRows(
-        `SELECT ${OPTION_COLUMNS}, ${OWN_TOTALS_COLUMNS} FROM ${OPTION_SOURCE}
+        `SELECT ${OPTION_COLUMNS} FROM ${OPTION_SOURCE}
          WHERE problems.id IN (
            SELECT id FROM problems WHERE status = 'open'
            ORDER BY (SELECT max(occurred_at) ${OWN_OCCURRENCES}) DESC, title_key ${LIMIT})

@@ -27,6 +27,14 @@ function buildFilterSql({ problemId, terms }: OccurrenceFilter): FilterSql {
   };
 }
 
+function selectLabeled(source: string): string {
+  return `SELECT ${TABLE_COLUMNS.occurrences}, problems.title AS problemTitle,
+      ${CATEGORY_COLOR} AS categoryColor
+    FROM ${source}
+    CROSS JOIN problems ON problems.id = occurrences.problem_id
+    CROSS JOIN categories ON categories.id = occurrences.category_id`;
+}
+
 export function createSearchReader(connection: SqlConnection): SearchReader {
   return {
     async listProblemMatches(terms) {
@@ -44,15 +52,19 @@ export function createSearchReader(connection: SqlConnection): SearchReader {
 
     listOccurrencePage(filter, limit, cursor) {
       const { orderedSource, condition, conditionValues, termsJson } = buildFilterSql(filter);
+      // For a rare word, the time index would visit every row at three times the cost of a scan.
+      if (filter.terms.length > 0 && !filter.problemId && !cursor) {
+        return connection.selectRows(
+          `${WITH_TERMS} ${selectLabeled('occurrences')} WHERE occurrences.rowid IN (
+             SELECT rowid FROM occurrences NOT INDEXED WHERE ${condition}
+             ORDER BY ${NEWEST_FIRST} ${LIMIT})
+           ORDER BY ${NEWEST_FIRST}`,
+          [termsJson, limit],
+        );
+      }
       const cursorValues = cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : [];
       return connection.selectRows(
-        `${WITH_TERMS}
-         SELECT ${TABLE_COLUMNS.occurrences}, problems.title AS problemTitle,
-           ${CATEGORY_COLOR} AS categoryColor
-         FROM ${orderedSource}
-         CROSS JOIN problems ON problems.id = occurrences.problem_id
-         CROSS JOIN categories ON categories.id = occurrences.category_id
-         WHERE ${condition}
+        `${WITH_TERMS} ${selectLabeled(orderedSource)} WHERE ${condition}
            ${cursor ? 'AND (occurred_at, occurrences.created_at, occurrences.id) < (?, ?, ?)' : ''}
          ORDER BY ${NEWEST_FIRST} ${LIMIT}`,
         [termsJson, ...conditionValues, ...cursorValues, limit],

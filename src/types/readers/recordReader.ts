@@ -3,7 +3,6 @@ import type {
   LabeledOccurrence,
   LabeledPreset,
   ProblemOption,
-  Totals,
 } from '@/types/aggregates';
 import type {
   Alias,
@@ -26,7 +25,7 @@ export interface RecordReader {
   /** Every problem, or those whose title key is `titleKey`, in ascending ID order. */
   listProblemOptions(titleKey?: string): Promise<ProblemOption[]>;
   /** Open problems, latest occurrence first, then by title key. */
-  listRecentProblems(limit: number): Promise<(ProblemOption & Totals)[]>;
+  listRecentProblems(limit: number): Promise<ProblemOption[]>;
   countProblemRecords(problemId: string): Promise<ProblemRecordCounts>;
   findOccurrence(id: string): Promise<Occurrence | null>;
   /** Newest first. */

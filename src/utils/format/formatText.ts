@@ -24,9 +24,6 @@ export function joinCaption(...parts: (string | null | undefined | false)[]): st
   return parts.flatMap((part) => (part ? [isolateText(part)] : [])).join(' · ');
 }
 
-/** Reserves the line of a caption that is still loading, so that its row keeps its height. */
-export const BLANK_LINE = '\u00A0';
-
 /** "a, b and c". */
 export function joinWithAnd(items: string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;

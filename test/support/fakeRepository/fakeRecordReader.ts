@@ -9,7 +9,6 @@ import {
   getById,
   groupOccurrences,
   sortById,
-  sumOccurrences,
 } from './collections';
 import { createProblemOption } from './problemOptions';
 
@@ -46,12 +45,10 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
       ),
 
     listRecentProblems: async (limit) =>
-      sortByRecency(createOptions(data.problems.filter(({ status }) => status === 'open')))
-        .slice(0, limit)
-        .map((option) => ({
-          ...option,
-          ...sumOccurrences(filterByProblem(data.occurrences, option.id)),
-        })),
+      sortByRecency(createOptions(data.problems.filter(({ status }) => status === 'open'))).slice(
+        0,
+        limit,
+      ),
 
     countProblemRecords: async (problemId) => ({
       occurrences: filterByProblem(data.occurrences, problemId).length,

@@ -1,6 +1,6 @@
 import { createTextKey } from '@/utils/common/text';
 
-import { compareNewestFirst, filterByProblem, getById } from './collections';
+import { compareNewestFirst, filterByProblem, getById, sumOccurrences } from './collections';
 
 /** `occurrences` are the problem's own. */
 export function createProblemOption(data, { id, title, categoryId, status }, occurrences) {
@@ -11,6 +11,7 @@ export function createProblemOption(data, { id, title, categoryId, status }, occ
     title,
     categoryId,
     status,
+    ...sumOccurrences(occurrences),
     titleKey: createTextKey(title),
     categoryColor: getById(data.categories, categoryId).color,
     lastOccurredAt: latest?.occurredAt ?? null,

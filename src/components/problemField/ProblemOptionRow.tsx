@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { ColorDot } from '@/components/common/ColorDot';
+import { ListRow } from '@/components/common/ListRow';
+import { useClock } from '@/contexts/ClockProvider';
+import type { ProblemOption } from '@/types/aggregates';
+import { describeProblemOption } from '@/utils/format/describeProblemOption';
+
+interface ProblemOptionRowProps {
+  problem: ProblemOption;
+  onSelect: (problem: ProblemOption) => void;
+}
+
+export function ProblemOptionRow({ problem, onSelect }: ProblemOptionRowProps): ReactElement {
+  const clock = useClock();
+  return (
+    <ListRow
+      leading={<ColorDot color={problem.categoryColor} />}
+      title={problem.title}
+      caption={describeProblemOption(problem, clock)}
+      onPress={() => onSelect(problem)}
+    />
+  );
+}
