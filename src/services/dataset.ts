@@ -5,7 +5,7 @@ import type { DataContext, Writer } from '@/types/repository';
 
 import { countRecords, readDatasetOutline } from './readDataset';
 
-const INSERT_BATCH_SIZE = 1000;
+const INSERT_BATCH_SIZE = 5000;
 
 async function insertDataset(
   writer: Writer,

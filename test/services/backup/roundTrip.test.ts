@@ -107,7 +107,7 @@ it('restores the version 1 fixture whole', async () => {
 
 it('reports rising progress that ends at 1', async () => {
   const onProgress = jest.fn();
-  const occurrences = Array.from({ length: 2500 }, () => createOccurrence());
+  const occurrences = Array.from({ length: 12_500 }, () => createOccurrence());
   await replaceDataset(await openSqliteContext(), createDataset({ occurrences }), onProgress);
   expect(onProgress.mock.calls.flat()).toEqual([0.4, 0.8, 1]);
 });
