@@ -104,11 +104,12 @@ export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement
 
   const canCreate = !joinedProblem || isJoinedByAlias;
   const distinctFromIds = joinedProblem ? [joinedProblem.id] : [];
+  // Keyed by position, so that a keystroke updates the rows instead of mounting new ones.
   const list = (
     <CardList>
-      {matches.map((match) => (
+      {matches.map((match, index) => (
         <SuggestionRow
-          key={match.problem.id}
+          key={index}
           {...match}
           typedText={title}
           onPress={() => onChoose({ kind: 'existing', problem: match.problem })}

@@ -32,8 +32,27 @@ export function findJoinedMatch(
   return aliasOwner && { problem: aliasOwner, alias: title };
 }
 
+function searchCatalog(
+  catalog: ProblemCatalog | undefined,
+  choice: ProblemChoice,
+): Pick<ProblemSearch, 'problem' | 'isJoinedByAlias' | 'matches'> {
+  const noMatches = { problem: undefined, isJoinedByAlias: false, matches: [] };
+  if (choice.kind === 'existing') return { ...noMatches, problem: choice.problem };
+  const title = trimInput(choice.title);
+  if (!catalog || findTitleError(title)) return noMatches;
+
+  const suggestions = suggestProblems(catalog.index, title);
+  const joined = choice.kind === 'typed' && findJoinedMatch(catalog, title);
+  if (!joined) return { ...noMatches, matches: suggestions };
+  const others = suggestions.filter(({ problem }) => problem.id !== joined.problem.id);
+  return {
+    problem: joined.problem,
+    isJoinedByAlias: joined.alias !== null,
+    matches: [joined, ...others].slice(0, SUGGESTION_COUNT),
+  };
+}
+
 export function useProblemSearch(choice: ProblemChoice): ProblemSearch {
-  const title = choice.kind === 'existing' ? '' : trimInput(choice.title);
   const {
     data: catalog,
     isError,
@@ -41,20 +60,13 @@ export function useProblemSearch(choice: ProblemChoice): ProblemSearch {
   } = useFormQuery({
     queryKey: ['problemCatalog'],
     loadData: loadProblemCatalog,
-    enabled: title !== '',
+    enabled: choice.kind !== 'existing' && choice.title !== '',
     structuralSharing: false,
   });
-  const canSearch = catalog && !findTitleError(title);
-  const joined = canSearch && choice.kind === 'typed' ? findJoinedMatch(catalog, title) : undefined;
-  const suggestions = canSearch ? suggestProblems(catalog.index, title) : [];
-  const others = suggestions.filter(({ problem }) => problem.id !== joined?.problem.id);
-
   return {
     catalog,
     isError,
     loadCatalog: () => void (catalog ?? refetch({ cancelRefetch: false })),
-    problem: choice.kind === 'existing' ? choice.problem : joined?.problem,
-    isJoinedByAlias: Boolean(joined?.alias),
-    matches: joined ? [joined, ...others].slice(0, SUGGESTION_COUNT) : others,
+    ...searchCatalog(catalog, choice),
   };
 }
