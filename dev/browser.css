@@ -19,6 +19,7 @@ div:has(> input[role='switch']) > div:nth-child(1) {
 div:has(> input[role='switch']) > div:nth-child(2) {
   width: 24px !important;
   height: 24px !important;
+  margin-top: 2px !important;
   margin-inline-start: 2px !important;
   transform: none !important;
   background-color: white !important;

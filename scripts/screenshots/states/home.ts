@@ -6,7 +6,7 @@ const tapLogAgain = tapButton(/^Log again: Printer jam/);
 export const HOME_STATES: State[] = [
   ['home-empty', ''],
   ['home-single', 'scenario=single'],
-  ['home-no-presets', 'scenario=compare'],
+  ['home-one-preset', 'scenario=compare'],
   ['home', SAMPLE],
   ['home-toast', SAMPLE, tapPrinter],
   ['home-undone', SAMPLE, tapPrinter, tapButton('Undo')],
