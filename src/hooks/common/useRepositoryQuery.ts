@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDataContext } from '@/contexts/DataProvider';
-import type { Reader } from '@/types/repository';
+import type { Reader, Repository } from '@/types/repository';
 
 /** The part of a query's result that decides between its loading, error and data states. */
 export interface QueryState<Data> {
@@ -15,6 +15,18 @@ interface RepositoryQuery<Data> extends Omit<UseQueryOptions<Data>, 'queryFn'> {
   loadData: (reader: Reader, now: Date) => Promise<Data>;
 }
 
+/** A burst of taps or keystrokes supersedes reads while they are still queued. */
+export function readUnlessAborted<Data>(
+  repository: Repository,
+  signal: AbortSignal,
+  loadData: (reader: Reader) => Promise<Data>,
+): Promise<Data> {
+  return repository.read((reader) => {
+    if (signal.aborted) throw new Error('query was cancelled before its read started');
+    return loadData(reader);
+  });
+}
+
 /** Refetches after any write while its screen has focus, and otherwise when it regains focus. */
 export function useRepositoryQuery<Data>({
   loadData,
@@ -25,11 +37,7 @@ export function useRepositoryQuery<Data>({
     subscribed: useIsFocused(),
     ...options,
     queryFn: ({ signal }) =>
-      repository.read((reader) => {
-        // A burst of taps or keystrokes supersedes reads while they are still queued.
-        if (signal.aborted) throw new Error('query was cancelled before its read started');
-        return loadData(reader, getNow());
-      }),
+      readUnlessAborted(repository, signal, (reader) => loadData(reader, getNow())),
   });
 }
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 
 import { useDataContext } from '@/contexts/DataProvider';
-import type { QueryState } from '@/hooks/common/useRepositoryQuery';
+import { readUnlessAborted, type QueryState } from '@/hooks/common/useRepositoryQuery';
 import { loadHistoryPage } from '@/services/queries/history';
 import type { History, HistoryPage, HistoryRequest } from '@/types/history';
 import type { OccurrenceCursor } from '@/types/readers/searchReader';
@@ -29,11 +29,9 @@ export function useHistory(request: HistoryRequest): HistoryState {
     useInfiniteQuery({
       queryKey: ['history', request],
       queryFn: ({ pageParam, signal }) =>
-        repository.read((reader) => {
-          if (signal.aborted)
-            throw new Error('history page was superseded before its read started');
-          return loadHistoryPage(reader, request, pageParam);
-        }),
+        readUnlessAborted(repository, signal, (reader) =>
+          loadHistoryPage(reader, request, pageParam),
+        ),
       initialPageParam: undefined as OccurrenceCursor | undefined,
       getNextPageParam: (page) => page.nextCursor,
       select: joinPages,
