@@ -1,5 +1,6 @@
 import type { Category, Dataset, Occurrence, Preset, Problem, Solution } from '@/types/model';
 import { getNextCategoryColor } from '@/utils/categories/categoryColor';
+import { createEmptyDataset } from '@/utils/common/emptyDataset';
 import { addExactDays } from '@/utils/common/timeRanges';
 
 export interface DatasetBuilder {
@@ -26,15 +27,7 @@ const LEHMER_MULTIPLIER = 48_271;
 const CREATED_DAYS_AGO = 4000;
 
 export function createDatasetBuilder(now: Date, seed = 1): DatasetBuilder {
-  const dataset: Dataset = {
-    categories: [],
-    problems: [],
-    occurrences: [],
-    solutions: [],
-    presets: [],
-    aliases: [],
-    distinctions: [],
-  };
+  const dataset = createEmptyDataset();
   const createdAt = addExactDays(now, -CREATED_DAYS_AGO);
   let randomState = seed;
 

@@ -1,18 +1,8 @@
-import type { Dataset } from '@/types/model';
 import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
+import { createEmptyDataset } from '@/utils/common/emptyDataset';
 
 import { readDataset } from './readDataset';
-
-const EMPTY_DATASET: Dataset = {
-  categories: [],
-  problems: [],
-  occurrences: [],
-  solutions: [],
-  presets: [],
-  aliases: [],
-  distinctions: [],
-};
 
 /**
  * Copies every record into a new database. Start-up reads each table whole, so corruption that shows
@@ -27,5 +17,5 @@ export async function repairDatabase(
 }
 
 export function resetDatabase(database: Database): Promise<void> {
-  return database.replace(EMPTY_DATASET);
+  return database.replace(createEmptyDataset());
 }

@@ -1,6 +1,5 @@
+import { createEmptyDataset } from '@/utils/common/emptyDataset';
 import { addExactDays } from '@/utils/common/timeRanges';
-
-import { createEmptyDataset } from './fakeRepository/fakeWriter';
 
 export { createEmptyDataset };
 

@@ -1,6 +1,6 @@
-import { TABLE_NAMES } from '@/constants/tables';
 import type { Dataset } from '@/types/model';
 import type { Writer } from '@/types/repository';
+import { createEmptyDataset } from '@/utils/common/emptyDataset';
 import { mapValues } from '@/utils/common/mapValues';
 import { parseRecord, RECORD_SCHEMAS } from '@/utils/validation/recordSchemas';
 
@@ -63,8 +63,4 @@ export function createFakeWriter(data: Dataset): Writer {
       Object.assign(data, createEmptyDataset());
     },
   };
-}
-
-export function createEmptyDataset(): Dataset {
-  return Object.fromEntries(TABLE_NAMES.map((table) => [table, []]));
 }

@@ -1,5 +1,6 @@
 import type { Dataset } from '@/types/model';
 import type { Repository, Transaction } from '@/types/repository';
+import { createEmptyDataset } from '@/utils/common/emptyDataset';
 import { createSerialQueue } from '@/utils/common/serialQueue';
 
 import { assertConstraints } from './constraints';
@@ -7,7 +8,7 @@ import { createFakeAggregateReader } from './fakeAggregateReader';
 import { createFakeFindingReader } from './fakeFindingReader';
 import { createFakeRecordReader } from './fakeRecordReader';
 import { createFakeSearchReader } from './fakeSearchReader';
-import { createEmptyDataset, createFakeWriter } from './fakeWriter';
+import { createFakeWriter } from './fakeWriter';
 
 export interface FakeRepository extends Repository {
   /** Makes the next write or undo reject after its task has run, with nothing committed. */
