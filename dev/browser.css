@@ -29,3 +29,12 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
   margin-inline-start: -26px !important;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The browser's navigator sets `display: none`, so a
+ * virtualized list measures every row as empty and comes back blank.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
