@@ -51,18 +51,41 @@ test('a jump to a day leads back to the latest events', async ({ page }) => {
   await expect(getDayHeading(page, /^Yesterday/)).toBeInViewport();
 });
 
-test('an edit beyond the first page keeps the scroll position', async ({ page }) => {
-  await openApp(page, 'scenario=small');
-  await getButton(page, 'History').click();
-  const oldDay = getDayHeading(page, /^Tuesday, 17 February/);
-  await expect(async () => {
-    await getEventRows(page).last().scrollIntoViewIfNeeded();
-    expect(await oldDay.count()).toBe(1);
-  }).toPass({ intervals: [100] });
+test.describe('beyond the first page', () => {
+  const OLD_ROW_NAME = /^Edit event.*Tue 17 Feb/;
 
-  const row = getButton(page, /^Edit event.*Tue 17 Feb/).first();
-  await row.click();
-  await getField(page, 'Minutes lost').fill('77');
-  await saveForm(page);
-  await expect(getText(page, '1 h 17 min')).toBeInViewport();
+  /** Scrolls in steps that stop 100 px short of the end, until the old row is rendered. */
+  async function scrollToOldRow(page: Page): Promise<Locator> {
+    await openApp(page, 'scenario=small');
+    await getButton(page, 'History').click();
+    const list = await getEventRows(page)
+      .first()
+      .evaluateHandle((row) => {
+        let element: Element = row;
+        while (getComputedStyle(element).overflowY !== 'auto') element = element.parentElement!;
+        return element;
+      });
+    const oldRow = getButton(page, OLD_ROW_NAME).first();
+    await expect(async () => {
+      await list.evaluate((element) => {
+        const endDistance = element.scrollHeight - element.clientHeight - element.scrollTop;
+        element.scrollTop += Math.min(element.clientHeight, endDistance - 100);
+      });
+      expect(await oldRow.count()).toBe(1);
+    }).toPass({ intervals: [100] });
+    await oldRow.scrollIntoViewIfNeeded();
+    return oldRow;
+  }
+
+  test('older events load before the scroll reaches the end', async ({ page }) => {
+    await expect(await scrollToOldRow(page)).toBeInViewport();
+  });
+
+  test('an edit keeps the scroll position', async ({ page }) => {
+    const oldRow = await scrollToOldRow(page);
+    await oldRow.click();
+    await getField(page, 'Minutes lost').fill('77');
+    await saveForm(page);
+    await expect(getText(page, '1 h 17 min')).toBeInViewport();
+  });
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { SectionList } from 'react-native';
+import { ScrollView, SectionList } from 'react-native';
 
 import { HISTORY_PAGE_SIZE } from '@/services/queries/history';
 
@@ -136,6 +136,11 @@ describe('after a change', () => {
     expect(screen.getByText('No events yet')).toBeTruthy();
     expect(screen.queryByLabelText('Search events')).toBeNull();
   });
+});
+
+it('has no sticky headings, whose offsets the list would measure as 0', async () => {
+  await openHistory();
+  expect(getList().findByType(ScrollView).props.stickyHeaderIndices).toEqual([]);
 });
 
 describe('with more than a page', () => {

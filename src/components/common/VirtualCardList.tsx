@@ -9,7 +9,6 @@ import {
 } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useContentPadding } from '@/hooks/common/useContentPadding';
 import { spacing } from '@/theme/metrics';
 
@@ -69,13 +68,12 @@ export function VirtualCardList<Item extends { id: string }>({
   );
 }
 
-/** A screen's scrolling content when it is any number of cards, each under a sticky heading. */
+/** A screen's scrolling content when it is any number of cards, each under a heading. */
 export function VirtualCardSections<Item extends { id: string }, Section>({
   renderHeading,
   renderRow,
   ...listProps
 }: VirtualCardSectionsProps<Item, Section>): ReactElement {
-  const { isStacked } = useLayoutMode();
   return (
     <SectionList<Item, Section>
       {...SHARED_LIST_PROPS}
@@ -89,8 +87,11 @@ export function VirtualCardSections<Item extends { id: string }, Section>({
       )}
       // Each heading and each section's end also counts as an item.
       initialNumToRender={2 * SHARED_LIST_PROPS.initialNumToRender}
-      // In very large text, a sticky heading would cover much of the list.
-      stickySectionHeadersEnabled={!isStacked}
+      // In viewport heights. The default is 2 pixels, which stops a scroll at the end of each page.
+      onEndReachedThreshold={2}
+      // A sticky header reports offset 0, so the list renders the wrong rows
+      // (facebook/react-native#43597). iOS enables them by default.
+      stickySectionHeadersEnabled={false}
       contentContainerStyle={useContentPadding()}
     />
   );
