@@ -1,4 +1,5 @@
-import type { Dataset, TableName, TableRecord, Timestamp } from '@/types/model';
+import type { Dataset, TableName, Timestamp } from '@/types/model';
+import type { Field } from '@/utils/validation/recordSchemas';
 
 export const BACKUP_FORMAT = 'unsnag-backup';
 export const BACKUP_VERSION = 2;
@@ -11,11 +12,9 @@ export interface Backup {
   dataset: Dataset;
 }
 
-export type FieldName = { [Table in TableName]: keyof TableRecord<Table> }[TableName];
-
 export type RecordDefect =
   | { kind: 'notObject' | 'duplicate' | 'activeSolutionOfOpenProblem' }
-  | { kind: 'invalidField'; field: FieldName; requirement: string }
+  | { kind: 'invalidField'; field: Field }
   | { kind: 'brokenReference'; targetTable: TableName };
 
 export type BackupRejection =

@@ -1,12 +1,12 @@
-import { MAX_BACKUP_MEGABYTES } from '@/constants/limits';
+import { MAX_BACKUP_MEGABYTES, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
 import { RECORD_NOUNS } from '@/utils/backup/recordNouns';
 import { formatNumber } from '@/utils/format/formatNumber';
+import type { FieldName, FieldSchema } from '@/utils/validation/recordSchemas';
 
 import {
   BackupError,
   FileAccessError,
   type BackupRejection,
-  type FieldName,
   type RecordDefect,
 } from './backupFormat';
 
@@ -39,6 +39,32 @@ const FILE_ACCESS_MESSAGES: Record<FileAccessError['operation'], string> = {
   share: 'Check that your phone has free storage, and try again.',
 };
 
+function describeText({ min, max }: Bounds): string {
+  return `text of ${min === 0 ? 'up' : min} to ${formatNumber(max)} characters`;
+}
+
+/** Completes "must be …". */
+function describeRequirement(schema: FieldSchema): string {
+  switch (schema.kind) {
+    case 'id':
+    case 'reference':
+      return describeText(TEXT_LENGTHS.id);
+    case 'text':
+      return describeText(schema.bounds);
+    case 'integer':
+      return `a whole number from ${schema.bounds.min} to ${formatNumber(schema.bounds.max)}`;
+    case 'timestamp':
+    case 'optionalTimestamp':
+      return 'a real date with a time and a time zone, like 2026-01-31T10:30:00+01:00';
+    case 'color':
+      return 'text like #5B84B1';
+    case 'status':
+      return '“open” or “solved”';
+    case 'sortOrder':
+      return 'a whole number';
+  }
+}
+
 /** Returns a predicate for a sentence whose subject is the record. */
 function describeDefect(defect: RecordDefect): string {
   switch (defect.kind) {
@@ -49,7 +75,7 @@ function describeDefect(defect: RecordDefect): string {
     case 'activeSolutionOfOpenProblem':
       return 'belongs to an open problem, but has no reopening date';
     case 'invalidField':
-      return `can’t be read. Its ${FIELD_NOUNS[defect.field]} must be ${defect.requirement}`;
+      return `can’t be read. Its ${FIELD_NOUNS[defect.field.name]} must be ${describeRequirement(defect.field)}`;
     case 'brokenReference':
       return `belongs to a ${RECORD_NOUNS[defect.targetTable].singular} that isn’t in the file`;
   }

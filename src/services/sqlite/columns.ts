@@ -1,14 +1,20 @@
 import { FALLBACK_CATEGORY_COLOR } from '@/constants/categoryColors';
-import { mapValues } from '@/utils/common/mapValues';
+import { TABLE_NAMES } from '@/constants/tables';
+import type { TableName } from '@/types/model';
+import { listFields } from '@/utils/validation/recordSchemas';
 
-import { buildTimestampRule } from './quarantine';
-import { ROW_MAPPINGS } from './rows';
+import { getColumnName } from './rows';
 
 // Select lists that map rows to the model's field names.
 
 export const CATEGORY_COLOR = `iif(
   categories.color GLOB '#${'[0-9A-Fa-f]'.repeat(6)}' AND typeof(categories.color) = 'text',
   categories.color, '${FALLBACK_CATEGORY_COLOR}')`;
+
+/** The round trip through a Julian day rejects values such as 30 February and 24:00. */
+export function buildTimestampRule(column: string): string {
+  return `strftime('%Y-%m-%dT%H:%M:%fZ', julianday(${column})) = ${column}`;
+}
 
 /** The first of `columns` that holds a valid timestamp, or else the Unix epoch. */
 function buildFirstTimestamp(...columns: string[]): string {
@@ -17,21 +23,24 @@ function buildFirstTimestamp(...columns: string[]): string {
 }
 
 /** Expressions that are selected in place of a column whose damaged value has a fallback. */
-const FALLBACK_EXPRESSIONS: Record<string, string> = {
+export const FALLBACK_EXPRESSIONS: Record<string, string> = {
   'categories.color': CATEGORY_COLOR,
   'categories.created_at': buildFirstTimestamp('categories.created_at'),
   'problems.created_at': buildFirstTimestamp('problems.created_at', 'problems.updated_at'),
   'problems.updated_at': buildFirstTimestamp('problems.updated_at', 'problems.created_at'),
 };
 
-export const TABLE_COLUMNS = mapValues(ROW_MAPPINGS, ({ columnsByField }, table) =>
-  Object.entries(columnsByField)
-    .map(([field, column]) => {
-      const name = `${table}.${column}`;
-      return `${FALLBACK_EXPRESSIONS[name] ?? name} AS ${field}`;
-    })
-    .join(', '),
-);
+function buildSelectList(table: TableName): string {
+  const expressions = listFields(table).map((field) => {
+    const column = `${table}.${getColumnName(field)}`;
+    return `${FALLBACK_EXPRESSIONS[column] ?? column} AS ${field.name}`;
+  });
+  return expressions.join(', ');
+}
+
+export const TABLE_COLUMNS = Object.fromEntries(
+  TABLE_NAMES.map((table) => [table, buildSelectList(table)]),
+) as Record<TableName, string>;
 
 export const CATEGORY_LABEL_COLUMNS = `categories.name AS categoryName,
   ${CATEGORY_COLOR} AS categoryColor`;

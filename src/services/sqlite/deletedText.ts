@@ -1,25 +1,23 @@
 import { TABLE_NAMES } from '@/constants/tables';
 import type { TableName } from '@/types/model';
+import { listFields } from '@/utils/validation/recordSchemas';
 
 import type { SqlConnection } from './connection';
+import { getColumnName } from './rows';
 
 // `secure_delete` overwrites a deleted row, but not the copies that page splits have left in unused
 // space, nor earlier versions of its page in the log. Only VACUUM and a truncated log remove those.
 
-const TEXT_COLUMNS: Record<TableName, string[]> = {
-  categories: ['name'],
-  problems: ['title'],
-  occurrences: ['context', 'note'],
-  solutions: ['intervention', 'note'],
-  presets: ['label', 'context'],
-  aliases: ['title'],
-  distinctions: [],
-};
+function listTextColumns(table: TableName): string[] {
+  return listFields(table)
+    .filter(({ kind }) => kind === 'text')
+    .map(getColumnName);
+}
 
 function buildTrigger(table: TableName, event: 'UPDATE' | 'DELETE'): string {
   const listKeptValues = (column: string): string =>
     event === 'UPDATE' ? `'', new.${column}` : "''";
-  const conditions = TEXT_COLUMNS[table].map(
+  const conditions = listTextColumns(table).map(
     (column) => `old.${column} NOT IN (${listKeptValues(column)})`,
   );
   return `CREATE TEMP TRIGGER IF NOT EXISTS request_vacuum_${table}_${event} AFTER ${event} ON ${table}
@@ -29,7 +27,7 @@ function buildTrigger(table: TableName, event: 'UPDATE' | 'DELETE'): string {
 
 /** A write that removes text then leaves a row in `vacuum_requests`, in its own transaction. */
 export function trackDeletedText(connection: SqlConnection): Promise<void> {
-  const triggers = TABLE_NAMES.filter((table) => TEXT_COLUMNS[table].length > 0).flatMap(
+  const triggers = TABLE_NAMES.filter((table) => listTextColumns(table).length > 0).flatMap(
     (table) => [buildTrigger(table, 'UPDATE'), buildTrigger(table, 'DELETE')],
   );
   return connection.runScript(triggers.join(' '));

@@ -1,74 +1,58 @@
-import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
+import { TEXT_LENGTHS, type Bounds } from '@/constants/limits';
 import { TABLE_NAMES } from '@/constants/tables';
 import type { TableName } from '@/types/model';
+import { listFields, type Field } from '@/utils/validation/recordSchemas';
 
+import { buildTimestampRule, FALLBACK_EXPRESSIONS } from './columns';
 import type { SqlConnection } from './connection';
+import { getColumnName } from './rows';
 
 function buildTextRule(column: string, { min, max }: Bounds): string {
-  return `typeof(${column}) = 'text' AND length(${column}) <= ${max}
-    AND length(trim(${column})) >= ${min}`;
+  const rule = `typeof(${column}) = 'text' AND length(${column}) <= ${max}`;
+  return min === 0 ? rule : `${rule} AND length(trim(${column})) >= ${min}`;
 }
 
-function buildIntegerRule(column: string, { min, max }: Bounds): string {
-  return `typeof(${column}) = 'integer' AND ${column} BETWEEN ${min} AND ${max}`;
+function buildFieldRule(table: TableName, field: Field): string {
+  const column = getColumnName(field);
+  if (field.kind === 'color' || `${table}.${column}` in FALLBACK_EXPRESSIONS) return 'true';
+  switch (field.kind) {
+    case 'id':
+      return buildTextRule(column, TEXT_LENGTHS.id);
+    case 'reference':
+      return `${column} IN (SELECT id FROM ${field.targetTable})`;
+    case 'text':
+      return buildTextRule(column, field.bounds);
+    case 'integer':
+      return `typeof(${column}) = 'integer' AND ${column} BETWEEN ${field.bounds.min} AND ${field.bounds.max}`;
+    case 'timestamp':
+      // Most occurrences have two equal timestamps, and this rule is the slowest.
+      return `${table}.${column}` === 'occurrences.created_at'
+        ? `created_at = occurred_at OR ${buildTimestampRule(column)}`
+        : buildTimestampRule(column);
+    case 'optionalTimestamp':
+      return `${column} IS NULL OR ${buildTimestampRule(column)}`;
+    case 'status':
+      return `${column} IN ('open', 'solved')`;
+    case 'sortOrder':
+      return `typeof(${column}) = 'integer'`;
+  }
 }
 
-/** The round trip through a Julian day rejects values such as 30 February and 24:00. */
-export function buildTimestampRule(column: string): string {
-  return `strftime('%Y-%m-%dT%H:%M:%fZ', julianday(${column})) = ${column}`;
-}
-
-const HAS_ID = buildTextRule('id', TEXT_LENGTHS.id);
-const HAS_CATEGORY = 'category_id IN (SELECT id FROM categories)';
-const HAS_PROBLEM = 'problem_id IN (SELECT id FROM problems)';
-const MEASUREMENT_RULES = [
-  buildIntegerRule('minutes', MINUTES_RANGE),
-  buildIntegerRule('severity', SEVERITY_RANGE),
-  buildTextRule('context', TEXT_LENGTHS.context),
-];
+/** The rules that belong to no single field. */
+const ROW_RULES: Partial<Record<TableName, string>> = {
+  problems: "typeof(title_key) = 'text'",
+  solutions:
+    "reopened_at NOTNULL OR problem_id IN (SELECT id FROM problems WHERE status = 'solved')",
+};
 
 /**
- * In SQL, which checks a row many times faster than zod on Hermes. A released rule is never made
- * stricter, since that would hide stored records. Columns with a fallback in columns.ts have no rule.
+ * In SQL, so that start-up moves no row into JavaScript. A released rule is never made stricter,
+ * since that would hide stored records.
  */
-const ROW_RULES: Record<TableName, string[]> = {
-  categories: [HAS_ID, buildTextRule('name', TEXT_LENGTHS.categoryName)],
-  problems: [
-    HAS_ID,
-    HAS_CATEGORY,
-    buildTextRule('title', TEXT_LENGTHS.problemTitle),
-    "typeof(title_key) = 'text'",
-    "status IN ('open', 'solved')",
-  ],
-  occurrences: [
-    HAS_ID,
-    HAS_PROBLEM,
-    HAS_CATEGORY,
-    ...MEASUREMENT_RULES,
-    buildTextRule('note', TEXT_LENGTHS.occurrenceNote),
-    buildTimestampRule('occurred_at'),
-    `created_at = occurred_at OR ${buildTimestampRule('created_at')}`,
-  ],
-  solutions: [
-    HAS_ID,
-    HAS_PROBLEM,
-    buildTextRule('intervention', TEXT_LENGTHS.intervention),
-    buildTextRule('note', TEXT_LENGTHS.solutionNote),
-    buildTimestampRule('solved_at'),
-    `iif(reopened_at IS NULL,
-      problem_id IN (SELECT id FROM problems WHERE status = 'solved'),
-      ${buildTimestampRule('reopened_at')})`,
-  ],
-  presets: [
-    HAS_ID,
-    HAS_PROBLEM,
-    buildTextRule('label', TEXT_LENGTHS.presetLabel),
-    ...MEASUREMENT_RULES,
-    "typeof(sort_order) = 'integer'",
-  ],
-  aliases: [HAS_ID, HAS_PROBLEM, buildTextRule('title', TEXT_LENGTHS.problemTitle)],
-  distinctions: [HAS_ID, HAS_PROBLEM, 'other_problem_id IN (SELECT id FROM problems)'],
-};
+function buildValidityCondition(table: TableName): string {
+  const fieldRules = listFields(table).map((field) => buildFieldRule(table, field));
+  return [...fieldRules, ROW_RULES[table] ?? 'true'].map((rule) => `(${rule})`).join(' AND ');
+}
 
 /**
  * Moves invalid rows, and the rows that they orphan, unchanged into the `quarantined_` tables, so
@@ -78,10 +62,8 @@ const ROW_RULES: Record<TableName, string[]> = {
 export function quarantineInvalidRows(connection: SqlConnection): Promise<void> {
   return connection.runInTransaction(async () => {
     for (const table of TABLE_NAMES) {
-      const isValid = ROW_RULES[table].map((rule) => `(${rule})`).join(' AND ');
-      const invalidRows = `FROM ${table} WHERE (${isValid}) IS NOT TRUE`;
-      const sample = await connection.selectRows(`SELECT 1 ${invalidRows} LIMIT 1`);
-      if (sample.length === 0) continue;
+      const invalidRows = `FROM ${table} WHERE (${buildValidityCondition(table)}) IS NOT TRUE`;
+      if (!(await connection.selectOptionalRow(`SELECT 1 ${invalidRows} LIMIT 1`))) continue;
       await connection.runScript(`INSERT INTO quarantined_${table} SELECT * ${invalidRows}`);
       await connection.runScript(`DELETE ${invalidRows}`);
     }

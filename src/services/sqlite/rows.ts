@@ -1,96 +1,43 @@
 import type { TableName, TableRecord } from '@/types/model';
 import { createSearchKey, createTextKey } from '@/utils/common/text';
+import { listFields, type FieldName } from '@/utils/validation/recordSchemas';
 
 import type { SqlValue } from './connection';
 
-type TextField<Value> = {
-  [Field in keyof Value]: Value[Field] extends string ? Field : never;
-}[keyof Value];
-
-interface KeyMapping<Field> {
-  field: Field;
+interface KeyColumn<Name> {
+  column: string;
+  fieldName: Name;
   createKey: (text: string) => string;
 }
 
-interface RowMapping<Value> {
-  columnsByField: Record<keyof Value, string>;
-  /** Columns that are derived from a field, because SQLite folds the case of ASCII only. */
-  keysByColumn?: Record<string, KeyMapping<TextField<Value>>>;
+const TITLE_KEY_COLUMNS: KeyColumn<'title'>[] = [
+  { column: 'title_key', fieldName: 'title', createKey: createTextKey },
+  { column: 'search_key', fieldName: 'title', createKey: createSearchKey },
+];
+
+/** Columns that are derived from a text field, because SQLite folds the case of ASCII only. */
+const KEY_COLUMNS: { [Table in TableName]: KeyColumn<keyof TableRecord<Table>>[] } = {
+  categories: [{ column: 'name_key', fieldName: 'name', createKey: createTextKey }],
+  problems: TITLE_KEY_COLUMNS,
+  occurrences: [
+    { column: 'context_key', fieldName: 'context', createKey: createSearchKey },
+    { column: 'note_key', fieldName: 'note', createKey: createSearchKey },
+  ],
+  solutions: [],
+  presets: [],
+  aliases: TITLE_KEY_COLUMNS,
+  distinctions: [],
+};
+
+/** A field's column has the field's name in snake case. */
+export function getColumnName({ name }: { name: FieldName }): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
-
-const TITLE_KEYS: Record<string, KeyMapping<'title'>> = {
-  title_key: { field: 'title', createKey: createTextKey },
-  search_key: { field: 'title', createKey: createSearchKey },
-};
-
-/** The one mapping between records and rows. INSERT, UPDATE, SELECT and Undo are built from it. */
-export const ROW_MAPPINGS: { [Table in TableName]: RowMapping<TableRecord<Table>> } = {
-  categories: {
-    columnsByField: { id: 'id', name: 'name', color: 'color', createdAt: 'created_at' },
-    keysByColumn: { name_key: { field: 'name', createKey: createTextKey } },
-  },
-  problems: {
-    columnsByField: {
-      id: 'id',
-      title: 'title',
-      categoryId: 'category_id',
-      status: 'status',
-      createdAt: 'created_at',
-      updatedAt: 'updated_at',
-    },
-    keysByColumn: TITLE_KEYS,
-  },
-  occurrences: {
-    columnsByField: {
-      id: 'id',
-      problemId: 'problem_id',
-      categoryId: 'category_id',
-      minutes: 'minutes',
-      severity: 'severity',
-      context: 'context',
-      note: 'note',
-      occurredAt: 'occurred_at',
-      createdAt: 'created_at',
-    },
-    keysByColumn: {
-      context_key: { field: 'context', createKey: createSearchKey },
-      note_key: { field: 'note', createKey: createSearchKey },
-    },
-  },
-  solutions: {
-    columnsByField: {
-      id: 'id',
-      problemId: 'problem_id',
-      intervention: 'intervention',
-      note: 'note',
-      solvedAt: 'solved_at',
-      reopenedAt: 'reopened_at',
-    },
-  },
-  presets: {
-    columnsByField: {
-      id: 'id',
-      label: 'label',
-      problemId: 'problem_id',
-      minutes: 'minutes',
-      severity: 'severity',
-      context: 'context',
-      sortOrder: 'sort_order',
-    },
-  },
-  aliases: {
-    columnsByField: { id: 'id', problemId: 'problem_id', title: 'title' },
-    keysByColumn: TITLE_KEYS,
-  },
-  distinctions: {
-    columnsByField: { id: 'id', problemId: 'problem_id', otherProblemId: 'other_problem_id' },
-  },
-};
 
 /** Starts with `id`. */
 export function listColumns(table: TableName): string[] {
-  const { columnsByField, keysByColumn = {} } = ROW_MAPPINGS[table];
-  return [...Object.values(columnsByField), ...Object.keys(keysByColumn)];
+  const keyColumns = KEY_COLUMNS[table].map(({ column }) => column);
+  return [...listFields(table).map(getColumnName), ...keyColumns];
 }
 
 /** Contexts repeat and most notes are empty, so a batch has far fewer texts than records. */
@@ -111,11 +58,10 @@ export function createRows<Table extends TableName>(
   table: Table,
   records: TableRecord<Table>[],
 ): SqlValue[][] {
-  const { columnsByField, keysByColumn = {} } = ROW_MAPPINGS[table];
-  const fields = Object.keys(columnsByField) as (keyof TableRecord<Table>)[];
-  const rows = records.map((record) => fields.map((field) => record[field] as SqlValue));
-  for (const { field, createKey } of Object.values(keysByColumn)) {
-    const fieldIndex = fields.indexOf(field);
+  const fieldNames = listFields(table).map(({ name }) => name as keyof TableRecord<Table>);
+  const rows = records.map((record) => fieldNames.map((name) => record[name] as SqlValue));
+  for (const { fieldName, createKey } of KEY_COLUMNS[table]) {
+    const fieldIndex = fieldNames.indexOf(fieldName);
     const getKey = memoizeKeys(createKey);
     rows.forEach((row) => row.push(getKey(row[fieldIndex] as string)));
   }

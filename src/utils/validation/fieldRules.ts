@@ -3,8 +3,6 @@ import { FUTURE_TOLERANCE_MS } from '@/constants/time';
 import type { Timestamp } from '@/types/model';
 import { countCodePoints, trimInput } from '@/utils/common/text';
 
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
-const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 // With the `u` flag, the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 const DIGIT_PATTERN = /\p{Nd}/u;
@@ -22,14 +20,6 @@ export function isLengthInRange(text: string, { min, max }: Bounds): boolean {
 /** SQLite bindings truncate text at NUL, and UTF-8 cannot encode an unpaired surrogate. */
 export function isStorableText(text: string): boolean {
   return !UNSTORABLE_CHARACTER_PATTERN.test(text);
-}
-
-export function isTimestamp(text: string): boolean {
-  return TIMESTAMP_PATTERN.test(text) && new Date(text).toJSON() === text;
-}
-
-export function isHexColor(text: string): boolean {
-  return HEX_COLOR_PATTERN.test(text);
 }
 
 export function isTooFarInFuture(timestamp: Timestamp, now: Date): boolean {

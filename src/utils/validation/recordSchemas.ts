@@ -1,112 +1,89 @@
-import { z } from 'zod';
-
 import { MINUTES_RANGE, SEVERITY_RANGE, TEXT_LENGTHS, type Bounds } from '@/constants/limits';
 import type { TableName, TableRecord } from '@/types/model';
-import { truncateText } from '@/utils/common/text';
-
-import {
-  isHexColor,
-  isIntegerInRange,
-  isLengthInRange,
-  isStorableText,
-  isTimestamp,
-} from './fieldRules';
-
-const MAX_REPORTED_VALUE_LENGTH = 40;
 
 export class ValidationError extends Error {
   override readonly name = 'ValidationError';
 }
 
-function createTextSchema(bounds: Bounds): z.ZodString {
-  const requirement = `must be text of ${bounds.min} to ${bounds.max} characters`;
-  return z
-    .string(requirement)
-    .trim()
-    .refine((text) => isLengthInRange(text, bounds), { error: requirement, abort: true })
-    .refine(isStorableText, 'must not contain NUL or an unpaired surrogate');
-}
+export type FieldName = { [Table in TableName]: keyof TableRecord<Table> }[TableName];
 
-function createIntegerSchema(bounds: Bounds): z.ZodNumber {
-  const requirement = `must be an integer from ${bounds.min} to ${bounds.max}`;
-  return z.number(requirement).refine((value) => isIntegerInRange(value, bounds), requirement);
-}
+export type FieldSchema =
+  | { kind: 'id' | 'timestamp' | 'optionalTimestamp' | 'color' | 'status' | 'sortOrder' }
+  | { kind: 'text' | 'integer'; bounds: Bounds }
+  | { kind: 'reference'; targetTable: TableName };
 
-const TIMESTAMP_REQUIREMENT = 'must be a UTC time such as 2026-01-31T09:30:00.000Z';
-const COLOR_REQUIREMENT = 'must be a hex color such as #5B84B1';
+type RecordSchema<Table extends TableName> = Record<keyof TableRecord<Table>, FieldSchema>;
 
-const id = createTextSchema(TEXT_LENGTHS.id);
-const minutes = createIntegerSchema(MINUTES_RANGE);
-const severity = createIntegerSchema(SEVERITY_RANGE);
-const title = createTextSchema(TEXT_LENGTHS.problemTitle);
-const context = createTextSchema(TEXT_LENGTHS.context);
-const timestampSchema = z.string(TIMESTAMP_REQUIREMENT).refine(isTimestamp, TIMESTAMP_REQUIREMENT);
+const id: FieldSchema = { kind: 'id' };
+const categoryId: FieldSchema = { kind: 'reference', targetTable: 'categories' };
+const problemId: FieldSchema = { kind: 'reference', targetTable: 'problems' };
+const timestamp: FieldSchema = { kind: 'timestamp' };
+const minutes: FieldSchema = { kind: 'integer', bounds: MINUTES_RANGE };
+const severity: FieldSchema = { kind: 'integer', bounds: SEVERITY_RANGE };
+const title: FieldSchema = { kind: 'text', bounds: TEXT_LENGTHS.problemTitle };
+const context: FieldSchema = { kind: 'text', bounds: TEXT_LENGTHS.context };
 
-export const RECORD_SCHEMAS = {
-  categories: z.strictObject({
+/**
+ * The one declaration of each field, from which writes, restores and start-up validate records and
+ * the SQL is built. It is plain data because zod is too slow without a JIT for a million values.
+ */
+const RECORD_SCHEMAS: { [Table in TableName]: RecordSchema<Table> } = {
+  categories: {
     id,
-    name: createTextSchema(TEXT_LENGTHS.categoryName),
-    color: z.string(COLOR_REQUIREMENT).refine(isHexColor, COLOR_REQUIREMENT),
-    createdAt: timestampSchema,
-  }),
-  problems: z.strictObject({
+    name: { kind: 'text', bounds: TEXT_LENGTHS.categoryName },
+    color: { kind: 'color' },
+    createdAt: timestamp,
+  },
+  problems: {
     id,
     title,
-    categoryId: id,
-    status: z.enum(['open', 'solved'], 'must be "open" or "solved"'),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-  }),
-  occurrences: z.strictObject({
+    categoryId,
+    status: { kind: 'status' },
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  },
+  occurrences: {
     id,
-    problemId: id,
-    categoryId: id,
+    problemId,
+    categoryId,
     minutes,
     severity,
     context,
-    note: createTextSchema(TEXT_LENGTHS.occurrenceNote),
-    occurredAt: timestampSchema,
-    createdAt: timestampSchema,
-  }),
-  solutions: z.strictObject({
+    note: { kind: 'text', bounds: TEXT_LENGTHS.occurrenceNote },
+    occurredAt: timestamp,
+    createdAt: timestamp,
+  },
+  solutions: {
     id,
-    problemId: id,
-    intervention: createTextSchema(TEXT_LENGTHS.intervention),
-    note: createTextSchema(TEXT_LENGTHS.solutionNote),
-    solvedAt: timestampSchema,
-    reopenedAt: timestampSchema.nullable(),
-  }),
-  presets: z.strictObject({
+    problemId,
+    intervention: { kind: 'text', bounds: TEXT_LENGTHS.intervention },
+    note: { kind: 'text', bounds: TEXT_LENGTHS.solutionNote },
+    solvedAt: timestamp,
+    reopenedAt: { kind: 'optionalTimestamp' },
+  },
+  presets: {
     id,
-    label: createTextSchema(TEXT_LENGTHS.presetLabel),
-    problemId: id,
+    label: { kind: 'text', bounds: TEXT_LENGTHS.presetLabel },
+    problemId,
     minutes,
     severity,
     context,
-    sortOrder: z.int('must be an integer'),
-  }),
-  aliases: z.strictObject({ id, problemId: id, title }),
-  distinctions: z.strictObject({ id, problemId: id, otherProblemId: id }),
-} satisfies { [Table in TableName]: z.ZodType<TableRecord<Table>> };
+    sortOrder: { kind: 'sortOrder' },
+  },
+  aliases: { id, problemId, title },
+  distinctions: { id, problemId, otherProblemId: problemId },
+};
 
-function formatReceivedValue(value: unknown): string {
-  const json = JSON.stringify(value) ?? 'nothing';
-  return truncateText(json.slice(0, 4 * MAX_REPORTED_VALUE_LENGTH), MAX_REPORTED_VALUE_LENGTH);
+export type Field = FieldSchema & { name: FieldName };
+
+/** Starts with `id`. */
+export function listFields(table: TableName): Field[] {
+  return Object.entries(RECORD_SCHEMAS[table]).map(([name, schema]) => ({
+    name: name as FieldName,
+    ...schema,
+  }));
 }
 
-function describeIssue(issue: z.core.$ZodIssue, record: unknown): string {
-  if (issue.code === 'unrecognized_keys') {
-    return `${formatReceivedValue(issue.keys[0])} is not a known field`;
-  }
-  const field = String(issue.path[0]);
-  const value = (record as Record<string, unknown>)[field];
-  return `${field} ${issue.message}, received ${formatReceivedValue(value)}`;
-}
-
-/** Returns `record` with its text trimmed, or throws a `ValidationError` for its first bad field. */
-export function parseRecord<Output>(schema: z.ZodType<Output>, record: unknown): Output {
-  const result = schema.safeParse(record);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  throw new ValidationError(issue && describeIssue(issue, record));
+export function listReferences(table: TableName): Extract<Field, { kind: 'reference' }>[] {
+  return listFields(table).filter((field) => field.kind === 'reference');
 }

@@ -1,21 +1,24 @@
 import type { Dataset } from '@/types/model';
 import type { Writer } from '@/types/repository';
 import { createEmptyDataset } from '@/utils/common/emptyDataset';
-import { mapValues } from '@/utils/common/mapValues';
-import { parseRecord, RECORD_SCHEMAS } from '@/utils/validation/recordSchemas';
+import { assertValidField } from '@/utils/validation/parseInput';
+import { listFields } from '@/utils/validation/recordSchemas';
 
 const PROBLEM_CHILD_TABLES = ['occurrences', 'solutions', 'presets', 'aliases'] as const;
 
-// Stripping ignores the labels that a query adds to a record, as SQLite's writer does.
-const SCHEMAS = mapValues(RECORD_SCHEMAS, (schema) => schema.strip());
+/** Leaves out the labels that a query adds to a record, as SQLite's writer does. */
+function parseFields(table: keyof Dataset, record: object): Record<string, unknown> {
+  const entries = listFields(table).map((field) => {
+    const value = (record as Record<string, unknown>)[field.name];
+    assertValidField(field, value);
+    return [field.name, value];
+  });
+  return Object.fromEntries(entries);
+}
 
 /** Replaces the arrays of `data` and never mutates them, so a shallow copy is a snapshot. */
 export function createFakeWriter(data: Dataset): Writer {
   const tables = data as unknown as Record<keyof Dataset, Record<string, unknown>[]>;
-
-  function parseFields(table: keyof Dataset, record: object): Record<string, unknown> {
-    return parseRecord<Record<string, unknown>>(SCHEMAS[table], record);
-  }
 
   async function insertRecords(table: keyof Dataset, records: object[]): Promise<void> {
     tables[table] = [...tables[table], ...records.map((record) => parseFields(table, record))];
