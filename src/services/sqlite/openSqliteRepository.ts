@@ -4,6 +4,7 @@ import { createSerialQueue } from '@/utils/common/serialQueue';
 
 import { createAggregateReader } from './aggregateReader';
 import { createConnection, type SqlConnection, type SqlDatabase } from './connection';
+import { repairDamagedIds } from './damagedIds';
 import { eraseDeletedText, trackDeletedText } from './deletedText';
 import { createFindingReader } from './findingReader';
 import { migrateDatabase, readSchemaVersion } from './migrations';
@@ -24,10 +25,14 @@ async function prepareDatabase(connection: SqlConnection): Promise<void> {
     PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}; PRAGMA temp_store = MEMORY;
     PRAGMA foreign_keys = OFF`);
   await migrateDatabase(connection);
+  // On a full disk this and `eraseDeletedText` fail, and the data must still open. The next start-up
+  // tries again.
+  await repairDamagedIds(connection).catch((error) =>
+    reportHandledError('repairDamagedIds', error),
+  );
   await quarantineInvalidRows(connection);
   // Switching to WAL rewrites the file header, so it waits until the file is known to be usable.
   await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
-  // On a full disk this fails, and the data must still open. The next start-up tries again.
   await eraseDeletedText(connection).catch((error) =>
     reportHandledError('eraseDeletedText', error),
   );

@@ -64,6 +64,8 @@ export function quarantineInvalidRows(connection: SqlConnection): Promise<void> 
     for (const table of TABLE_NAMES) {
       const invalidRows = `FROM ${table} WHERE (${buildValidityCondition(table)}) IS NOT TRUE`;
       if (!(await connection.selectOptionalRow(`SELECT 1 ${invalidRows} LIMIT 1`))) continue;
+      // SQLite refuses to delete a row whose damaged value differs from its copy in an index.
+      await connection.runScript(`REINDEX ${table}`);
       await connection.runScript(`INSERT INTO quarantined_${table} SELECT * ${invalidRows}`);
       await connection.runScript(`DELETE ${invalidRows}`);
     }

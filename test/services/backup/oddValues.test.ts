@@ -5,7 +5,8 @@ import { createBackup } from '@/services/backup/createBackup';
 import { readBackup } from '@/services/backup/readBackup';
 import { replaceDataset } from '@/services/dataset';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
-import { listColumns } from '@/services/sqlite/rows';
+import { getColumnName, listColumns } from '@/services/sqlite/rows';
+import { listReferences } from '@/utils/validation/recordSchemas';
 
 import { createPickedFile } from '../../support/backupFile';
 import { openSqliteContext, readDataset } from '../../support/dataContext';
@@ -27,6 +28,7 @@ const ODD_VALUES = [
   "$ || char(0) || printf('%.2000c', 'x')",
   "$ || CAST(x'FF' AS TEXT)",
   "$ || CAST(x'EDA080' AS TEXT)",
+  "CAST(x'80' AS TEXT)",
   "CAST(x'C3A9' AS TEXT) || replace(printf('%.1200c', 'x'), 'x', CAST(x'80' AS TEXT))",
   "replace(printf('%.24c', 'x'), 'x', '😀')",
   "printf('%.81c', 'x')",
@@ -52,25 +54,60 @@ const ODD_VALUES = [
   "'2026-06-01T10:00:00+01:00'",
 ];
 
+/** Different bytes that are read as one string, by the database binding or by the backup's parser. */
+const CONFUSABLE_VALUES = ['FF', 'FE', '80', 'C3', 'EFBFBD', '00', 'EDA080', 'EDB080'].map(
+  (bytes) => `'x' || CAST(x'${bytes}' AS TEXT)`,
+);
+
 const COLUMNS = TABLE_NAMES.flatMap((table) =>
   listColumns(table).map((column) => ({ table, column })),
 );
+const UNIQUE_COLUMNS = COLUMNS.filter(({ column }) => ['id', 'name', 'title'].includes(column));
 
 const damageArbitrary = fc.record({
   target: fc.constantFrom(...COLUMNS),
   rowId: fc.constantFrom(1, 2),
   value: fc.constantFrom(...ODD_VALUES),
+  updatesReferences: fc.boolean(),
 });
+
+function createCollision(target, values) {
+  return values.map((value, index) => ({
+    target,
+    rowId: index + 1,
+    value,
+    updatesReferences: true,
+  }));
+}
+
+const collisionArbitrary = fc
+  .tuple(
+    fc.constantFrom(...UNIQUE_COLUMNS),
+    fc.shuffledSubarray(CONFUSABLE_VALUES, { minLength: 2, maxLength: 2 }),
+  )
+  .map(([target, values]) => createCollision(target, values));
+
+function applyDamage(database, { target: { table, column }, rowId, value, updatesReferences }) {
+  const row = `${table} WHERE rowid = ${rowId}`;
+  const expression = value.replaceAll('$', column);
+  if (column === 'id' && updatesReferences) {
+    for (const child of TABLE_NAMES) {
+      const references = listReferences(child).filter(({ targetTable }) => targetTable === table);
+      for (const reference of references.map(getColumnName)) {
+        database.exec(`UPDATE OR IGNORE ${child} SET ${reference} = (SELECT ${expression} FROM ${row})
+          WHERE ${reference} = (SELECT id FROM ${row})`);
+      }
+    }
+  }
+  database.exec(`UPDATE OR IGNORE ${table} SET ${column} = ${expression} WHERE rowid = ${rowId}`);
+}
 
 /** Writes past the CHECK constraints and foreign keys, then starts up on the same database. */
 async function openDamagedContext(damages) {
   const context = await openSqliteContext(createPopulatedDataset());
   const { database } = context.connection;
   database.exec('PRAGMA foreign_keys = OFF; PRAGMA ignore_check_constraints = ON');
-  for (const { target, rowId, value } of damages) {
-    const assignment = `${target.column} = ${value.replaceAll('$', target.column)}`;
-    database.exec(`UPDATE OR IGNORE ${target.table} SET ${assignment} WHERE rowid = ${rowId}`);
-  }
+  for (const damage of damages) applyDamage(database, damage);
   database.exec('PRAGMA ignore_check_constraints = OFF');
   return { ...context, repository: await openSqliteRepository(context.connection) };
 }
@@ -85,18 +122,28 @@ async function readHistory(context) {
   };
 }
 
-async function expectBackupToRestore(damages) {
-  const source = await openDamagedContext(damages);
-  const target = await openSqliteContext();
-  const { bytes } = await createBackup(source);
-  await replaceDataset(target, (await readBackup(createPickedFile(bytes))).dataset);
+async function expectSameHistory(source, target) {
   const restarted = { repository: await openSqliteRepository(target.connection) };
   expect(await readHistory(restarted)).toEqual(await readHistory(source));
   await Promise.all([source, target].map(({ connection }) => connection.closeAsync()));
 }
 
+async function expectBackupToRestore(damages) {
+  const source = await openDamagedContext(damages);
+  const target = await openSqliteContext();
+  const { bytes } = await createBackup(source);
+  await replaceDataset(target, (await readBackup(createPickedFile(bytes))).dataset);
+  await expectSameHistory(source, target);
+}
+
+const damagesArbitrary = fc
+  .tuple(
+    fc.array(collisionArbitrary, { maxLength: 2 }),
+    fc.array(damageArbitrary, { maxLength: 6 }),
+  )
+  .map((damages) => damages.flat(2));
+
 it('restores the backup of any database that opens', () => {
-  const damagesArbitrary = fc.array(damageArbitrary, { minLength: 1, maxLength: 6 });
   const property = fc.asyncProperty(damagesArbitrary, expectBackupToRestore);
   return fc.assert(property, { seed: 20270110, numRuns: 150 });
 });
