@@ -40,15 +40,13 @@ export async function loadSolutionHeadlines(
   const solutions = await reader.listCurrentSolutions();
   const plans = solutions.map((solution) => planWindows(solution, solution.firstOccurredAt, now));
   const comparisons = await loadWindowComparisons(reader, plans);
-  return solutions.map(
-    ({ problemId, problemTitle, intervention, solvedAt, reopenedAt }, index) => ({
-      problemId,
-      problemTitle,
-      intervention,
-      solvedAt,
-      ...createHeadline(comparisons[index]!, reopenedAt),
-    }),
-  );
+  return solutions.map(({ problemId, problemTitle, intervention, solvedAt }, index) => ({
+    problemId,
+    problemTitle,
+    intervention,
+    solvedAt,
+    ...createHeadline(comparisons[index]!),
+  }));
 }
 
 export async function loadSolutionComparison(
@@ -60,7 +58,7 @@ export async function loadSolutionComparison(
   const { problemId } = solution;
   const bounds = await reader.findOccurrenceBounds(problemId);
   const plan = planWindows(solution, bounds?.first ?? null, now, windowDays);
-  const [comparisons, dayTotals, laterTotals] = await Promise.all([
+  const [comparisons, dayTotals, { count: laterCount }] = await Promise.all([
     loadWindowComparisons(reader, [plan]),
     reader.sumProblemByDay(problemId, plan),
     reader.sumProblem(problemId, plan.end),
@@ -72,8 +70,8 @@ export async function loadSolutionComparison(
     ...comparison,
     dailyMinutes,
     solution,
-    headline: createHeadline(comparison, solution.reopenedAt),
-    laterCount: laterTotals.count,
+    headline: createHeadline(comparison, { reopenedAt: solution.reopenedAt, laterCount }),
+    laterCount,
   };
 }
 

@@ -21,6 +21,12 @@ export interface Headline {
   shortText: string;
 }
 
+interface Reopening {
+  reopenedAt: Timestamp | null;
+  /** The problem's occurrences after the end of the after window. */
+  laterCount: number;
+}
+
 export function getChangeTone(changePercent: number | null): ChangeTone {
   if (!changePercent) return 'neutral';
   return changePercent < 0 ? 'positive' : 'negative';
@@ -46,9 +52,18 @@ function createMeasuredHeadline(changePercent: number): Headline {
   };
 }
 
-/** The one rule for a fix's headline, on Compare, Problem Detail, Problems and Analytics. */
-export function createHeadline(comparison: Comparison, reopenedAt: Timestamp | null): Headline {
-  const { windowDays, elapsedDays, historyDays, historyMs, totals, end } = comparison;
+/** A merge also sets `reopenedAt`, so it shows a recurrence only with an occurrence after the fix. */
+function hasRecurred({ end, totals }: Comparison, { reopenedAt, laterCount }: Reopening): boolean {
+  if (reopenedAt === null) return false;
+  return laterCount > 0 || (reopenedAt >= end && totals.afterCount > 0);
+}
+
+/**
+ * The one rule for a fix's headline, on Compare, Problem Detail, Problems and Analytics.
+ * `reopening` can be omitted for a fix that has not been reopened.
+ */
+export function createHeadline(comparison: Comparison, reopening?: Reopening): Headline {
+  const { windowDays, elapsedDays, historyDays, historyMs, totals } = comparison;
   const { changePercent } = comparison.minutes;
 
   if (elapsedDays < 1) return createNeutralHeadline('tooEarly', 'Too early to tell');
@@ -67,7 +82,7 @@ export function createHeadline(comparison: Comparison, reopenedAt: Timestamp | n
     const text = `Only ${formatCount(historyDays, 'day')} logged before the fix`;
     return createNeutralHeadline('shortHistory', text, 'Too little history');
   }
-  if (changePercent < 0 && reopenedAt !== null && reopenedAt >= end) {
+  if (changePercent < 0 && reopening && hasRecurred(comparison, reopening)) {
     return createNeutralHeadline('recurred', 'Helped at first, then came back', 'Came back');
   }
   return createMeasuredHeadline(changePercent);

@@ -108,6 +108,19 @@ describe.each(REPOSITORIES)('on %s', (_name, openContext) => {
       });
     });
 
+    it('says that a problem came back when it was reopened inside the window and went on', async () => {
+      const occurrences = [...createSeries(99.5, 30, 1), ...createSeries(44.5, 45, 1)];
+      const dataset = createDatasetWithSolution(70, occurrences, getDaysAgo(44.5));
+      expect((await compareSolution(dataset)).headline.kind).toBe('recurred');
+    });
+
+    it('does not say that a problem came back when only a merge reopened its fix', async () => {
+      const context = await openContext(createDatasetWithSolution(40, createSeries(69.5, 30, 1)));
+      await mergeProblems(context, { targetId: 'train', sourceIds: ['printer'] });
+      const { headline } = await runQuery(context, loadComparison, 'train');
+      expect(headline.text).toBe('100% less time lost');
+    });
+
     it('speaks of the windows only when both are empty', async () => {
       const comparison = await compareSolution(
         createDatasetWithSolution(12, createOccurrences([30, 21, 3, 1])),

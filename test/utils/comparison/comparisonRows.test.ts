@@ -5,7 +5,7 @@ import { createComparison } from '../../support/comparisons';
 
 function createRows(fields) {
   const comparison = createComparison(fields);
-  return createComparisonRows(createHeadline(comparison, null), comparison);
+  return createComparisonRows(createHeadline(comparison), comparison);
 }
 
 function formatRow(label, fields) {

@@ -10,7 +10,7 @@ const STOPPED = { beforeCount: 4, afterCount: 0, hasLoggingStopped: true };
 
 function describeComparison({ reopenedAt = null, laterCount = 0, ...fields }) {
   const comparison = createComparison(fields);
-  const headline = createHeadline(comparison, reopenedAt);
+  const headline = createHeadline(comparison, { reopenedAt, laterCount });
   return {
     ...headline,
     sentence: explainHeadline(headline, comparison),
