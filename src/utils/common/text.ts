@@ -9,22 +9,28 @@ function foldCase(text: string): string {
   return caseFold(text.normalize('NFKC')).normalize('NFKC');
 }
 
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /**
  * Returns the key that uniqueness compares. Keys are stored in the database, so a change
  * to this function requires a migration that recomputes them.
  */
 export function createTextKey(text: string): string {
-  return foldCase(text).replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(foldCase(text));
 }
 
-const APOSTROPHE_OR_HYPHEN_PATTERN = /['‘’ʼ`´\-\u00AD\u2010-\u2015]/g;
+const APOSTROPHE_OR_HYPHEN_PATTERN = /['‘’ʼ′`\-\u00AD\u2010-\u2015\u2212]/g;
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks.
 const ACCENT_PATTERN = /[\u0300-\u036F\u05B0-\u05BC\u064B-\u0655]/g;
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
 /** Like `createTextKey`, and stored like it, but also without accents, apostrophes and hyphens. */
 export function createSearchKey(text: string): string {
-  const key = createTextKey(text.replace(APOSTROPHE_OR_HYPHEN_PATTERN, ''));
+  // NFKC would turn ´, which some keyboards give for an apostrophe, into a space and an accent.
+  const foldedText = foldCase(text.replace(/´/g, ''));
+  const key = collapseWhitespace(foldedText.replace(APOSTROPHE_OR_HYPHEN_PATTERN, ''));
   if (ASCII_PATTERN.test(key)) return key;
   return key
     .normalize('NFD')

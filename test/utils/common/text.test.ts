@@ -30,6 +30,9 @@ it.each([
   ['Wi-Fi', 'wifi'],
   ['Café', 'cafe'],
   ['Can’t', 'cant'],
+  ['Ｗｉ－Ｆｉ', 'wifi'],
+  ['Can＇t', 'cant'],
+  ['Can´t', 'cant'],
   ['Łódź', 'lodz'],
   ['ドア', 'ドア'],
 ])('gives %s the search key %s', (text, expected) => {
