@@ -69,6 +69,19 @@ export async function applyReopen(
   return problem;
 }
 
+/** A preset with a label of its own keeps it. */
+async function relabelPresets(
+  { transaction }: WriteScope,
+  stored: Problem,
+  title: string,
+): Promise<void> {
+  for (const preset of await transaction.listPresets()) {
+    if (preset.problemId === stored.id && preset.label === createPresetLabel(stored.title)) {
+      await transaction.updateRecord('presets', { ...preset, label: createPresetLabel(title) });
+    }
+  }
+}
+
 /** Returns the renamed problem, or the one that it was merged into. */
 export async function applyRename(
   scope: WriteScope,
@@ -78,6 +91,7 @@ export async function applyRename(
 ): Promise<Problem> {
   const { transaction, timestamp } = scope;
   const problem = parseInput('problems', { ...stored, title, updatedAt: timestamp });
+  await relabelPresets(scope, stored, problem.title);
   const mergeTarget =
     stored.status === 'open' &&
     (await resolveTitleConflict(scope, stored, problem.title, canMerge));
@@ -86,14 +100,6 @@ export async function applyRename(
   await transaction.updateRecord('problems', problem);
   await deleteAliasByTitle(scope, problem.title);
   await assignAlias(scope, problem.id, stored.title);
-  for (const preset of await transaction.listPresets()) {
-    if (preset.problemId !== problem.id || preset.label !== createPresetLabel(stored.title))
-      continue;
-    await transaction.updateRecord('presets', {
-      ...preset,
-      label: createPresetLabel(problem.title),
-    });
-  }
   return problem;
 }
 

@@ -115,6 +115,12 @@ describe.each(REPOSITORIES)('grouping on %s', (_name, openContext) => {
     expect(labels).toEqual(['Jam', 'Paper stuck in the big…']);
   });
 
+  it('renames such a preset when the rename merges its problem', async () => {
+    await openWith({ presets: [createPreset({ problemId: 'train', label: 'Late train' })] });
+    await renameProblem(context, 'train', 'Printer jam', true);
+    expect((await readDataset(context)).presets).toMatchObject([{ label: 'Printer jam' }]);
+  });
+
   describe('problems called different', () => {
     it('are recorded for a new title', async () => {
       await openWith();

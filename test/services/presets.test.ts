@@ -21,6 +21,12 @@ describe.each(REPOSITORIES)('preset use cases on %s', (_name, openContext) => {
     expect(await listLabels()).toEqual(['Jam', 'Late', 'Quick']);
   });
 
+  it('labels a preset with the title of its problem by default', async () => {
+    const problem = { id: 'train', alias: 'late trian' };
+    await addPreset(context, { ...INPUT, problem, label: undefined });
+    expect((await listLabels()).at(-1)).toBe('Late train');
+  });
+
   it('creates the problem and category of a new preset', async () => {
     await addPreset(context, {
       ...INPUT,

@@ -78,8 +78,9 @@ export function usePresetForm(data: PresetFormData): PresetForm {
   const title = search.problem?.title ?? ('title' in choice ? trimInput(choice.title) : '');
   const label = labelField.value ?? createPresetLabel(title);
 
-  async function writePreset(context: DataContext): Promise<void> {
-    const input = { ...(await buildInput(await confirmProblem(choice))), label };
+  async function writePreset(context: DataContext): Promise<Preset> {
+    const template = await buildInput(await confirmProblem(choice));
+    const input = { ...template, label: labelField.value ?? undefined };
     return preset ? editPreset(context, preset.id, input) : addPreset(context, input);
   }
 
@@ -90,7 +91,10 @@ export function usePresetForm(data: PresetFormData): PresetForm {
       form.submitForm(() =>
         performWrite({
           write: writePreset,
-          describeResult: () => ({ title: 'Preset saved', detail: abbreviateText(label) }),
+          describeResult: (saved) => ({
+            title: 'Preset saved',
+            detail: abbreviateText(saved.label),
+          }),
           onSuccess: form.closeForm,
         }),
       ),
