@@ -6,7 +6,7 @@ function getDayHeading(page: Page, name: string | RegExp): Locator {
   return page.getByRole('heading', { name });
 }
 
-function getEventRows(page: Page): Locator {
+function getOccurrenceRows(page: Page): Locator {
   return getButton(page, /^Edit event/);
 }
 
@@ -25,7 +25,7 @@ test("seven events of last night's shift are entered without the picker", async 
   await saveForm(page);
 
   // Five taps each: + Log, the problem, the last event's time, +1 h and Save.
-  for (let eventIndex = 1; eventIndex < 7; eventIndex += 1) {
+  for (let occurrenceIndex = 1; occurrenceIndex < 7; occurrenceIndex += 1) {
     await openLogForm(page, 'Printer jam');
     await getRadio(page, /^Same as the last event/).click();
     await getButton(page, 'One hour later').click();
@@ -36,7 +36,7 @@ test("seven events of last night's shift are entered without the picker", async 
   // The scenario's own event is the one at 7:00.
   await expect(getDayHeading(page, 'Today: 6 events, 1 h 12 min')).toBeVisible();
   await expect(getDayHeading(page, 'Yesterday: 2 events, 24 min')).toBeVisible();
-  await expect(getEventRows(page)).toHaveText(
+  await expect(getOccurrenceRows(page)).toHaveText(
     [7, 4, 3, 2, 1, 0, 23, 22].map((hour) => new RegExp(`^Printer jam${hour}:0\\d`)),
   );
 });
@@ -58,7 +58,7 @@ test.describe('beyond the first page', () => {
   async function scrollToOldRow(page: Page): Promise<Locator> {
     await openApp(page, 'scenario=small');
     await getButton(page, 'History').click();
-    const list = await getEventRows(page)
+    const list = await getOccurrenceRows(page)
       .first()
       .evaluateHandle((row) => {
         let element: Element = row;
