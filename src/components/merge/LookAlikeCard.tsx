@@ -10,10 +10,10 @@ import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import { useLookAlikes } from '@/hooks/problems/useLookAlikes';
 import { radius, spacing } from '@/theme/metrics';
 import { formatCount } from '@/utils/format/formatNumber';
-import { abbreviateText } from '@/utils/format/formatText';
+import { isolateText } from '@/utils/format/formatText';
 
 function describeTitles(titles: string[]): string {
-  const [first, second] = titles.map(abbreviateText);
+  const [first, second] = titles.map(isolateText);
   return titles.length === 2
     ? `${first} and ${second}`
     : `${first}, ${second} and ${titles.length - 2} more`;
