@@ -25,6 +25,8 @@ export interface RouteForm<Values extends FieldValues> extends Pick<
   submitForm: (save: (values: Values) => Promise<unknown>) => void;
   /** Runs another action of the form, such as Delete, under the same lock. */
   runAction: (action: () => Promise<unknown>) => void;
+  /** Resolves to true when there are no edits, or the user agrees to discard them. */
+  confirmDiscard: () => Promise<boolean>;
   /** Leaves without asking to discard. */
   closeForm: () => void;
   /** Like `closeForm`, through a navigation of the caller's. */
@@ -60,13 +62,15 @@ export function useRouteForm<Values extends FieldValues>(
   });
   const { isDirty } = useFormState({ control });
 
-  function confirmDiscard(): Promise<boolean | null> {
-    return showDialog({
+  async function confirmDiscard(): Promise<boolean> {
+    if (!isDirty) return true;
+    const answer = await showDialog({
       title: 'Discard your changes?',
       message: 'What you entered hasn’t been saved.',
       choices: [{ value: true, label: 'Discard', variant: 'danger' }],
       cancelLabel: 'Keep editing',
     });
+    return answer === true;
   }
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -88,6 +92,7 @@ export function useRouteForm<Values extends FieldValues>(
     control,
     subscribe,
     runAction,
+    confirmDiscard,
     submitForm: (save) => runAction(handleSubmit(save)),
     closeForm: () => closeFormWith(navigation.goBack),
     closeFormWith,

@@ -132,6 +132,18 @@ export function useSolutionForm(data: SolutionFormData): SolutionForm {
     });
   }
 
+  async function restoreSolution(stored: Solution): Promise<boolean> {
+    if (!(await form.confirmDiscard())) return false;
+    return performWrite({
+      write: (context) => revertReopening(context, stored),
+      describeResult: () => ({
+        title: 'Solved again',
+        detail: 'The fix counts from its own date.',
+      }),
+      onSuccess: form.closeForm,
+    });
+  }
+
   return {
     form,
     fields: {
@@ -141,16 +153,6 @@ export function useSolutionForm(data: SolutionFormData): SolutionForm {
     },
     handleSave: () => form.submitForm(saveSolution),
     handleDelete: (stored) => form.runAction(() => removeSolution(stored)),
-    handleRevertReopening: (stored) =>
-      form.runAction(() =>
-        performWrite({
-          write: (context) => revertReopening(context, stored),
-          describeResult: () => ({
-            title: 'Solved again',
-            detail: 'The fix counts from its own date.',
-          }),
-          onSuccess: form.closeForm,
-        }),
-      ),
+    handleRevertReopening: (stored) => form.runAction(() => restoreSolution(stored)),
   };
 }
