@@ -48,12 +48,13 @@ export function useHome(): Home {
       setLoggedRowIds([]);
     }
     setPendingLogCount((count) => count + 1);
-    await logFromTemplate(
+    const isLogged = await logFromTemplate(
       occurrence,
       () => setLoggedRowIds((rowIds) => [...rowIds, occurrence.id]),
       () => setLoggedRowIds((rowIds) => rowIds.slice(0, -1)),
     );
     setPendingLogCount((count) => count - 1);
+    if (!isLogged && !isFrozen) setFrozenLayout(null);
   }
 
   return {
