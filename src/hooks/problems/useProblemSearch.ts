@@ -1,12 +1,12 @@
 import { SUGGESTION_COUNT } from '@/constants/logging';
 import { useFormQuery } from '@/hooks/common/useRepositoryQuery';
-import { loadProblemCatalog, type ProblemCatalog } from '@/services/queries/formData';
+import { loadProblemCatalog } from '@/services/queries/formData';
 import type { ProblemOption } from '@/types/aggregates';
 import { trimInput } from '@/utils/common/text';
 import { findTitleError } from '@/utils/forms/fieldErrors';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
 import { suggestProblems, type ProblemMatch } from '@/utils/matching/problemMatcher';
-import { findProblemByAlias, findProblemByTitle } from '@/utils/problems/joinRules';
+import { findJoinedMatch, type ProblemCatalog } from '@/utils/problems/typedTitle';
 
 export interface ProblemSearch {
   /** Undefined until the user starts to type. */
@@ -19,17 +19,6 @@ export interface ProblemSearch {
   isJoinedByAlias: boolean;
   /** Best first, starting with the problem that the text joins. */
   matches: ProblemMatch<ProblemOption>[];
-}
-
-/** Returns the problem that `title` joins without a question: by its title, else by an alias. */
-export function findJoinedMatch(
-  { problems, aliases }: ProblemCatalog,
-  title: string,
-): ProblemMatch<ProblemOption> | undefined {
-  const titleOwner = findProblemByTitle(problems, title);
-  if (titleOwner) return { problem: titleOwner, alias: null };
-  const aliasOwner = findProblemByAlias(problems, aliases, title);
-  return aliasOwner && { problem: aliasOwner, alias: title };
 }
 
 function searchCatalog(

@@ -2,7 +2,7 @@ import { STARTER_CATEGORY_NAMES } from '@/constants/logging';
 import { useDataContext } from '@/contexts/DataProvider';
 import type { DialogRequest } from '@/contexts/OverlayContext';
 import type { OccurrenceEdit } from '@/services/occurrences';
-import { loadProblemCatalog, type ProblemCatalog } from '@/services/queries/formData';
+import { loadProblemCatalog } from '@/services/queries/formData';
 import type { ProblemOption } from '@/types/aggregates';
 import type { CategoryReference, ProblemReference } from '@/types/model';
 import { trimInput } from '@/utils/common/text';
@@ -10,8 +10,12 @@ import { describeProblemTotals } from '@/utils/format/describeProblemOption';
 import { abbreviateText, quoteText } from '@/utils/format/formatText';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
 import { findRepeatCandidates } from '@/utils/matching/problemMatcher';
+import {
+  findJoinedMatch,
+  isTitleCorrection,
+  type ProblemCatalog,
+} from '@/utils/problems/typedTitle';
 
-import { findJoinedMatch } from './useProblemSearch';
 import { usePrompts } from './usePrompts';
 
 /** Each function rejects with `CancelledError` when the user dismisses its question. */
@@ -63,6 +67,13 @@ function createRenameRequest(
   };
 }
 
+/** The text typed over the title of `problemId`. Empty once the user has chosen another problem. */
+function getReplacementTitle(choice: ProblemChoice, problemId: string): string {
+  if (choice.kind === 'typed') return trimInput(choice.title);
+  const isSameProblem = choice.kind === 'existing' && choice.problem.id === problemId;
+  return isSameProblem ? (choice.searchText ?? '') : '';
+}
+
 /** The questions that Save asks. The form keeps each answer, so that a second Save does not ask. */
 export function useSavePrompts(
   loadedCatalog: ProblemCatalog | undefined,
@@ -105,16 +116,16 @@ export function useSavePrompts(
   return {
     confirmProblem,
 
-    async confirmEditedProblem(choice, { id, title: storedTitle }) {
-      if (choice.kind !== 'typed') return { problem: await confirmProblem(choice) };
-      const title = trimInput(choice.title);
-      const catalog = await getCatalog();
-      const joined = findJoinedMatch(catalog, title);
-      const bestMatch = joined ?? findRepeatCandidates(catalog.index, title)[0];
-      const isCorrection = bestMatch?.problem.id === id && title !== storedTitle && !joined?.alias;
-      if (!isCorrection) return { problem: await confirmProblem(choice) };
+    async confirmEditedProblem(choice, stored) {
+      const { id } = stored;
+      const title = getReplacementTitle(choice, id);
+      const isChosen = choice.kind === 'existing';
+      if (!title || !isTitleCorrection(await getCatalog(), stored, title, isChosen)) {
+        return { problem: await confirmProblem(choice) };
+      }
 
-      const answer = await askQuestion(createRenameRequest(storedTitle, title, !joined));
+      const canBeOther = !isChosen && !findJoinedMatch(await getCatalog(), title);
+      const answer = await askQuestion(createRenameRequest(stored.title, title, canBeOther));
       if (answer === 'rename') return { problem: { id }, problemTitle: title };
       return {
         problem: answer === 'keep' ? { id, alias: title } : await askWhichProblem(title, [id]),

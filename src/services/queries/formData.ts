@@ -1,12 +1,13 @@
 import { RECENT_CONTEXT_COUNT, RECENT_PROBLEM_COUNT } from '@/constants/logging';
 import { BACK_DATED_OFFER_MS } from '@/constants/time';
-import type { KeyedAlias, ProblemOption } from '@/types/aggregates';
+import type { ProblemOption } from '@/types/aggregates';
 import type { Category, Occurrence, Timestamp } from '@/types/model';
 import type { Reader } from '@/types/repository';
 import { createSearchKey } from '@/utils/common/text';
 import { getRecentSince } from '@/utils/common/timeRanges';
-import { createProblemIndex, type ProblemIndex } from '@/utils/matching/problemMatcher';
+import { createProblemIndex } from '@/utils/matching/problemMatcher';
 import { sortByRecency } from '@/utils/problems/ranking';
+import type { ProblemCatalog } from '@/utils/problems/typedTitle';
 
 /** Enough to look past the preset taps that can follow a back-dated occurrence. */
 const INSERTED_OCCURRENCE_COUNT = 8;
@@ -21,14 +22,6 @@ export interface TemplateFormData {
   lastCategoryId: string | undefined;
   /** The time of an occurrence that was saved with an earlier time a moment ago. */
   backDatedTime: Timestamp | undefined;
-}
-
-/** Every title and alias. It is read when the user starts to type, not when the form opens. */
-export interface ProblemCatalog {
-  /** Latest occurrence first. */
-  problems: ProblemOption[];
-  aliases: KeyedAlias[];
-  index: ProblemIndex<ProblemOption>;
 }
 
 function isRecentlyBackDated({ occurredAt, createdAt }: Occurrence, now: Date): boolean {

@@ -8,9 +8,12 @@ import { findCategoryError, findMinutesError, findTextError, findTitleError } fr
 
 // The fields that the occurrence form and the preset form share.
 
-/** `typed` is text still being searched, and `new` is text that the user has called a new problem. */
+/**
+ * `typed` is text still being searched, and `new` is text that the user has called a new problem.
+ * `searchText` is what had been typed when a suggestion was tapped, and may be unfinished.
+ */
 export type ProblemChoice =
-  | { kind: 'existing'; problem: ProblemOption; alias?: string }
+  | { kind: 'existing'; problem: ProblemOption; alias?: string; searchText?: string }
   | { kind: 'typed'; title: string }
   | { kind: 'new'; title: string; distinctFromIds: string[] };
 

@@ -1,13 +1,8 @@
 import type { Dataset } from '@/types/model';
 import { createPairKey, orderPair } from '@/utils/problems/distinctions';
 
-import {
-  indexProblems,
-  scoreProblems,
-  type SearchOptions,
-  type TitledProblem,
-} from './problemIndex';
-import { SAVE_OPTIONS } from './problemMatcher';
+import { indexProblems, scoreProblems, type TitledProblem } from './problemIndex';
+import { findCloseMatches, SAVE_OPTIONS } from './problemMatcher';
 
 export interface LookAlikeInput extends Pick<Dataset, 'aliases' | 'distinctions'> {
   problems: TitledProblem[];
@@ -20,9 +15,7 @@ export interface LookAlikeGroup {
   looseMatches: TitledProblem[];
 }
 
-/** Every word counts in full, so "Train late" and "Missed train" score 0.5. */
-const CLOSE_OPTIONS: SearchOptions = { minScore: 0.7, complaintWeight: 1, frequencyExponent: 0 };
-const LOOSE_OPTIONS: SearchOptions = { ...SAVE_OPTIONS, minScore: 0.5, frequencyExponent: 0 };
+const LOOSE_OPTIONS = { ...SAVE_OPTIONS, minScore: 0.5, frequencyExponent: 0 };
 const MAX_GROUP_SIZE = 8;
 /** After this many seeds, the search returns the largest group that it has found. */
 const SUFFICIENT_SEED_COUNT = 100;
@@ -38,13 +31,9 @@ export function* findLookAlikes({
 }: LookAlikeInput): Generator<void, LookAlikeGroup | null> {
   const index = yield* indexProblems(problems, aliases);
   const distinctKeys = new Set(distinctions.map(createPairKey));
-  function extendGroup(
-    group: TitledProblem[],
-    seed: TitledProblem,
-    options: SearchOptions,
-  ): TitledProblem[] {
+  function extendGroup(group: TitledProblem[], matches: TitledProblem[]): TitledProblem[] {
     const members = [...group];
-    for (const { problem } of scoreProblems(index, seed.title, options)) {
+    for (const problem of matches) {
       if (members.length === MAX_GROUP_SIZE) break;
       const isExcluded = members.some(
         ({ id }) => id === problem.id || distinctKeys.has(createPairKey(orderPair(id, problem.id))),
@@ -57,12 +46,16 @@ export function* findLookAlikes({
   let closeMatches: TitledProblem[] = [];
   for (const [seedIndex, seed] of problems.entries()) {
     if (seedIndex >= SUFFICIENT_SEED_COUNT && closeMatches.length > 1) break;
-    const group = extendGroup([seed], seed, CLOSE_OPTIONS);
+    const group = extendGroup([seed], findCloseMatches(index, seed.title));
     if (group.length > closeMatches.length) closeMatches = group;
     yield;
   }
   if (closeMatches.length < 2) return null;
 
-  const members = extendGroup(closeMatches, closeMatches[0]!, LOOSE_OPTIONS);
+  const matches = scoreProblems(index, closeMatches[0]!.title, LOOSE_OPTIONS);
+  const members = extendGroup(
+    closeMatches,
+    matches.map(({ problem }) => problem),
+  );
   return { closeMatches, looseMatches: members.slice(closeMatches.length) };
 }

@@ -16,6 +16,8 @@ export interface TextSegment {
 const REPEAT_CANDIDATE_COUNT = 3;
 /** A shared complaint alone, as in "Lost keys" and "Lost wallet", scores 0.17. */
 export const SAVE_OPTIONS = { minScore: 0.25, complaintWeight: 0.45, frequencyExponent: -0.3 };
+/** Every word counts in full, so "Train late" and "Missed train" score 0.5. */
+const CLOSE_OPTIONS = { minScore: 0.7, complaintWeight: 1, frequencyExponent: 0 };
 const TYPING_OPTIONS = { ...SAVE_OPTIONS, minScore: 0.05, isTyping: true };
 
 /** Equal scores keep the order of `problems`. */
@@ -44,6 +46,11 @@ export function findRepeatCandidates<Item>(
   title: string,
 ): ProblemMatch<Item>[] {
   return scoreProblems(index, title, SAVE_OPTIONS, REPEAT_CANDIDATE_COUNT);
+}
+
+/** Returns the problems that match `title` in both subject and complaint, best first. */
+export function findCloseMatches<Item>(index: ProblemIndex<Item>, title: string): Item[] {
+  return scoreProblems(index, title, CLOSE_OPTIONS).map(({ problem }) => problem);
 }
 
 /** Splits `title` into words and the text between them, and marks those that `typedText` starts. */
