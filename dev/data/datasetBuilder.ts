@@ -42,7 +42,10 @@ export function createDatasetBuilder(now: Date, seed = 1): DatasetBuilder {
       Math.floor(getRandom() * 2 ** 32)
         .toString(16)
         .padStart(8, '0');
-    return `${createGroup()}-${createGroup()}-${createGroup()}-${createGroup()}0`;
+    return [1, 2, 3, 4]
+      .map(createGroup)
+      .join('')
+      .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   }
 
   return {

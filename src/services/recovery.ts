@@ -2,6 +2,7 @@ import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
 import { createEmptyDataset } from '@/utils/common/emptyDataset';
 
+import { parseDataset } from './backup/parseDataset';
 import { readDataset } from './readDataset';
 
 /**
@@ -13,7 +14,7 @@ export async function repairDatabase(
   repository: Repository,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  await database.replace(await repository.read(readDataset), onProgress);
+  await database.replace(await parseDataset(await repository.read(readDataset)), onProgress);
 }
 
 export function resetDatabase(database: Database): Promise<void> {
