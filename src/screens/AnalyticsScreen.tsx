@@ -78,7 +78,7 @@ export function AnalyticsScreen(): ReactElement {
             <>
               <PeriodCards analytics={analytics} />
               {analytics.solutionHeadlines.length > 0 && (
-                <SolutionsCard solutionHeadlines={analytics.solutionHeadlines} />
+                <SolutionsCard headlines={analytics.solutionHeadlines} />
               )}
             </>
           )}

@@ -62,7 +62,7 @@ function FailureContent({ failure }: DatabaseErrorScreenProps): ReactElement {
   );
 }
 
-/** Takes the place of the navigator, so it brings the layers that a route has. */
+/** Replaces the navigator, so it mounts the layers that `RouteLayout` gives a route. */
 export function DatabaseErrorScreen({ failure }: DatabaseErrorScreenProps): ReactElement {
   return (
     <TapGuardLayer>

@@ -5,7 +5,7 @@ import { AppText, Caption } from '@/components/common/AppText';
 import { Card, CardHeading } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { LabelValueRow } from '@/components/common/LabelValueRow';
-import { Column, Row } from '@/components/common/Layout';
+import { Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
 import { Touchable } from '@/components/common/Touchable';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
@@ -29,39 +29,33 @@ function SolutionRow({ headline }: { headline: SolutionHeadline }): ReactElement
       onPress={() => navigation.navigate('ProblemDetail', { problemId })}
       style={styles.row}
     >
-      <Column>
-        <LabelValueRow label={problemTitle}>
-          <Row style={styles.result}>
-            <AppText
-              variant={tone === 'neutral' ? 'caption' : 'labelStrong'}
-              color={TONE_COLORS[tone].accent}
-            >
-              {shortText}
-            </AppText>
-            <Icon name="chevron-forward" size="sm" />
-          </Row>
-        </LabelValueRow>
-        <Caption numberOfLines={MAX_INTERVENTION_LINE_COUNT}>{intervention}</Caption>
-      </Column>
+      <LabelValueRow label={problemTitle}>
+        <Row style={styles.result}>
+          <AppText
+            variant={tone === 'neutral' ? 'caption' : 'labelStrong'}
+            color={TONE_COLORS[tone].accent}
+          >
+            {shortText}
+          </AppText>
+          <Icon name="chevron-forward" size="sm" />
+        </Row>
+      </LabelValueRow>
+      <Caption numberOfLines={MAX_INTERVENTION_LINE_COUNT}>{intervention}</Caption>
     </Touchable>
   );
 }
 
-export function SolutionsCard({
-  solutionHeadlines,
-}: {
-  solutionHeadlines: SolutionHeadline[];
-}): ReactElement {
+export function SolutionsCard({ headlines }: { headlines: SolutionHeadline[] }): ReactElement {
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(INITIAL_SOLUTION_COUNT);
   return (
     <Card role="region" aria-label="Your fixes" style={styles.card}>
       <CardHeading icon="checkmark-done-outline" label="Your fixes" />
       <View>
-        {solutionHeadlines.slice(0, visibleCount).map((headline) => (
+        {headlines.slice(0, visibleCount).map((headline) => (
           <SolutionRow key={headline.problemId} headline={headline} />
         ))}
-        {visibleCount < solutionHeadlines.length && (
+        {visibleCount < headlines.length && (
           <View style={styles.footer}>
             <TextButton
               label="Show more"

@@ -25,7 +25,7 @@ export function TrendReadout({ label, position, onPress }: TrendReadoutProps): R
       <Touchable
         aria-label={label}
         accessibilityHint="Shows these events in History"
-        onPress={() => onPress()}
+        onPress={onPress}
         style={styles.target}
       >
         <Row gap="xxs" style={styles.pill}>

@@ -25,9 +25,8 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 export function CardHeading({ icon, label }: CardHeadingProps): ReactElement {
-  const styles = useStyles();
   return (
-    <Row style={styles.heading}>
+    <Row justify="center">
       <Icon name={icon} size="sm" />
       <Caption role="heading" isCentered>
         {label}
@@ -66,7 +65,6 @@ export function CardList({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   surface: { backgroundColor: colors.surface, boxShadow: shadows.card },
   card: { borderRadius: radius.card, padding: spacing.lg, gap: spacing.lg },
-  heading: { justifyContent: 'center' },
   firstSegment: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastSegment: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { marginHorizontal: spacing.lg },

@@ -15,7 +15,7 @@ export interface TableColumn {
   weight: number;
 }
 
-export interface TableRow {
+interface TableRow {
   label: string;
   /** A cell with a color is emphasized. */
   cells: { text: string; color?: ColorName }[];

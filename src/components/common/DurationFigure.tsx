@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme/metrics';
 import { formatDuration, splitDuration } from '@/utils/format/formatNumber';
 
 import { AppText, Caption } from './AppText';
@@ -27,10 +25,10 @@ export function DurationFigure(props: DurationFigureProps): ReactElement {
         accessible
         role="img"
         aria-label={`${label}: ${formatDuration(minutes)}`}
-        style={styles.figure}
+        justify="center"
       >
         {splitDuration(minutes).map(({ value, unit }) => (
-          <Row key={unit} gap="xs" style={styles.part}>
+          <Row key={unit} gap="xs" align="baseline">
             <AppText variant="figure">{value}</AppText>
             <AppText color="textSecondary">{unit}</AppText>
           </Row>
@@ -40,8 +38,3 @@ export function DurationFigure(props: DurationFigureProps): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { justifyContent: 'center', rowGap: 0, columnGap: spacing.sm },
-  part: { alignItems: 'baseline' },
-});

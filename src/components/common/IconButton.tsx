@@ -19,7 +19,7 @@ interface IconButtonProps {
 export function IconButton(props: IconButtonProps): ReactElement {
   const { icon, label, onPress, color = 'textPrimary', variant = 'plain' } = props;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       {variant === 'filled' ? (
         <IconTile icon={icon} isRound />
       ) : (

@@ -31,20 +31,16 @@ export function LabelValueRow(props: LabelValueRowProps): ReactElement {
   const { fontScale } = useLayoutMode();
   const flexBasis = estimateTextWidth(getMinLineLength(label), variant, fontScale);
   return (
-    <Row wrap gap="md" style={styles.row}>
+    <Row wrap gap="md" align="flex-start">
       <Row wrap style={[styles.label, { flexBasis }]}>
         <AppText variant={variant}>{label}</AppText>
         {badge}
       </Row>
-      <Row wrap style={styles.value}>
-        {children}
-      </Row>
+      <Row wrap>{children}</Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', rowGap: 0 },
   label: { flexGrow: 1, rowGap: spacing.xxs },
-  value: { rowGap: 0 },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { spacing } from '@/theme/metrics';
-import { mapValues } from '@/utils/common/mapValues';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -15,30 +14,38 @@ interface ColumnProps extends StackProps {
 }
 
 interface RowProps extends StackProps {
+  /** Wrapped lines have no gap between them. */
   wrap?: boolean;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
 }
 
 export function Column({ gap, fill, style, ...viewProps }: ColumnProps): ReactElement {
-  return <View {...viewProps} style={[gap && gapStyles[gap], fill && styles.fill, style]} />;
+  return (
+    <View {...viewProps} style={[gap && { rowGap: spacing[gap] }, fill && styles.fill, style]} />
+  );
 }
 
-export function Row({ gap = 'sm', wrap, style, ...viewProps }: RowProps): ReactElement {
-  return <View {...viewProps} style={[styles.row, gapStyles[gap], wrap && styles.wrap, style]} />;
+export function Row(props: RowProps): ReactElement {
+  const { gap = 'sm', wrap, align = 'center', justify, style, ...viewProps } = props;
+  const layout = { columnGap: spacing[gap], alignItems: align, justifyContent: justify };
+  return <View {...viewProps} style={[styles.row, layout, wrap && styles.wrap, style]} />;
 }
 
 /** Places its children at opposite ends of a row, or stacks them when text is very large. */
-export function SplitRow({ style, ...stackProps }: StackProps): ReactElement {
+export function SplitRow({ wrap, children }: Pick<RowProps, 'wrap' | 'children'>): ReactElement {
   const { isStacked } = useLayoutMode();
-  if (isStacked) return <Column {...stackProps} style={[styles.stacked, style]} />;
-  return <Row {...stackProps} style={[styles.split, style]} />;
+  if (isStacked) return <View style={styles.stacked}>{children}</View>;
+  return (
+    <Row wrap={wrap} justify="space-between">
+      {children}
+    </Row>
+  );
 }
-
-const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
+  row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
-  split: { justifyContent: 'space-between' },
   stacked: { alignItems: 'flex-start' },
 });

@@ -13,10 +13,14 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'
+  | 'onPress'
+  | 'role'
+  | 'aria-label'
+  | 'aria-checked'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
 > {
   title: ReactNode;
-  onPress: () => void;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
   /** Limits the title to a few lines, as the caption always is. */
@@ -43,17 +47,12 @@ export function ListRow(props: ListRowProps): ReactElement {
     value,
     hasChevron,
     action,
-    onPress,
-    ...accessibilityProps
+    ...touchableProps
   } = props;
   const { isStacked } = useLayoutMode();
   const numberOfLines = isStacked ? 2 * MAX_LINE_COUNT : MAX_LINE_COUNT;
   const content = (
-    <Touchable
-      {...accessibilityProps}
-      onPress={() => onPress()}
-      style={[styles.content, action !== undefined && styles.fill]}
-    >
+    <Touchable {...touchableProps} style={[styles.content, action !== undefined && styles.fill]}>
       {leading}
       <Column fill>
         <AppText

@@ -18,7 +18,7 @@ interface SectionProps {
 export function Section({ title, detail, action, children }: SectionProps): ReactElement {
   return (
     <Column gap={action ? undefined : 'sm'} style={action && styles.sectionWithAction}>
-      <Row wrap gap="xs" style={styles.heading}>
+      <Row wrap gap="xs" justify="space-between">
         <Caption variant="captionStrong" role="heading">
           {title}
         </Caption>
@@ -31,7 +31,6 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
 }
 
 const styles = StyleSheet.create({
-  // The action's touch target is taller than its text, so it takes the place of the outer gap.
+  // The action's touch target is taller than its text, so it replaces the outer gap.
   sectionWithAction: { marginTop: -spacing.md },
-  heading: { justifyContent: 'space-between' },
 });

@@ -18,7 +18,7 @@ export interface TextButtonProps {
 export function TextButton(props: TextButtonProps): ReactElement {
   const { label, onPress, accessibilityLabel, variant = 'labelStrong', color = 'primary' } = props;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
       <AppText variant={variant} color={color}>
         {label}
       </AppText>

@@ -32,8 +32,8 @@ function HeadlineFigure({ headline }: { headline: Headline }): ReactElement {
     );
   }
   return (
-    <Row wrap gap="xs" style={styles.figure}>
-      <Row gap="xxs" style={styles.figure}>
+    <Row wrap gap="xs" align="baseline" justify="center">
+      <Row gap="xxs" align="baseline">
         <AppText variant="figure" color={TONE_COLORS[tone].accent}>
           {formatNumber(Math.abs(changePercent))}
         </AppText>
@@ -59,12 +59,12 @@ export function SolutionResult({ comparison, onPress }: SolutionResultProps): Re
     <Touchable
       aria-label={`${headline.text}. ${caption}. Fix: ${solution.intervention}`}
       accessibilityHint="Shows the comparison"
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       <CardHeading icon="git-compare-outline" label={abbreviateText(solution.intervention)} />
       <HeadlineFigure headline={headline} />
-      <Row gap="xs" style={styles.caption}>
+      <Row gap="xs" justify="center">
         <Caption isCentered>{caption}</Caption>
         <Icon name="chevron-forward" size="sm" />
       </Row>
@@ -74,7 +74,5 @@ export function SolutionResult({ comparison, onPress }: SolutionResultProps): Re
 
 const styles = StyleSheet.create({
   button: { gap: spacing.xxs },
-  figure: { justifyContent: 'center', alignItems: 'baseline' },
   sentence: { paddingVertical: spacing.sm },
-  caption: { justifyContent: 'center' },
 });

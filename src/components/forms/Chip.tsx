@@ -33,7 +33,7 @@ export function Chip(props: ChipProps): ReactElement {
       role={role}
       aria-label={props['aria-label'] ?? label}
       aria-checked={role === 'radio' ? isSelected : undefined}
-      onPress={() => props.onPress()}
+      onPress={props.onPress}
       style={[styles.target, props.style]}
     >
       <View style={[styles.chip, isSelected && styles.selected, isCompact && styles.compact]}>

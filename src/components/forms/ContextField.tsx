@@ -4,14 +4,10 @@ import { useRecentContexts } from '@/hooks/occurrences/useRecentContexts';
 import type { Field } from '@/types/forms';
 
 import { Chip, ChipGroup } from './Chip';
-import { FormField } from './FormField';
-import { TextField } from './TextField';
+import { LabeledTextField } from './LabeledTextField';
 
-interface RecentContextsProps {
-  problemId: string;
-  value: string;
-  onChange: (context: string) => void;
-}
+type RecentContextsProps = Field<string> & { problemId: string };
+type ContextFieldProps = Field<string> & { problemId: string | undefined };
 
 function RecentContexts({ problemId, value, onChange }: RecentContextsProps): ReactElement | null {
   const { data: contexts = [] } = useRecentContexts(problemId);
@@ -30,27 +26,14 @@ function RecentContexts({ problemId, value, onChange }: RecentContextsProps): Re
   );
 }
 
-type ContextFieldProps = Field<string> & { problemId: string | undefined };
-
-export function ContextField({
-  problemId,
-  value,
-  error,
-  onChange,
-}: ContextFieldProps): ReactElement {
-  const chips = problemId && (
-    <RecentContexts problemId={problemId} value={value} onChange={onChange} />
-  );
+export function ContextField({ problemId, ...field }: ContextFieldProps): ReactElement {
   return (
-    <FormField title="Context" error={error} footer={chips}>
-      <TextField
-        label="Context"
-        placeholder="Where, or with what?"
-        shortPlaceholder="Where?"
-        value={value}
-        isInvalid={error !== undefined}
-        onChange={onChange}
-      />
-    </FormField>
+    <LabeledTextField
+      {...field}
+      label="Context"
+      placeholder="Where, or with what?"
+      shortPlaceholder="Where?"
+      footer={problemId && <RecentContexts {...field} problemId={problemId} />}
+    />
   );
 }

@@ -1,12 +1,11 @@
 import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Caption } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Row } from '@/components/common/Layout';
 import { Section } from '@/components/common/Section';
 import { InvalidFieldsContext } from '@/hooks/common/useErrorScroll';
-import { spacing } from '@/theme/metrics';
 
 interface FormFieldProps {
   title: string;
@@ -41,7 +40,7 @@ export function FormField({
       <Section title={title} detail={detail}>
         {children}
         {error ? (
-          <Row role="alert" style={styles.error}>
+          <Row role="alert" gap="xs">
             <Icon name="alert-circle" size="sm" color="danger" />
             <Caption color="danger">{error}</Caption>
           </Row>
@@ -51,7 +50,3 @@ export function FormField({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { gap: spacing.xs },
-});

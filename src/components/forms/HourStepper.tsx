@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Layout';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
-import { createStylesHook } from '@/hooks/common/createStylesHook';
-import { radius, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { Chip } from './Chip';
 
@@ -16,7 +16,6 @@ interface HourStepperProps {
 }
 
 export function HourStepper({ label, onStep }: HourStepperProps): ReactElement {
-  const styles = useStyles();
   const { isStacked } = useLayoutMode();
   const time = (
     <AppText variant="labelStrong" aria-live="polite" isCentered>
@@ -24,9 +23,9 @@ export function HourStepper({ label, onStep }: HourStepperProps): ReactElement {
     </AppText>
   );
   return (
-    <View style={styles.frame}>
+    <Card style={styles.card}>
       {isStacked && time}
-      <Row style={styles.row}>
+      <Row justify="space-between">
         <Chip
           role="button"
           label="−1 h"
@@ -43,18 +42,15 @@ export function HourStepper({ label, onStep }: HourStepperProps): ReactElement {
           onPress={() => onStep(1)}
         />
       </Row>
-    </View>
+    </Card>
   );
 }
 
-const useStyles = createStylesHook(({ colors, shadows }) => ({
-  frame: {
+const styles = StyleSheet.create({
+  card: {
+    gap: 0,
     marginTop: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.card,
   },
-  row: { justifyContent: 'space-between' },
-}));
+});

@@ -39,14 +39,14 @@ export function MinutesField({ value: text, error, onChange }: Field<string>): R
   return (
     <FormField title="Minutes lost" error={error}>
       <Card style={[styles.card, error !== undefined && styles.invalid]}>
-        <Row style={styles.stepper}>
+        <Row justify="space-evenly" style={styles.stepper}>
           <IconButton
             icon="remove"
             label="One minute less"
             variant="filled"
             onPress={() => stepMinutes(-1)}
           />
-          <Row gap="xs" wrap style={styles.value}>
+          <Row gap="xs" wrap align="baseline" justify="center" style={styles.value}>
             <TextInput
               aria-label="Minutes lost"
               value={text}
@@ -95,8 +95,8 @@ const useStyles = createStylesHook(({ colors, textStyles }) => ({
     borderColor: colors.surface,
   },
   invalid: { borderColor: colors.danger },
-  stepper: { justifyContent: 'space-evenly', gap: 0 },
-  value: { flexBasis: '56%', alignItems: 'baseline', justifyContent: 'center' },
+  stepper: { columnGap: 0 },
+  value: { flexBasis: '56%' },
   input: {
     minWidth: sizes.touchTarget,
     padding: 0,

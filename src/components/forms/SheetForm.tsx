@@ -9,7 +9,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/AppText';
 import { Button, type ButtonVariant } from '@/components/common/Button';
 import { InvalidFieldsContext, useErrorScroll } from '@/hooks/common/useErrorScroll';
 import type { RouteForm } from '@/hooks/common/useRouteForm';
@@ -52,9 +52,9 @@ export function SheetForm<Values extends FieldValues>(props: SheetFormProps<Valu
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {description ? (
-            <AppText variant="label" color="textSecondary" isCentered>
+            <Caption variant="label" isCentered>
               {description}
-            </AppText>
+            </Caption>
           ) : null}
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>

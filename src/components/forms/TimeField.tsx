@@ -59,16 +59,16 @@ export function TimeField(props: TimeFieldProps): ReactElement {
     setIsPickerOpen(!isPickerOpen);
   }
 
-  function acceptYesterday(offeredTime: Timestamp): void {
+  function selectYesterday(suggestedTime: Timestamp): void {
     startTapGuard();
-    selectChoice({ source: 'yesterday', timestamp: offeredTime });
+    selectChoice({ source: 'yesterday', timestamp: suggestedTime });
   }
 
-  const yesterdayOffer = yesterdayTime && (
+  const yesterdayButton = yesterdayTime && (
     <Button
       label={`Use yesterday, ${formatTime(yesterdayTime, clock)}`}
       variant="secondary"
-      onPress={() => acceptYesterday(yesterdayTime)}
+      onPress={() => selectYesterday(yesterdayTime)}
     />
   );
 
@@ -77,7 +77,7 @@ export function TimeField(props: TimeFieldProps): ReactElement {
       title={title}
       detail={value.source === 'now' ? timeLabel : undefined}
       error={error ?? findFutureTimeError(value, clock.now) ?? undefined}
-      footer={yesterdayOffer}
+      footer={yesterdayButton}
     >
       <ChipGroup label={title}>
         {shortcuts.map((shortcut) => (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Caption } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -30,10 +30,8 @@ export function FirstRun(): ReactElement {
   const { isNarrow, isStacked } = useLayoutMode();
   return (
     <>
-      <Card style={!isNarrow && styles.spaciousCard}>
-        <View style={styles.drawing}>
-          <MarkDrawing kind="loop" />
-        </View>
+      <Card style={!isNarrow && styles.wideCard}>
+        <MarkDrawing kind="loop" />
         <AppText
           variant={isNarrow ? 'heading' : 'title'}
           role="heading"
@@ -56,7 +54,7 @@ export function FirstRun(): ReactElement {
         <Button label="Log an event" onPress={() => navigation.navigate('OccurrenceForm')} />
       </Card>
       <NoPresets isFirstRun />
-      <Row style={styles.privacy}>
+      <Row justify="center">
         <Icon name="lock-closed-outline" size="sm" />
         <Caption>No account. Nothing is sent anywhere.</Caption>
       </Row>
@@ -65,8 +63,6 @@ export function FirstRun(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  spaciousCard: { padding: spacing.xl, paddingTop: spacing.xl + spacing.md, gap: spacing.gutter },
-  drawing: { alignItems: 'center' },
+  wideCard: { padding: spacing.xl, paddingTop: spacing.xl + spacing.md, gap: spacing.gutter },
   heading: { paddingHorizontal: spacing.gutter },
-  privacy: { justifyContent: 'center' },
 });

@@ -24,7 +24,7 @@ export function LogAgainButton(props: LogAgainButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={`Log again: ${problemTitle}${status}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       {loggedCount === 0 ? (

@@ -40,16 +40,16 @@ export function TodayCard({ days }: { days: HomeDay[] }): ReactElement {
         </Row>
         <Row>
           <Column style={styles.total}>
-            <Row gap="xs" role="img" aria-label={totalLabel} style={styles.figure}>
+            <Row gap="xs" role="img" aria-label={totalLabel} align="baseline">
               {splitDuration(minutes).map(({ value, unit }) => (
                 <Fragment key={unit}>
-                  <AppText variant="figure" style={styles.unbroken}>
+                  <AppText variant="figure" style={styles.noShrink}>
                     {value}
                   </AppText>
                   <AppText
                     variant={isNarrow ? 'caption' : 'body'}
                     color="textSecondary"
-                    style={styles.unbroken}
+                    style={styles.noShrink}
                   >
                     {unit}
                   </AppText>
@@ -70,6 +70,5 @@ export function TodayCard({ days }: { days: HomeDay[] }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.md, paddingRight: spacing.md },
   total: { marginRight: 'auto' },
-  figure: { alignItems: 'baseline' },
-  unbroken: { flexShrink: 0 },
+  noShrink: { flexShrink: 0 },
 });

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText, Caption } from '@/components/common/AppText';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Layout';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
@@ -47,9 +47,9 @@ export function Dialog(props: DialogProps): ReactElement {
               {title}
             </AppText>
             {message ? (
-              <AppText variant="label" color="textSecondary" isCentered>
+              <Caption variant="label" isCentered>
                 {message}
-              </AppText>
+              </Caption>
             ) : null}
           </Column>
           {children}

@@ -53,7 +53,7 @@ export function WeeklyBars({ weeks, color }: WeeklyBarsProps): ReactElement {
           />
         ))}
       </Row>
-      <Row style={styles.labels}>
+      <Row justify="space-between">
         <Caption variant="micro">{firstDate}</Caption>
         <Caption variant="micro">This week</Caption>
       </Row>
@@ -64,5 +64,4 @@ export function WeeklyBars({ weeks, color }: WeeklyBarsProps): ReactElement {
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT, alignItems: 'flex-end' },
   bar: { flex: 1, borderRadius: spacing.xs },
-  labels: { justifyContent: 'space-between' },
 });

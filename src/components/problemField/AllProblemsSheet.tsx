@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/AppText';
 import { VirtualCardList } from '@/components/common/VirtualCardList';
 import { OverlaySheet } from '@/components/overlays/OverlaySheet';
 import { SheetHeader } from '@/components/overlays/SheetHeader';
@@ -28,11 +28,13 @@ export function AllProblemsSheet({
       <SheetHeader title="Which problem?" onClose={onClose} />
       <VirtualCardList
         items={problems}
-        renderRow={(problem) => <ProblemOptionRow problem={problem} onSelect={onSelect} />}
+        renderRow={(problem) => (
+          <ProblemOptionRow problem={problem} onPress={() => onSelect(problem)} />
+        )}
         ListHeaderComponent={
-          <AppText variant="label" color="textSecondary" isCentered>
+          <Caption variant="label" isCentered>
             {quoteText(title)} will lead to it from now on.
-          </AppText>
+          </Caption>
         }
       />
     </OverlaySheet>

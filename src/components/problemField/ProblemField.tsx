@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { CardList } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
+import { Section } from '@/components/common/Section';
 import { FormField } from '@/components/forms/FormField';
 import { TextField } from '@/components/forms/TextField';
 import { useStartTapGuard } from '@/contexts/TapGuardProvider';
@@ -12,8 +14,8 @@ import type { ProblemChoice } from '@/utils/forms/templateFields';
 
 import { AllProblemsSheet } from './AllProblemsSheet';
 import { ChosenProblem } from './ChosenProblem';
+import { ProblemOptionRow } from './ProblemOptionRow';
 import { ProblemSuggestions } from './ProblemSuggestions';
-import { RecentProblems } from './RecentProblems';
 
 export function ProblemField(props: TemplateFields['problem']): ReactElement {
   const { value: choice, error, onChange, search, recentProblems } = props;
@@ -69,12 +71,20 @@ export function ProblemField(props: TemplateFields['problem']): ReactElement {
           onChange={(nextText) => onChange({ kind: 'typed', title: nextText })}
         />
       </FormField>
-      {title === '' ? (
-        <RecentProblems
-          problems={recentProblems}
-          onSelect={(problem) => changeChoice({ kind: 'existing', problem })}
-        />
-      ) : (
+      {title === '' && recentProblems.length > 0 && (
+        <Section title="Recent">
+          <CardList>
+            {recentProblems.map((problem) => (
+              <ProblemOptionRow
+                key={problem.id}
+                problem={problem}
+                onPress={() => changeChoice({ kind: 'existing', problem })}
+              />
+            ))}
+          </CardList>
+        </Section>
+      )}
+      {title !== '' && (
         <ProblemSuggestions
           title={title}
           search={search}

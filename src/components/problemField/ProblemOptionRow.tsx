@@ -8,17 +8,17 @@ import { describeProblemOption } from '@/utils/format/describeProblemOption';
 
 interface ProblemOptionRowProps {
   problem: ProblemOption;
-  onSelect: (problem: ProblemOption) => void;
+  onPress: () => void;
 }
 
-export function ProblemOptionRow({ problem, onSelect }: ProblemOptionRowProps): ReactElement {
+export function ProblemOptionRow({ problem, onPress }: ProblemOptionRowProps): ReactElement {
   const clock = useClock();
   return (
     <ListRow
       leading={<ColorDot color={problem.categoryColor} />}
       title={problem.title}
       caption={describeProblemOption(problem, clock)}
-      onPress={() => onSelect(problem)}
+      onPress={onPress}
     />
   );
 }

@@ -30,6 +30,12 @@ interface SuggestionRowProps extends ProblemMatch<ProblemOption> {
   onPress: () => void;
 }
 
+interface SecondaryRowProps {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+}
+
 function emphasizeMatches(text: string, typedText: string, props: AppTextProps): ReactNode[] {
   return splitByMatch(text, typedText).map((segment, index) =>
     segment.isMatch ? (
@@ -66,15 +72,7 @@ function SuggestionRow({ problem, alias, typedText, onPress }: SuggestionRowProp
   );
 }
 
-function SecondaryRow({
-  icon,
-  title,
-  onPress,
-}: {
-  icon: IconName;
-  title: string;
-  onPress: () => void;
-}): ReactElement {
+function SecondaryRow({ icon, title, onPress }: SecondaryRowProps): ReactElement {
   return (
     <ListRow
       leading={<Icon name={icon} />}
@@ -105,25 +103,27 @@ export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement
   const canCreate = !joinedProblem || isJoinedByAlias;
   const distinctFromIds = joinedProblem ? [joinedProblem.id] : [];
   // Keyed by position, so that a keystroke updates the rows instead of mounting new ones.
-  const list = (
-    <CardList>
-      {matches.map((match, index) => (
-        <SuggestionRow
-          key={index}
-          {...match}
-          typedText={title}
-          onPress={() => onChoose({ kind: 'existing', problem: match.problem })}
-        />
-      ))}
-      <SecondaryRow icon="list-outline" title="Another problem…" onPress={onOpenList} />
-      {canCreate && (
-        <SecondaryRow
-          icon="add"
-          title={`New problem ${quoteText(title)}`}
-          onPress={() => onChoose({ kind: 'new', title, distinctFromIds })}
-        />
-      )}
-    </CardList>
+  return (
+    <Section title="Happened before?">
+      {' '}
+      <CardList>
+        {matches.map((match, index) => (
+          <SuggestionRow
+            key={index}
+            {...match}
+            typedText={title}
+            onPress={() => onChoose({ kind: 'existing', problem: match.problem })}
+          />
+        ))}
+        <SecondaryRow icon="list-outline" title="Another problem…" onPress={onOpenList} />
+        {canCreate && (
+          <SecondaryRow
+            icon="add"
+            title={`New problem ${quoteText(title)}`}
+            onPress={() => onChoose({ kind: 'new', title, distinctFromIds })}
+          />
+        )}
+      </CardList>
+    </Section>
   );
-  return <Section title="Happened before?">{list}</Section>;
 }

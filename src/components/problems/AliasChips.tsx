@@ -20,7 +20,7 @@ const COLLAPSED_COUNT = 8;
 export function AliasChips({ aliases, onRemove }: AliasChipsProps): ReactElement {
   const startTapGuard = useStartTapGuard();
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownAliases = isExpanded ? aliases : aliases.slice(0, COLLAPSED_COUNT);
+  const visibleAliases = isExpanded ? aliases : aliases.slice(0, COLLAPSED_COUNT);
   const expandAction = {
     label: `Show ${formatNumber(aliases.length - COLLAPSED_COUNT)} more`,
     onPress() {
@@ -32,10 +32,10 @@ export function AliasChips({ aliases, onRemove }: AliasChipsProps): ReactElement
   return (
     <Section
       title="Also called"
-      action={shownAliases.length < aliases.length ? expandAction : undefined}
+      action={visibleAliases.length < aliases.length ? expandAction : undefined}
     >
       <Row wrap style={styles.chips}>
-        {shownAliases.map((alias) => (
+        {visibleAliases.map((alias) => (
           <Chip
             key={alias.id}
             role="button"
@@ -52,6 +52,6 @@ export function AliasChips({ aliases, onRemove }: AliasChipsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  // A chip's touch target is taller than its outline, and that separates the rows.
-  chips: { rowGap: 0, marginVertical: -spacing.xs },
+  // A chip's touch target is taller than its outline.
+  chips: { marginVertical: -spacing.xs },
 });

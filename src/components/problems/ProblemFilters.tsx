@@ -62,7 +62,7 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
         />
         {!isSearching && !filter && <LookAlikeCard />}
       </Column>
-      <Row wrap style={styles.summary}>
+      <Row wrap justify="space-between" style={styles.summary}>
         <Caption style={styles.total}>
           {isNarrow && !filter ? summaryParts.join('\n') : joinCaption(...summaryParts)}
         </Caption>
@@ -90,5 +90,5 @@ export function ProblemFilters(props: ProblemFiltersProps): ReactElement {
 
 const styles = StyleSheet.create({
   total: { paddingVertical: spacing.xs },
-  summary: { justifyContent: 'space-between', rowGap: 0, marginBottom: -spacing.sm },
+  summary: { marginBottom: -spacing.sm },
 });

@@ -38,7 +38,7 @@ function describeStatus(detail: ProblemDetail, now: Date): string {
   return `Open since ${formatDate(firstOccurredAt ?? problem.createdAt, now)}`;
 }
 
-/** Under a fix's headline, the total takes the place of the average. */
+/** Under a fix's headline, the total replaces the average. */
 function listStatistics({ problem, currentComparison }: ProblemDetail): Statistic[] {
   const { count, minutes, recentCount } = problem;
   const counts = [
@@ -73,7 +73,6 @@ function StatisticRow({ statistics }: { statistics: Statistic[] }): ReactElement
 }
 
 export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewProps): ReactElement {
-  const styles = useStyles();
   const { now } = useClock();
   const { problem, currentComparison, yearlyMinutes } = detail;
 
@@ -83,7 +82,7 @@ export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewPro
         <AppText variant="title" role="heading" isCentered>
           {problem.title}
         </AppText>
-        <Row style={styles.centered}>
+        <Row justify="center">
           <ColorDot color={problem.categoryColor} />
           <Caption>{joinCaption(problem.categoryName, describeStatus(detail, now))}</Caption>
         </Row>
@@ -109,8 +108,8 @@ export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewPro
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  centered: { justifyContent: 'center' },
   statistics: {
+    rowGap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,

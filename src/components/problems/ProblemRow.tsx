@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Caption } from '@/components/common/AppText';
@@ -70,7 +70,7 @@ export function ProblemRow(props: ProblemRowProps): ReactElement {
           <AppText variant="bodyStrong">{sortedFigure}</AppText>
         </LabelValueRow>
         <ProportionBar percent={percent} color={problem.categoryColor} />
-        <SplitRow style={styles.details}>
+        <SplitRow wrap>
           <Row>
             <ColorDot color={problem.categoryColor} />
             <Caption>{problem.categoryName}</Caption>
@@ -98,5 +98,4 @@ const styles = StyleSheet.create({
   // With the rank above it, the title has the card's whole width.
   stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   rank: { minWidth: spacing.lg, flexShrink: 0, paddingTop: spacing.xxs },
-  details: { flexWrap: 'wrap', rowGap: 0 },
 });

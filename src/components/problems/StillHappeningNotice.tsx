@@ -13,7 +13,7 @@ export function StillHappeningNotice({ count }: { count: number }): ReactElement
   const { updatePreferences } = usePreferences();
   if (count === 0) return null;
   return (
-    <Row wrap style={styles.notice}>
+    <Row wrap justify="center" style={styles.notice}>
       <Caption isCentered>
         {formatCount(count, 'solved problem is', 'solved problems are')} still happening
       </Caption>
@@ -27,5 +27,5 @@ export function StillHappeningNotice({ count }: { count: number }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  notice: { justifyContent: 'center', rowGap: 0, marginTop: spacing.sm },
+  notice: { marginTop: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { AppText, Caption } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Column } from '@/components/common/Layout';
 import { spacing } from '@/theme/metrics';
@@ -20,16 +20,14 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
   const { title, message, drawing = 'loop', children } = props;
   return (
     <Card style={styles.card}>
-      <View style={styles.drawing}>
-        <MarkDrawing kind={drawing} />
-      </View>
+      <MarkDrawing kind={drawing} />
       <Column gap="sm">
         <AppText variant="heading" role="heading" isCentered>
           {title}
         </AppText>
-        <AppText variant="label" color="textSecondary" isCentered>
+        <Caption variant="label" isCentered>
           {message}
-        </AppText>
+        </Caption>
       </Column>
       <Column gap="sm">{children}</Column>
     </Card>
@@ -37,6 +35,5 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xl, gap: spacing.gutter },
-  drawing: { alignItems: 'center', paddingTop: spacing.md },
+  card: { padding: spacing.xl, paddingTop: spacing.xl + spacing.md, gap: spacing.gutter },
 });

@@ -15,7 +15,7 @@ const DASH_PATTERNS: Partial<Record<DrawingKind, number[]>> = {
 export function MarkDrawing({ kind }: { kind: DrawingKind }): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width={MARK.width} height={MARK.height} aria-hidden>
+    <Svg width="100%" height={MARK.height} viewBox={`0 0 ${MARK.width} ${MARK.height}`} aria-hidden>
       <Path
         d={kind === 'straightened' ? MARK.straightenedPath : MARK.path}
         fill="none"

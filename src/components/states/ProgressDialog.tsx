@@ -7,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeProvider';
 
 interface ProgressDialogProps {
   title: string;
-  /** From 0 to 1. Without it, a spinner takes the place of the bar. */
+  /** From 0 to 1. Without it, a spinner replaces the bar. */
   fraction?: number;
 }
 

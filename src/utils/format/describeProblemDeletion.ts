@@ -7,7 +7,6 @@ interface ProblemContents {
   presetLabels: string[];
 }
 
-/** "a", "a and b" or "a, b and c". */
 /** Names what is deleted with a problem, and leaves out what it does not have. */
 export function describeProblemDeletion(contents: ProblemContents): string {
   const { occurrenceCount, solutionCount, presetLabels } = contents;

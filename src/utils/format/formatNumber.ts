@@ -4,7 +4,7 @@ import { joinCaption } from './formatText';
 
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
-export interface DurationPart {
+interface DurationPart {
   value: string;
   unit: 'h' | 'min';
 }
