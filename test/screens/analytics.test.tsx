@@ -8,14 +8,8 @@ import {
   createSolvedDataset,
   getDaysAgo,
 } from '../support/factories';
-import {
-  advanceTime,
-  getButton,
-  openTab,
-  pressButton,
-  pressRadio,
-  renderApp,
-} from '../support/renderApp';
+import { advanceTime, getButton, pressButton, pressRadio } from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 /** Takes `[daysAgo, minutes]` pairs. */
 function createOccurrences(...entries) {
@@ -25,8 +19,7 @@ function createOccurrences(...entries) {
 }
 
 async function openAnalytics(dataset, periodLabel = '7 days') {
-  await renderApp(dataset);
-  await openTab('Analytics');
+  await renderTab('Analytics', dataset);
   await pressRadio(periodLabel);
 }
 

@@ -1,15 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { createPopulatedDataset } from '../support/factories';
-import {
-  advanceTime,
-  getButton,
-  openTab,
-  pressButton,
-  renderApp,
-  typeText,
-} from '../support/renderApp';
+import { advanceTime, getButton, pressButton, renderApp, typeText } from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 let listeners;
 
@@ -49,8 +42,7 @@ it.each([
   ['the menu', 'More actions'],
   ['the Solve sheet', 'Mark solved'],
 ])('closes %s and stays on Problem Detail', async (_name, buttonName) => {
-  await renderApp(createPopulatedDataset());
-  await openTab('Problems');
+  await renderTab('Problems');
   await pressButton(/^1\. Late train/);
   await pressButton(buttonName);
   await pressBackButton();

@@ -7,21 +7,15 @@ import {
   createOccurrence,
   createPopulatedDataset,
 } from '../support/factories';
-import {
-  getButton,
-  openTab,
-  pressButton,
-  pressOverlayButton,
-  renderApp,
-} from '../support/renderApp';
+import { getButton, pressButton, pressOverlayButton } from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 const PHONE = createDataset({ occurrences: [createOccurrence(), createOccurrence()] });
 const BACKUP = createDataset({ occurrences: [createOccurrence()] });
 
 async function openSettings(dataset, backupFileOverrides = {}) {
   const backupFiles = { ...createBackupFilesMock(), ...backupFileOverrides };
-  const app = await renderApp(dataset, { backupFiles });
-  await openTab('Settings');
+  const app = await renderTab('Settings', dataset, { backupFiles });
   return { ...app, backupFiles };
 }
 
@@ -33,9 +27,13 @@ async function chooseFile(dataset, file) {
 
 describe('restoring', () => {
   it('offers only Restore when the phone has nothing that the backup lacks', async () => {
+    await chooseFile(createEmptyDataset(), createPickedBackup(createPopulatedDataset()));
+    expect(screen.queryByRole('button', { name: 'Add to this phone' })).toBeNull();
+  });
+
+  it('stores the backup with Restore', async () => {
     const backup = createPopulatedDataset();
     const { readStored } = await chooseFile(createEmptyDataset(), createPickedBackup(backup));
-    expect(screen.queryByRole('button', { name: 'Add to this phone' })).toBeNull();
     await pressOverlayButton('Restore');
     expect(await readStored()).toEqual(backup);
   });
@@ -46,9 +44,13 @@ describe('restoring', () => {
     expect(screen.getByText(/the backup’s version wins/)).toBeOnTheScreen();
   });
 
+  it('previews the count of each side and of both', async () => {
+    await chooseFile(PHONE, createPickedBackup(BACKUP));
+    expect(screen.getByLabelText('Events: Phone 2, Backup 1, Together 3')).toBeOnTheScreen();
+  });
+
   it('keeps both histories with Add to this phone', async () => {
     const { readStored } = await chooseFile(PHONE, createPickedBackup(BACKUP));
-    expect(screen.getByLabelText('Events: Phone 2, Backup 1, Together 3')).toBeOnTheScreen();
     await pressOverlayButton('Add to this phone');
     expect((await readStored()).occurrences).toEqual([...PHONE.occurrences, ...BACKUP.occurrences]);
   });

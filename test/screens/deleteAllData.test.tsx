@@ -11,12 +11,7 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
-
-async function openSettings() {
-  const app = await renderApp(createPopulatedDataset());
-  await openTab('Settings');
-  return app;
-}
+import { renderTab } from '../support/screenSteps';
 
 async function deleteAllData(confirmation = 'DELETE') {
   await pressButton('Delete all data');
@@ -25,29 +20,34 @@ async function deleteAllData(confirmation = 'DELETE') {
 }
 
 it('refuses the word in lower case', async () => {
-  const { services } = await openSettings();
+  const { services } = await renderTab('Settings');
   await deleteAllData('delete');
   expect(screen.getByText('Type DELETE in capital letters.')).toBeOnTheScreen();
   expect(services.database.delete).not.toHaveBeenCalled();
 });
 
-it('deletes the database and the cached files', async () => {
-  const { services, readStored } = await openSettings();
+it('deletes every record', async () => {
+  const { readStored } = await renderTab('Settings');
   await deleteAllData(' DELETE ');
   expect(screen.getByText('All data deleted')).toBeOnTheScreen();
   expect(await readStored()).toEqual(createEmptyDataset());
+});
+
+it('deletes the cached files', async () => {
+  const { services } = await renderTab('Settings');
+  await deleteAllData();
   expect(services.backupFiles.deleteCachedFiles).toHaveBeenCalled();
 });
 
 it('shows progress until the deletion has finished', async () => {
-  const { services } = await openSettings();
+  const { services } = await renderTab('Settings');
   services.database.delete.mockReturnValue(new Promise(() => undefined));
   await deleteAllData();
   expect(screen.getByText('Deleting everything…')).toBeOnTheScreen();
 });
 
 it('keeps the form when the deletion fails', async () => {
-  const { services } = await openSettings();
+  const { services } = await renderTab('Settings');
   services.database.delete.mockRejectedValue(new Error('permission denied'));
   await deleteAllData();
   expect(screen.getByText('Couldn’t delete')).toBeOnTheScreen();
@@ -55,7 +55,7 @@ it('keeps the form when the deletion fails', async () => {
 });
 
 it('resets the preferences', async () => {
-  const { services } = await openSettings();
+  const { services } = await renderTab('Settings');
   await pressRadio('Dark');
   await deleteAllData();
   expect(await loadPreferences(services.preferenceStorage)).toEqual(DEFAULT_PREFERENCES);

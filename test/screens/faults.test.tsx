@@ -20,12 +20,21 @@ jest.mock('expo-font', () => ({
   loadAsync: jest.fn(async () => undefined),
 }));
 
-it('starts with the system font when the fonts fail to load, and reports it', async () => {
+describe('a failure to load the fonts', () => {
   const error = new Error('font is missing');
-  loadAsync.mockRejectedValueOnce(error);
-  await renderApp();
-  expect(getButton('Log event')).toBeOnTheScreen();
-  expect(reportHandledError).toHaveBeenCalledWith('loadFonts', error);
+
+  beforeEach(async () => {
+    loadAsync.mockRejectedValueOnce(error);
+    await renderApp();
+  });
+
+  it('does not stop the app from starting', () => {
+    expect(getButton('Log event')).toBeOnTheScreen();
+  });
+
+  it('is reported', () => {
+    expect(reportHandledError).toHaveBeenCalledWith('loadFonts', error);
+  });
 });
 
 it.each([

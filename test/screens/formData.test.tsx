@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createDataset, createOccurrence } from '../support/factories';
 import { getButton, pressButton, pressRadio, renderApp } from '../support/renderApp';
 
-const HISTORY = createDataset({ occurrences: [createOccurrence({ minutes: 12 })] });
+const DATASET = createDataset({ occurrences: [createOccurrence({ minutes: 12 })] });
 
 it('lists the totals after a write, not those read before it', async () => {
-  await renderApp(HISTORY);
+  await renderApp(DATASET);
   await pressButton('Log event');
   await pressButton('Close');
   await pressButton('Log again: Printer jam');
@@ -15,7 +15,7 @@ it('lists the totals after a write, not those read before it', async () => {
 });
 
 it('edits an event from its last saved values', async () => {
-  await renderApp(HISTORY);
+  await renderApp(DATASET);
   await pressButton(/^Edit event/);
   await pressRadio('30 minutes');
   await pressButton('Save');

@@ -21,19 +21,16 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
+import { readNewOccurrence } from '../support/screenSteps';
 
-const HISTORY = createDataset({
+const DATASET = createDataset({
   occurrences: [createOccurrence({ minutes: 12, severity: 4, context: 'Lobby' })],
 });
 
-async function openForm(dataset = HISTORY) {
+async function openForm(dataset = DATASET) {
   const app = await renderApp(dataset);
   await pressButton('Log event');
   return app;
-}
-
-async function readNewOccurrence(app) {
-  return (await app.readStored()).occurrences.find(({ id }) => id.startsWith('id-'));
 }
 
 it('lists the six open problems logged most recently', async () => {
@@ -95,7 +92,7 @@ it('keeps the form values when the write fails', async () => {
   await pressButton('Save');
   expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('In the other coat');
-  expect(await app.readStored()).toEqual(HISTORY);
+  expect(await app.readStored()).toEqual(DATASET);
 });
 
 it('shows a message for a picked time in the future', async () => {
@@ -228,7 +225,7 @@ describe('editing', () => {
   });
 
   it('deletes without a dialog', async () => {
-    const app = await renderApp(HISTORY);
+    const app = await renderApp(DATASET);
     await pressButton(/^Edit event/);
     await pressButton('Delete event');
     expect((await app.readStored()).occurrences).toEqual([]);

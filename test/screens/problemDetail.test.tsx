@@ -9,14 +9,8 @@ import {
   createSolvedDataset,
   getDaysAgo,
 } from '../support/factories';
-import {
-  getButton,
-  openTab,
-  pressButton,
-  pressOverlayButton,
-  pressRadio,
-  renderApp,
-} from '../support/renderApp';
+import { getButton, pressButton, pressOverlayButton, pressRadio } from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 function createOccurrences(daysAgoList) {
   return daysAgoList.map((daysAgo) =>
@@ -27,8 +21,7 @@ function createOccurrences(daysAgoList) {
 async function renderDetail(dataset) {
   const preferences = JSON.stringify({ showSolved: true });
   const preferenceStorage = { getItem: async () => preferences, setItem: async () => undefined };
-  const app = await renderApp(dataset, { preferenceStorage });
-  await openTab('Problems');
+  const app = await renderTab('Problems', dataset, { preferenceStorage });
   await pressButton(/^1\. Printer jam/);
   return app;
 }
@@ -86,13 +79,22 @@ it('shows Patterns once the fifth event is logged', async () => {
   expect(screen.getByText('5 events in the last 12 weeks')).toBeOnTheScreen();
 });
 
-it('removes an alias, and restores it on Undo', async () => {
-  const dataset = createDataset({ occurrences: createOccurrences([1]), aliases: [createAlias()] });
-  await renderDetail(dataset);
-  await pressButton('Remove the name “Paper stuck”');
-  expect(screen.queryByText('Also called')).toBeNull();
-  await pressOverlayButton('Undo');
-  expect(getButton('Remove the name “Paper stuck”')).toBeOnTheScreen();
+describe('a removed alias', () => {
+  beforeEach(async () => {
+    await renderDetail(
+      createDataset({ occurrences: createOccurrences([1]), aliases: [createAlias()] }),
+    );
+    await pressButton('Remove the name “Paper stuck”');
+  });
+
+  it('is no longer listed', () => {
+    expect(screen.queryByText('Also called')).toBeNull();
+  });
+
+  it('is listed again after Undo', async () => {
+    await pressOverlayButton('Undo');
+    expect(getButton('Remove the name “Paper stuck”')).toBeOnTheScreen();
+  });
 });
 
 it('names the presets before deleting', async () => {
@@ -102,11 +104,19 @@ it('names the presets before deleting', async () => {
   expect(screen.getByText('This also deletes the preset “Jam”.')).toBeOnTheScreen();
 });
 
-it('says that the problem went with its last event, and shows it again on Undo', async () => {
-  await renderDetail(createDataset({ occurrences: createOccurrences([1]) }));
-  await pressButton(/^Edit event/);
-  await pressButton('Delete event');
-  expect(screen.getByText('This problem is gone')).toBeOnTheScreen();
-  await pressOverlayButton('Undo');
-  expect(getButton('Log again')).toBeOnTheScreen();
+describe('a problem whose last event is deleted', () => {
+  beforeEach(async () => {
+    await renderDetail(createDataset({ occurrences: createOccurrences([1]) }));
+    await pressButton(/^Edit event/);
+    await pressButton('Delete event');
+  });
+
+  it('is shown as removed', () => {
+    expect(screen.getByText('This problem is gone')).toBeOnTheScreen();
+  });
+
+  it('is shown again after Undo', async () => {
+    await pressOverlayButton('Undo');
+    expect(getButton('Log again')).toBeOnTheScreen();
+  });
 });

@@ -14,8 +14,9 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
+import { readNewOccurrence } from '../support/screenSteps';
 
-const HISTORY = createDataset({
+const DATASET = createDataset({
   categories: [createCategory({ id: 'home', name: 'Home' }), createCategory()],
   problems: [
     createProblem({ id: 'keys', title: 'Lost keys', categoryId: 'home' }),
@@ -25,15 +26,11 @@ const HISTORY = createDataset({
   aliases: [createAlias()],
 });
 
-async function typeTitle(title, dataset = HISTORY) {
+async function typeTitle(title, dataset = DATASET) {
   const app = await renderApp(dataset);
   await pressButton('Log event');
   await typeText('Problem', title);
   return app;
-}
-
-async function readNewOccurrence(app) {
-  return (await app.readStored()).occurrences.find(({ id }) => id.startsWith('id-'));
 }
 
 describe("Save's question", () => {
@@ -102,7 +99,7 @@ describe('a typed alias', () => {
   });
 
   it('needs no question when an event of its problem is edited', async () => {
-    await renderApp(HISTORY);
+    await renderApp(DATASET);
     await pressButton(/^Edit event/);
     await pressButton(/^Change problem/);
     await typeText('Problem', 'paper stuck');
@@ -132,7 +129,7 @@ it('does not remember the text that led to a tapped suggestion', async () => {
   const app = await typeTitle('prin');
   await pressButton(/^Printer jam/);
   await pressButton('Save');
-  expect((await app.readStored()).aliases).toEqual(HISTORY.aliases);
+  expect((await app.readStored()).aliases).toEqual(DATASET.aliases);
 });
 
 describe("correcting the title of an event's own problem", () => {

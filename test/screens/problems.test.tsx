@@ -12,23 +12,11 @@ import {
   createSolvedDataset,
   getDaysAgo,
 } from '../support/factories';
-import {
-  advanceTime,
-  getButton,
-  openTab,
-  pressButton,
-  pressRadio,
-  renderApp,
-  typeText,
-} from '../support/renderApp';
+import { advanceTime, getButton, pressButton, pressRadio, typeText } from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 function createOccurrences(daysAgo, fields = {}) {
   return daysAgo.map((days) => createOccurrence({ occurredAt: getDaysAgo(days), ...fields }));
-}
-
-async function openProblems(dataset) {
-  await renderApp(dataset);
-  await openTab('Problems');
 }
 
 describe('a row', () => {
@@ -37,14 +25,17 @@ describe('a row', () => {
     ['Count', '3 events', '15 min · 2 in 14 days'],
     ['Recent, last 14 days', '2 in 14 days', '15 min · 3 events'],
   ])('under %s has the bold figure %s', async (sortLabel, figure, caption) => {
-    await openProblems(createDataset({ occurrences: createOccurrences([1, 2, 20]) }));
+    await renderTab('Problems', createDataset({ occurrences: createOccurrences([1, 2, 20]) }));
     await pressRadio(sortLabel);
     expect(screen.getByText(figure)).toHaveStyle({ fontFamily: fontFamilies.semibold });
     expect(screen.getByText(caption)).toBeOnTheScreen();
   });
 
   it("of a solved problem shows its fix's headline", async () => {
-    await openProblems(createSolvedDataset({ occurrences: createOccurrences([14, 12, 10, 8, 1]) }));
+    await renderTab(
+      'Problems',
+      createSolvedDataset({ occurrences: createOccurrences([14, 12, 10, 8, 1]) }),
+    );
     await pressButton('Show solved problems');
     expect(screen.getByText('75% less time lost after the fix')).toBeOnTheScreen();
   });
@@ -54,28 +45,34 @@ describe('a row', () => {
     ['platform', 'Context “Platform 2”'],
   ])('that matches %j outside its title shows that text', async (searchText, expected) => {
     const occurrences = createOccurrences([1], { problemId: 'train', context: 'Platform 2' });
-    await openProblems({ ...createPopulatedDataset(), occurrences });
+    await renderTab('Problems', { ...createPopulatedDataset(), occurrences });
     await typeText('Search problems', searchText);
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 });
 
-it('counts a hidden solved problem that is still happening, until it is shown', async () => {
-  await openProblems(
-    createSolvedDataset({
-      occurrences: createOccurrences([1, 2, 3]),
-      solutions: [createSolution({ solvedAt: getDaysAgo(5) })],
-    }),
-  );
-  expect(screen.getByText('1 solved problem is still happening')).toBeOnTheScreen();
-  await pressButton('Show the solved problems');
-  expect(screen.queryByText(/still happening/)).toBeNull();
+describe('a hidden solved problem that is still happening', () => {
+  const dataset = createSolvedDataset({
+    occurrences: createOccurrences([1, 2, 3]),
+    solutions: [createSolution({ solvedAt: getDaysAgo(5) })],
+  });
+
+  it('is counted under the list', async () => {
+    await renderTab('Problems', dataset);
+    expect(screen.getByText('1 solved problem is still happening')).toBeOnTheScreen();
+  });
+
+  it('is not counted once it is shown', async () => {
+    await renderTab('Problems', dataset);
+    await pressButton('Show the solved problems');
+    expect(screen.queryByText(/still happening/)).toBeNull();
+  });
 });
 
 it('offers look-alikes only while nothing is searched for', async () => {
   const problems = [createProblem(), createProblem({ id: 'jammed', title: 'Printer jammed' })];
   const reviewName = /^Review: 2 problems look alike/;
-  await openProblems(createDataset({ problems }));
+  await renderTab('Problems', createDataset({ problems }));
   await advanceTime(1000);
   expect(getButton(reviewName)).toBeOnTheScreen();
   await typeText('Search problems', 'printer');
@@ -89,8 +86,7 @@ describe('a tap on "Office 18 min" on 7 days', () => {
       createOccurrence({ minutes: 600, occurredAt: getDaysAgo(10) }),
       createOccurrence({ minutes: 48, problemId: 'train', categoryId: 'commute' }),
     ];
-    await renderApp({ ...createPopulatedDataset(), occurrences });
-    await openTab('Analytics');
+    await renderTab('Analytics', { ...createPopulatedDataset(), occurrences });
     await pressRadio('7 days');
     await pressButton('Office: 18 min, 1 event');
   }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
-import { createDataset, createOccurrence, createPopulatedDataset } from '../support/factories';
+import { createDataset, createOccurrence } from '../support/factories';
 import {
   advanceTime,
   getButton,
@@ -11,15 +11,10 @@ import {
   pressRadio,
   renderApp,
 } from '../support/renderApp';
-
-async function openSettings() {
-  const app = await renderApp(createPopulatedDataset());
-  await openTab('Settings');
-  return app;
-}
+import { renderTab } from '../support/screenSteps';
 
 it('applies the chosen theme to native views', async () => {
-  const { services } = await openSettings();
+  const { services } = await renderTab('Settings');
   await pressRadio('Dark');
   expect(services.applyNativeTheme).toHaveBeenLastCalledWith('dark');
 });
@@ -31,7 +26,7 @@ it('never applies another theme before the stored one', async () => {
 });
 
 it("describes the platform's own device backup", async () => {
-  await openSettings();
+  await renderTab('Settings');
   const expected = {
     ios: /that backup includes your Unsnag data/,
     android: /left out of the phone’s cloud backup/,
@@ -51,7 +46,7 @@ it.each([
 });
 
 it('moves a preset through its accessibility action', async () => {
-  const { readStored } = await openSettings();
+  const { readStored } = await renderTab('Settings');
   await pressButton(/^Presets/);
   fireEvent(getButton(/^Edit preset: Jam/), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveDown' },

@@ -8,17 +8,16 @@ import {
   createProblem,
 } from '../support/factories';
 import {
-  openTab,
   pressButton,
   pressOverlayButton,
   pressRadio,
   renderApp,
   typeText,
 } from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 async function openLateTrain(dataset = createPopulatedDataset()) {
-  const app = await renderApp(dataset);
-  await openTab('Problems');
+  const app = await renderTab('Problems', dataset);
   await pressButton(/^\d+\. Late train/);
   return app;
 }
@@ -93,8 +92,7 @@ it('moves past events to another category', async () => {
 
 describe('the category forms', () => {
   async function openCategories() {
-    const app = await renderApp(createPopulatedDataset());
-    await openTab('Settings');
+    const app = await renderTab('Settings');
     await pressButton(/^Categories/);
     return app;
   }

@@ -13,10 +13,10 @@ import {
   typeText,
 } from '../support/renderApp';
 
-const HISTORY = createDataset({ occurrences: [createOccurrence()] });
+const DATASET = createDataset({ occurrences: [createOccurrence()] });
 
 async function deleteOnlyOccurrence() {
-  const app = await renderApp(HISTORY);
+  const app = await renderApp(DATASET);
   await pressButton(/^Edit event/);
   await pressButton('Delete event');
   return app;
@@ -25,7 +25,7 @@ async function deleteOnlyOccurrence() {
 it('undoes a change that was made in a form', async () => {
   const app = await deleteOnlyOccurrence();
   await pressOverlayButton('Undo');
-  expect(await app.readStored()).toEqual(HISTORY);
+  expect(await app.readStored()).toEqual(DATASET);
 });
 
 it('lets a failed Undo be tried again', async () => {
@@ -33,18 +33,18 @@ it('lets a failed Undo be tried again', async () => {
   app.repository.failNextWrite();
   await pressOverlayButton('Undo');
   await pressOverlayButton('Try again');
-  expect(await app.readStored()).toEqual(HISTORY);
+  expect(await app.readStored()).toEqual(DATASET);
 });
 
 it('reports the cause of a failed write', async () => {
-  const app = await renderApp(HISTORY);
+  const app = await renderApp(DATASET);
   app.repository.failNextWrite();
   await pressButton('Log again: Printer jam');
   expect(reportHandledError).toHaveBeenCalledWith('write', new Error('injected write failure'));
 });
 
 it('shows progress for a write that takes over 300 ms', async () => {
-  const app = await renderApp(HISTORY);
+  const app = await renderApp(DATASET);
   await pressButton(/^Edit event/);
   jest.spyOn(app.repository, 'write').mockReturnValue(new Promise(() => undefined));
   await pressButton('Save');
@@ -53,7 +53,7 @@ it('shows progress for a write that takes over 300 ms', async () => {
 });
 
 it('lets a form be closed after its submission has thrown', async () => {
-  await renderApp(HISTORY);
+  await renderApp(DATASET);
   await pressButton('Log event');
   await typeText('Note', 'Draft');
   jest.spyOn(fieldErrors, 'findTextError').mockImplementationOnce(() => {
