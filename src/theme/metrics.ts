@@ -13,14 +13,13 @@ export const sizes = {
   border: 1,
   dialogWidth: 360,
   dockControl: 52,
+  /** Holds a toast's title over two lines of detail. */
+  stackedDockControl: 66,
   tabBar: 56,
   toast: 56,
 };
 
 export const iconSizes = { sm: 15, md: 18, lg: 24 };
-
-/** Up to this text size, a confirmation is shortened to fit Home's dock. Above it, the dock grows. */
-export const MAX_DOCK_FONT_SCALE = 1.5;
 
 export const PRESSED_OPACITY = 0.6;
 export const MOTION_DURATION_MS = 160;

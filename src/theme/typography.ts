@@ -37,6 +37,9 @@ const TEXT_STYLES = {
   captionStrong: createTextStyle(fontFamilies.semibold, 13, 18),
   micro: createTextStyle(fontFamilies.regular, 11, MICRO_LINE_HEIGHT),
   microStrong: createTextStyle(fontFamilies.semibold, 11, MICRO_LINE_HEIGHT),
+  dockTitle: createTextStyle(fontFamilies.semibold, 14),
+  dockDetail: createTextStyle(fontFamilies.regular, 13),
+  dockAction: createTextStyle(fontFamilies.semibold, 16),
   tab: createTextStyle(fontFamilies.regular, 11),
   tabStrong: createTextStyle(fontFamilies.semibold, 11),
 };
@@ -44,11 +47,16 @@ const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 export type TextStyles = Record<TextVariant, TextStyle>;
 
-/** Text that is already large, or that labels a tab, follows the phone's text size this far. */
+export const MAX_DOCK_FONT_SCALE = 1.4;
+
+/** Text that is already large, or that lies in a bar, follows the phone's text size this far. */
 export const MAX_FONT_SCALES = {
   figure: 1.3,
   title: 1.5,
   heading: 1.6,
+  dockTitle: MAX_DOCK_FONT_SCALE,
+  dockDetail: MAX_DOCK_FONT_SCALE,
+  dockAction: MAX_DOCK_FONT_SCALE,
   tab: 1,
   tabStrong: 1,
 };

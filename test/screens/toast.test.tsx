@@ -51,6 +51,13 @@ it('leaves "+ Log" in the dock', async () => {
   expect(getButton('Save')).toBeOnTheScreen();
 });
 
+it('limits an error in the dock to its cause', async () => {
+  const { repository } = await renderApp(DATASET);
+  jest.spyOn(repository, 'write').mockRejectedValue(new Error('database or disk is full'));
+  await pressButton(PRESET_BUTTON);
+  expect(screen.getByText('Your phone’s storage is full.')).toBeOnTheScreen();
+});
+
 it('follows to another tab', async () => {
   await renderApp(DATASET);
   await pressButton(PRESET_BUTTON);

@@ -10,7 +10,8 @@ import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useCurrentToast } from '@/contexts/ToastProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
-import { MAX_DOCK_FONT_SCALE, radius, sizes, spacing } from '@/theme/metrics';
+import { radius, sizes, spacing } from '@/theme/metrics';
+import { MAX_DOCK_FONT_SCALE } from '@/theme/typography';
 
 /** The bar below Home's content. "+ Log" fills it, and shrinks to a square beside a toast. */
 export function Dock(): ReactElement {
@@ -18,11 +19,12 @@ export function Dock(): ReactElement {
   const navigation = useRootNavigation();
   const toast = useCurrentToast();
   const isFocused = useIsFocused();
-  const { fontScale } = useLayoutMode();
+  const { fontScale, isStacked } = useLayoutMode();
   const visibleToast = isFocused ? toast : null;
-  const isShared = visibleToast !== null && !visibleToast.isClosing;
-  // As tall as a toast's two lines, so that the dock does not grow over a tile when one appears.
-  const minHeight = sizes.dockControl * Math.min(Math.max(1, fontScale), MAX_DOCK_FONT_SCALE);
+  const isToastOpen = visibleToast !== null && !visibleToast.isClosing;
+  // As tall as any docked toast, so that the dock never grows over a tile when one appears.
+  const baseHeight = isStacked ? sizes.stackedDockControl : sizes.dockControl;
+  const minHeight = baseHeight * Math.min(Math.max(1, fontScale), MAX_DOCK_FONT_SCALE);
 
   return (
     <View style={styles.dock}>
@@ -30,10 +32,10 @@ export function Dock(): ReactElement {
         <Touchable
           aria-label="Log event"
           onPress={() => navigation.navigate('OccurrenceForm')}
-          style={[styles.button, { minHeight }, isShared ? styles.square : styles.fill]}
+          style={[styles.button, { minHeight }, isToastOpen ? styles.square : styles.fill]}
         >
           <Icon name="add" size="lg" color="onPrimary" />
-          {!isShared && (
+          {!isToastOpen && (
             <AppText variant="bodyStrong" color="onPrimary">
               Log
             </AppText>
@@ -44,7 +46,7 @@ export function Dock(): ReactElement {
             toast={visibleToast}
             minHeight={minHeight}
             isDocked
-            style={isShared ? styles.fill : styles.closingToast}
+            style={isToastOpen ? styles.fill : styles.closingToast}
           />
         )}
       </View>

@@ -11,17 +11,27 @@ import { useTheme } from '@/contexts/ThemeProvider';
 import { useToast, type CurrentToast, type Toast } from '@/contexts/ToastProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useEntryAnimation, useMotionDuration } from '@/hooks/common/useMotion';
-import { MAX_DOCK_FONT_SCALE, PRESSED_OPACITY, radius, spacing } from '@/theme/metrics';
+import { PRESSED_OPACITY, radius, spacing } from '@/theme/metrics';
 
 import { SwipeToDismiss } from './SwipeToDismiss';
 
 interface ToastCardProps {
   toast: CurrentToast;
-  /** The card's height with one line each of title and detail. */
   minHeight: number;
-  /** In Home's dock, a confirmation is shortened to fit `minHeight`. */
+  /** In Home's dock, the text is limited to what fits in `minHeight`. */
   isDocked?: boolean;
   style: StyleProp<ViewStyle>;
+}
+
+const TEXT_PADDING = spacing.xs + spacing.xxs;
+const TEXT_VARIANTS = {
+  floating: { title: 'labelStrong', detail: 'caption', action: 'bodyStrong' },
+  docked: { title: 'dockTitle', detail: 'dockDetail', action: 'dockAction' },
+} as const;
+
+/** An error's first sentence names its cause. The rest is advice, which is still announced. */
+function shortenDetail({ tone, detail }: Toast): string | undefined {
+  return tone === 'error' ? detail?.replace(/\. .*/, '.') : detail;
 }
 
 function ToneIcon({ tone }: Pick<Toast, 'tone'>): ReactElement {
@@ -32,17 +42,29 @@ function ToneIcon({ tone }: Pick<Toast, 'tone'>): ReactElement {
 }
 
 export function ToastCard({ toast, minHeight, isDocked, style }: ToastCardProps): ReactElement {
-  const { id, tone, title, detail, action, isClosing } = toast;
+  const { id, tone, title, action, isClosing } = toast;
   const styles = useStyles();
   const { dismissToast } = useToast();
-  const { fontScale, isNarrow, isStacked } = useLayoutMode();
+  const { isNarrow, isStacked } = useLayoutMode();
   const entryAnimation = useEntryAnimation(0);
   const transitionDuration = useMotionDuration();
-  const isError = tone === 'error';
   const isProgress = tone === 'progress';
-  const isShortened = isDocked && !isError && fontScale <= MAX_DOCK_FONT_SCALE;
-  const numberOfLines = isShortened ? 1 : undefined;
-  const isActionBelow = isDocked ? !isShortened : isStacked;
+  const variants = TEXT_VARIANTS[isDocked ? 'docked' : 'floating'];
+  const detail = isDocked ? shortenDetail(toast) : toast.detail;
+  const dockedDetailLineCount = isStacked ? 2 : 1;
+  const isTitleAbove = isStacked && detail !== undefined;
+
+  const titleText = (
+    <AppText
+      variant={variants.title}
+      color={tone === 'error' && isNarrow ? 'toastDanger' : 'onToast'}
+      numberOfLines={isDocked ? 1 : undefined}
+      ellipsizeMode="middle"
+      style={isTitleAbove && styles.titleAbove}
+    >
+      {title}
+    </AppText>
+  );
 
   return (
     <SwipeToDismiss onDismiss={dismissToast} style={style}>
@@ -63,17 +85,21 @@ export function ToastCard({ toast, minHeight, isDocked, style }: ToastCardProps)
         ]}
       >
         {!isNarrow && <ToneIcon tone={tone} />}
-        <Column fill style={[styles.text, isActionBelow && styles.wideText]}>
-          <AppText
-            variant="labelStrong"
-            color={isError && isNarrow ? 'toastDanger' : 'onToast'}
-            numberOfLines={numberOfLines}
-            ellipsizeMode="middle"
-          >
-            {title}
-          </AppText>
+        {isTitleAbove && titleText}
+        <Column
+          fill
+          style={[
+            isTitleAbove ? styles.detailBelow : styles.text,
+            !isDocked && styles.floatingText,
+          ]}
+        >
+          {!isTitleAbove && titleText}
           {detail ? (
-            <Caption color="onToastSecondary" numberOfLines={numberOfLines}>
+            <Caption
+              variant={variants.detail}
+              color="onToastSecondary"
+              numberOfLines={isDocked ? dockedDetailLineCount : undefined}
+            >
               {detail}
             </Caption>
           ) : null}
@@ -83,10 +109,10 @@ export function ToastCard({ toast, minHeight, isDocked, style }: ToastCardProps)
           <Touchable
             key={id}
             disabled={isProgress || isClosing}
-            onPress={() => action.onPress()}
-            style={[styles.action, !isActionBelow && { minHeight }, isProgress && styles.disabled]}
+            onPress={action.onPress}
+            style={[styles.action, !isTitleAbove && { minHeight }, isProgress && styles.disabled]}
           >
-            <AppText variant="bodyStrong" color="toastAction">
+            <AppText variant={variants.action} color="toastAction">
               {action.label}
             </AppText>
           </Touchable>
@@ -108,9 +134,12 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
   },
   floating: { boxShadow: shadows.floating },
-  text: { paddingVertical: spacing.xs + spacing.xxs },
-  wideText: { minWidth: '80%' },
-  // At the bottom, so that a card that grows upwards puts only text over the content behind it.
+  // Moves a wide action to its own line.
+  floatingText: { minWidth: '50%' },
+  text: { paddingVertical: TEXT_PADDING },
+  titleAbove: { width: '100%', paddingTop: TEXT_PADDING },
+  detailBelow: { paddingBottom: TEXT_PADDING },
+  // At the bottom, so that a tall floating card puts only text over the content behind it.
   action: {
     alignSelf: 'flex-end',
     marginLeft: 'auto',
