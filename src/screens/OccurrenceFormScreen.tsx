@@ -28,14 +28,14 @@ function OccurrenceForm({ data }: { data: OccurrenceFormData }): ReactElement {
     <FormBody form={form} onSave={handleSave}>
       <ProblemField {...fields.problem} />
       <MinutesField {...fields.minutes} />
-      <SeverityField {...fields.severity} />
-      <CategoryField {...fields.category} />
       <TimeField
         {...fields.time}
         title="When"
         shortcuts={TIME_SHORTCUTS}
         previousTime={occurrence ? undefined : backDatedTime}
       />
+      <SeverityField {...fields.severity} />
+      <CategoryField {...fields.category} />
       <ContextField {...fields.context} />
       <NoteField {...fields.note} />
       {occurrence && <DeleteButton label="Delete event" onPress={() => handleDelete(occurrence)} />}
