@@ -20,11 +20,18 @@ const STATES = [
   ...BACKUP_STATES,
 ];
 
-const VARIANTS = [
-  { name: '390', viewport: { width: 390, height: 844 }, fontScale: 1 },
-  { name: '320', viewport: { width: 320, height: 568 }, fontScale: 1 },
-  { name: '320-large-text', viewport: { width: 320, height: 568 }, fontScale: 2 },
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
 ];
+const TEXT_PERCENTAGES = [100, 130, 200];
+const VARIANTS = VIEWPORTS.flatMap((viewport) =>
+  TEXT_PERCENTAGES.map((percentage) => ({
+    name: `${viewport.width}pt-${percentage}`,
+    viewport,
+    fontScale: percentage / 100,
+  })),
+);
 
 const CAPTURE_TIME = '2027-01-12T09:41:00+01:00';
 const SETTLE_TIMEOUT_MS = 450;

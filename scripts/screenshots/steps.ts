@@ -4,6 +4,7 @@ import {
   getButton,
   getField,
   getRadio,
+  getToast,
   openProblem,
   openTab,
   selectMenuAction,
@@ -18,6 +19,11 @@ export const tapButton =
   (name: string | RegExp): Step =>
   (page) =>
     getButton(page, name).first().click();
+export const waitForButton =
+  (name: string | RegExp): Step =>
+  (page) =>
+    getButton(page, name).waitFor();
+export const waitForToast: Step = (page) => getToast(page).waitFor();
 export const tapRadio =
   (name: string | RegExp): Step =>
   (page) =>

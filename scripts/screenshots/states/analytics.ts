@@ -2,8 +2,6 @@ import { showSolvedProblems } from '../../../e2e/support/app';
 import { LONGEST, SAMPLE, selectTab, tapButton, tapRadio, typeText, type State } from '../steps';
 
 const LONG_NAMES = 'scenario=names';
-/** The first `fontScale` of a query wins over the variant's. */
-const LONG_NAMES_AT_130 = `${LONG_NAMES}&fontScale=1.3`;
 const tapCommuteBar = [selectTab('Analytics'), tapButton(/^Commute and/)];
 
 export const ANALYTICS_STATES: State[] = [
@@ -14,7 +12,6 @@ export const ANALYTICS_STATES: State[] = [
   ['problems-all-solved', 'scenario=solved', selectTab('Problems')],
   ['problems-category', SAMPLE, selectTab('Analytics'), tapButton(/^Tech/)],
   ['problems-category-long', LONG_NAMES, ...tapCommuteBar],
-  ['problems-category-130', LONG_NAMES_AT_130, ...tapCommuteBar],
   [
     'problems-category-no-matches',
     LONG_NAMES,
@@ -31,7 +28,6 @@ export const ANALYTICS_STATES: State[] = [
   ['analytics-days', SAMPLE, selectTab('Analytics'), tapRadio('7 days')],
   ['analytics-months', SAMPLE, selectTab('Analytics'), tapRadio('12 months')],
   ['analytics-long-names', LONG_NAMES, selectTab('Analytics')],
-  ['analytics-130', LONG_NAMES_AT_130, selectTab('Analytics'), tapRadio('7 days')],
   ['analytics-weeks', SAMPLE, selectTab('Analytics'), tapRadio('90 days')],
   ['analytics-single', 'scenario=single', selectTab('Analytics'), tapRadio('7 days')],
   ['analytics-one-bucket', 'scenario=single', selectTab('Analytics'), tapRadio('All')],

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { chooseBackupFile, downloadBackup, getButton } from '../../../e2e/support/app';
-import { SAMPLE, selectTab, tapButton, type State, type Step } from '../steps';
+import { chooseBackupFile, downloadBackup } from '../../../e2e/support/app';
+import { SAMPLE, selectTab, tapButton, waitForButton, type State, type Step } from '../steps';
 
 const FIXTURE = readFileSync('test/fixtures/backupV1.json', 'utf8');
 const OTHER_PHONE_BACKUP = FIXTURE.replace(/("id"|Id"):"/g, '$&other-');
@@ -10,10 +10,6 @@ const ANDROID = `${SAMPLE}&files=android`;
 
 const chooseOwnBackup: Step = async (page) => chooseBackupFile(page, await downloadBackup(page));
 const chooseOtherBackup: Step = (page) => chooseBackupFile(page, OTHER_PHONE_BACKUP);
-const waitForButton =
-  (name: string): Step =>
-  (page) =>
-    getButton(page, name).waitFor();
 const startBackup = [selectTab('Settings'), tapButton('Save a backup')];
 
 export const BACKUP_STATES: State[] = [

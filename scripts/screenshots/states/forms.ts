@@ -20,7 +20,7 @@ export const FORMS_STATES: State[] = [
   ['log-errors', '', openFirstForm, typeText('Minutes lost', '0'), tapButton('Save')],
   ['log-recent', SAMPLE, openForm],
   ['log-search', SAMPLE, openForm, typeText('Problem', 'printer jammed')],
-  ['log-same-as', SAMPLE, openForm, typeText('Problem', 'printer jammed'), tapButton('Save')],
+  ['log-same-as', SAMPLE, openForm, typeText('Problem', 'late trian'), tapButton('Save')],
   ['log-first-category', '', openFirstForm, typeText('Problem', 'Lost keys'), tapButton('Save')],
   [
     'log-same-as-several',

@@ -1,4 +1,3 @@
-import { getButton } from '../../../e2e/support/app';
 import {
   LONGEST,
   SAMPLE,
@@ -8,6 +7,8 @@ import {
   selectTab,
   tapButton,
   typeText,
+  waitForButton,
+  waitForToast,
   type State,
   type Step,
 } from '../steps';
@@ -17,14 +18,12 @@ const tapCheckbox =
   (page) =>
     page.getByRole('checkbox', { name }).last().click();
 
-const waitForCard: Step = (page) => getButton(page, /^Review/).waitFor();
-const waitForToast: Step = (page) => getButton(page, 'Undo').waitFor();
 const openMerge = selectAction('Merge into another problem');
 const openLookAlikes = [selectTab('Problems'), tapButton(/^Review/)];
 const openAllProblems = tapButton(/^All [\d,]+ problems/);
 
 export const MERGE_STATES: State[] = [
-  ['merge-card', SAMPLE, selectTab('Problems'), waitForCard],
+  ['merge-card', SAMPLE, selectTab('Problems'), waitForButton(/^Review/)],
   ['merge-look-alikes', SAMPLE, ...openLookAlikes],
   ['merge-done', SAMPLE, ...openLookAlikes, tapButton(/^Merge \d/), waitForToast],
   ['merge-menu', SAMPLE, selectPrinter, openMerge],

@@ -1,5 +1,14 @@
 import { getButton } from '../../../e2e/support/app';
-import { openForm, SAMPLE, selectTab, tapButton, typeText, type State, type Step } from '../steps';
+import {
+  openForm,
+  SAMPLE,
+  selectTab,
+  tapButton,
+  typeText,
+  waitForToast,
+  type State,
+  type Step,
+} from '../steps';
 
 const BACKUP_PATH = 'test/fixtures/backupV1.json';
 
@@ -35,7 +44,13 @@ export const SETTINGS_STATES: State[] = [
   ['recovery-start-again', 'fault=open', tapButton('Start again')],
   ['recovery-restore', 'fault=open', pickRecoveryFile(BACKUP_PATH)],
   ['recovery-wrong-file', 'fault=open', pickRecoveryFile('package.json')],
-  ['recovery-restored', 'fault=open', pickRecoveryFile(BACKUP_PATH), tapButton('Restore')],
+  [
+    'recovery-restored',
+    'fault=open',
+    pickRecoveryFile(BACKUP_PATH),
+    tapButton('Restore'),
+    waitForToast,
+  ],
   ['recovery-later', `${SAMPLE}&fault=corrupt`, ...logPrinterJam],
   ['recovery-repair', `${SAMPLE}&fault=corrupt`, ...logPrinterJam, tapButton('Repair my data')],
 ];
