@@ -54,6 +54,6 @@ export function BarCard({ icon, title, bars, barHint, onPressBar }: BarCardProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xxs, paddingBottom: spacing.md },
+  card: { gap: spacing.xs, paddingBottom: spacing.md },
   bar: { paddingVertical: spacing.xs },
 });

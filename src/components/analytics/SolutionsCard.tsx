@@ -29,8 +29,8 @@ function SolutionRow({ headline }: { headline: SolutionHeadline }): ReactElement
       onPress={() => navigation.navigate('ProblemDetail', { problemId })}
       style={styles.row}
     >
-      <LabelValueRow label={problemTitle}>
-        <Row style={styles.result}>
+      <LabelValueRow label={<AppText>{problemTitle}</AppText>}>
+        <Row>
           <AppText
             variant={tone === 'neutral' ? 'caption' : 'labelStrong'}
             color={TONE_COLORS[tone].accent}
@@ -74,7 +74,6 @@ const useStyles = createStylesHook(({ colors }) => {
   return {
     card: { gap: spacing.md, paddingBottom: spacing.xs },
     row: { ...divider, paddingVertical: spacing.md },
-    result: { paddingTop: spacing.xxs },
     footer: { ...divider, alignItems: 'center' },
   };
 });

@@ -10,6 +10,7 @@ import { spacing } from '@/theme/metrics';
 import type { AnalyticsPeriod } from '@/types/preferences';
 import { describePeriod, PERIOD_NAMES } from '@/utils/analytics/periodText';
 import { formatCount, formatDuration } from '@/utils/format/formatNumber';
+import { preventLineBreaks } from '@/utils/format/formatText';
 
 import { TrendChart } from './TrendChart';
 
@@ -19,8 +20,8 @@ interface PeriodChangeProps {
 }
 
 function PeriodChange({ period, changeMinutes }: PeriodChangeProps): ReactElement {
-  // No-break spaces keep "before" from standing alone on a second line.
-  const previousPeriod = `${PERIOD_NAMES[period]} before`.replace(/ /g, '\u00A0');
+  // Keeps "before" from standing alone on a second line.
+  const previousPeriod = preventLineBreaks(`${PERIOD_NAMES[period]} before`);
   if (changeMinutes === 0) return <>as much time as the {previousPeriod}</>;
   const isLower = changeMinutes < 0;
   return (

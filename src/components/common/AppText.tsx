@@ -5,6 +5,7 @@ import { createStylesHook } from '@/hooks/common/createStylesHook';
 import type { ColorName } from '@/theme/colors';
 import { getMaxFontScale, type TextVariant } from '@/theme/typography';
 import { mapValues } from '@/utils/common/mapValues';
+import { preventQuantityBreaks } from '@/utils/format/formatText';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -37,8 +38,12 @@ export function AppText({
 }
 
 /** Small secondary text: the second line of a row, a hint or a unit. */
-export function Caption(props: AppTextProps): ReactElement {
-  return <AppText variant="caption" color="textSecondary" {...props} />;
+export function Caption({ children, ...props }: AppTextProps): ReactElement {
+  return (
+    <AppText variant="caption" color="textSecondary" {...props}>
+      {typeof children === 'string' ? preventQuantityBreaks(children) : children}
+    </AppText>
+  );
 }
 
 const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));

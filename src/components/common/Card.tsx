@@ -26,7 +26,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
 
 export function CardHeading({ icon, label }: CardHeadingProps): ReactElement {
   return (
-    <Row justify="center">
+    <Row wrap justify="center">
       <Icon name={icon} size="sm" />
       <Caption role="heading" isCentered>
         {label}

@@ -29,7 +29,7 @@ export function LabeledBar(props: LabeledBarProps): ReactElement {
   const barShape = { height: BAR_HEIGHT, rx: BAR_HEIGHT / 2 };
   return (
     <Column gap="xs">
-      <LabelValueRow label={label} variant="label">
+      <LabelValueRow label={<AppText variant="label">{label}</AppText>}>
         {detail ? <Caption>{detail}</Caption> : null}
         <Row>
           <AppText variant="labelStrong">{value}</AppText>

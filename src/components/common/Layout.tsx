@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { spacing } from '@/theme/metrics';
 
 interface StackProps extends ViewProps {
@@ -32,20 +31,8 @@ export function Row(props: RowProps): ReactElement {
   return <View {...viewProps} style={[styles.row, layout, wrap && styles.wrap, style]} />;
 }
 
-/** Places its children at opposite ends of a row, or stacks them when text is very large. */
-export function SplitRow({ wrap, children }: Pick<RowProps, 'wrap' | 'children'>): ReactElement {
-  const { isStacked } = useLayoutMode();
-  if (isStacked) return <View style={styles.stacked}>{children}</View>;
-  return (
-    <Row wrap={wrap} justify="space-between">
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   wrap: { flexWrap: 'wrap' },
-  stacked: { alignItems: 'flex-start' },
 });

@@ -29,12 +29,16 @@ interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Beside the text, or under it when text is very large. */
   value?: ReactNode;
+  /** Beside the text at any text size. */
+  trailing?: ReactNode;
   hasChevron?: boolean;
   /** A separate control at the end of the row. */
   action?: ReactNode;
 }
 
 const MAX_LINE_COUNT = 3;
+/** Above this, a row omits its icons, except a checkbox, so that long words fit its width. */
+const MAX_ICON_FONT_SCALE = 1.6;
 
 export function ListRow(props: ListRowProps): ReactElement {
   const {
@@ -45,15 +49,17 @@ export function ListRow(props: ListRowProps): ReactElement {
     caption,
     leading,
     value,
+    trailing,
     hasChevron,
     action,
     ...touchableProps
   } = props;
-  const { isStacked } = useLayoutMode();
+  const { fontScale, isStacked } = useLayoutMode();
+  const hasIcons = fontScale <= MAX_ICON_FONT_SCALE;
   const numberOfLines = isStacked ? 2 * MAX_LINE_COUNT : MAX_LINE_COUNT;
   const content = (
     <Touchable {...touchableProps} style={[styles.content, action !== undefined && styles.fill]}>
-      {leading}
+      {(hasIcons || props.role === 'checkbox') && leading}
       <Column fill>
         <AppText
           variant={titleVariant}
@@ -66,7 +72,8 @@ export function ListRow(props: ListRowProps): ReactElement {
         {isStacked && value ? <Row>{value}</Row> : null}
       </Column>
       {!isStacked && value}
-      {hasChevron && <Icon name="chevron-forward" />}
+      {trailing}
+      {hasChevron && hasIcons && <Icon name="chevron-forward" />}
     </Touchable>
   );
   if (action === undefined) return content;

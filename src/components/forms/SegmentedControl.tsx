@@ -83,7 +83,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.surfaceMuted },
   wrapped: { flexWrap: 'wrap' },
-  wrappedSegment: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  wrappedSegment: { flexGrow: 1, padding: spacing.sm },
   slider: { position: 'absolute', top: 0, bottom: 0 },
   thumb: {
     position: 'absolute',

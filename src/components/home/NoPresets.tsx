@@ -5,8 +5,9 @@ import { AppText, Caption } from '@/components/common/AppText';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { Column, Row, SplitRow } from '@/components/common/Layout';
+import { Column, Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { SuggestedProblem } from '@/services/queries/home';
 import { spacing } from '@/theme/metrics';
@@ -21,11 +22,12 @@ interface NoPresetsProps {
 
 export function NoPresets({ isFirstRun, suggestedProblem }: NoPresetsProps): ReactElement {
   const navigation = useRootNavigation();
+  const { isStacked } = useLayoutMode();
   const logAction = { label: 'Log an event', onPress: () => navigation.navigate('OccurrenceForm') };
   const presetAction = { label: 'Create preset', onPress: () => navigation.navigate('PresetForm') };
   return (
     <Card style={styles.card}>
-      <SplitRow>
+      <Row wrap={isStacked} justify="space-between">
         <Row>
           <Icon name="flash-outline" />
           <Column style={styles.text}>
@@ -36,7 +38,7 @@ export function NoPresets({ isFirstRun, suggestedProblem }: NoPresetsProps): Rea
           </Column>
         </Row>
         {isFirstRun && <TextButton {...presetAction} />}
-      </SplitRow>
+      </Row>
       {suggestedProblem && <SuggestedPresetTile problem={suggestedProblem} />}
       {!isFirstRun && (
         <ButtonRow

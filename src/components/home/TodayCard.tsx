@@ -61,7 +61,6 @@ export function TodayCard({ days }: { days: HomeDay[] }): ReactElement {
           {!isStacked && <WeekBars days={days} />}
           <Icon name="chevron-forward" />
         </Row>
-        {isStacked && <WeekBars days={days} />}
       </Card>
     </Touchable>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import type { HomeDay } from '@/services/queries/home';
 import { spacing } from '@/theme/metrics';
@@ -17,11 +16,10 @@ const WEEKDAY_INITIALS = 'SMTWTFS';
 /** One bar of minutes a day. It narrows beside a long total, and its card's name summarizes it. */
 export function WeekBars({ days }: { days: HomeDay[] }): ReactElement {
   const styles = useStyles();
-  const { isStacked } = useLayoutMode();
   const maxMinutes = Math.max(1, ...days.map(({ minutes }) => minutes));
 
   return (
-    <View aria-hidden style={[styles.chart, isStacked ? styles.stacked : styles.inline]}>
+    <View aria-hidden style={styles.chart}>
       {days.map(({ start, minutes }, index) => {
         const isToday = index === days.length - 1;
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * minutes) / maxMinutes);
@@ -48,9 +46,7 @@ export function WeekBars({ days }: { days: HomeDay[] }): ReactElement {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  chart: { flexDirection: 'row' },
-  inline: { width: CHART_WIDTH, flexShrink: 1 },
-  stacked: { marginTop: spacing.sm },
+  chart: { flexDirection: 'row', width: CHART_WIDTH, flexShrink: 1 },
   day: { flex: 1, alignItems: 'center', gap: spacing.xs },
   bar: {
     width: BAR_WIDTH,

@@ -57,7 +57,7 @@ export function OccurrenceRow({
       value={
         <Row style={[styles.value, isNarrow && !isStacked && styles.narrowValue]}>
           <SeverityBars severity={severity} />
-          <AppText variant="labelStrong" style={styles.duration}>
+          <AppText variant="labelStrong" style={!isStacked && styles.duration}>
             {duration}
           </AppText>
         </Row>

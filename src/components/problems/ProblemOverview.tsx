@@ -14,7 +14,7 @@ import type { ProblemDetail } from '@/services/queries/problemDetail';
 import { sizes, spacing } from '@/theme/metrics';
 import { formatDate } from '@/utils/format/formatDate';
 import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
-import { joinCaption } from '@/utils/format/formatText';
+import { joinCaption, preventLineBreaks } from '@/utils/format/formatText';
 
 interface ProblemOverviewProps {
   detail: ProblemDetail;
@@ -98,7 +98,7 @@ export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewPro
           <Notice>
             At this pace, about{' '}
             <AppText variant="labelStrong">
-              {formatCount(Math.round(yearlyMinutes / 60), 'hour')} a year
+              {preventLineBreaks(formatCount(Math.round(yearlyMinutes / 60), 'hour'))} a&nbsp;year
             </AppText>
           </Notice>
         )}

@@ -5,7 +5,7 @@ import { AppText, Caption } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { ColorDot } from '@/components/common/ColorDot';
 import { LabelValueRow } from '@/components/common/LabelValueRow';
-import { Column, Row, SplitRow } from '@/components/common/Layout';
+import { Column, Row } from '@/components/common/Layout';
 import { ProportionBar } from '@/components/common/ProportionBar';
 import { Touchable } from '@/components/common/Touchable';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
@@ -16,7 +16,7 @@ import type { ProblemSort } from '@/types/preferences';
 import type { MatchedText } from '@/types/readers/searchReader';
 import type { Headline } from '@/utils/comparison/headline';
 import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
-import { joinCaption, quoteText } from '@/utils/format/formatText';
+import { isolateText, joinCaption, quoteText } from '@/utils/format/formatText';
 import type { ProblemListItem } from '@/utils/problems/problemSelection';
 
 interface ProblemRowProps extends Omit<ProblemListItem, 'id'> {
@@ -57,26 +57,32 @@ export function ProblemRow(props: ProblemRowProps): ReactElement {
     headline && describeHeadline(headline),
     matchedText && describeMatch(matchedText),
   ];
+  const title = (
+    <>
+      <AppText>{isStacked ? `${rank}. ${isolateText(problem.title)}` : problem.title}</AppText>
+      {isSolved && <Badge label="Solved" />}
+    </>
+  );
 
   return (
     <Touchable
       aria-label={`${rank}. ${nameParts.filter(Boolean).join(', ')}`}
       onPress={() => navigation.navigate('ProblemDetail', { problemId: problem.id })}
-      style={[styles.row, isStacked && styles.stackedRow]}
+      style={styles.row}
     >
-      <Caption style={styles.rank}>{rank}</Caption>
-      <Column fill={!isStacked} gap="xs">
-        <LabelValueRow label={problem.title} badge={isSolved && <Badge label="Solved" />}>
+      {!isStacked && <Caption style={styles.rank}>{rank}</Caption>}
+      <Column fill gap="xs">
+        <LabelValueRow label={title}>
           <AppText variant="bodyStrong">{sortedFigure}</AppText>
         </LabelValueRow>
         <ProportionBar percent={percent} color={problem.categoryColor} />
-        <SplitRow wrap>
+        <Row wrap justify="space-between">
           <Row>
             <ColorDot color={problem.categoryColor} />
             <Caption>{problem.categoryName}</Caption>
           </Row>
-          <Caption>{isStacked ? otherFigures.join('\n') : joinCaption(...otherFigures)}</Caption>
-        </SplitRow>
+          <Caption>{joinCaption(...otherFigures)}</Caption>
+        </Row>
         {headline && (
           <AppText variant="captionStrong" color={TONE_COLORS[headline.tone].accent}>
             {describeHeadline(headline)}
@@ -95,7 +101,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  // With the rank above it, the title has the card's whole width.
-  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   rank: { minWidth: spacing.lg, flexShrink: 0, paddingTop: spacing.xxs },
 });

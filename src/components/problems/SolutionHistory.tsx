@@ -37,6 +37,7 @@ function SolutionRow(props: { solution: Solution; isCurrent: boolean }): ReactEl
         )
       }
       title={intervention}
+      isTitleClamped
       caption={caption}
       hasChevron
       onPress={() => navigation.navigate('Solve', { problemId, solutionId: id })}

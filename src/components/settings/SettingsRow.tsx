@@ -31,7 +31,7 @@ export function SettingsRow(props: SettingsRowProps): ReactElement {
       caption={caption}
       aria-label={caption ? title : undefined}
       titleColor={isDestructive ? 'danger' : 'textPrimary'}
-      value={isBusy ? <ActivityIndicator color={colors.primary} /> : countLabel}
+      trailing={isBusy ? <ActivityIndicator color={colors.primary} /> : countLabel}
       hasChevron={!isBusy}
       onPress={onPress}
     />

@@ -1,6 +1,6 @@
 import { describeLog } from '@/utils/format/describeLog';
 import { formatLastTime, formatRelativeDate } from '@/utils/format/formatDate';
-import { joinCaption } from '@/utils/format/formatText';
+import { joinCaption, preventQuantityBreaks } from '@/utils/format/formatText';
 
 import { createOccurrence, createProblem, getDaysAgo, NOW } from '../../support/factories';
 
@@ -31,4 +31,15 @@ it('isolates a right-to-left title from the minutes in a toast', () => {
 
 it('isolates a right-to-left part of a caption', () => {
   expect(joinCaption('9:41', 'משרד')).toBe('9:41 · \u2068משרד\u2069');
+});
+
+it.each([
+  ['30 events · 3 h 40 min', ['30 events', '·', '3 h 40 min']],
+  ['4 in 14 days', ['4 in 14 days']],
+  ['reopened 13 Dec', ['reopened', '13 Dec']],
+  ['1,462 h 59 min', ['1,462 h', '59 min']],
+  ['5 workstations', ['5', 'workstations']],
+])('lets "%s" break only into %j', (text, expected) => {
+  const parts = preventQuantityBreaks(text).split(' ');
+  expect(parts.map((part) => part.replaceAll('\u00A0', ' '))).toEqual(expected);
 });
