@@ -8,7 +8,7 @@ import { SEVERITY_LABELS } from '@/constants/logging';
 import type { Patterns } from '@/services/queries/patterns';
 import { computeBarPercent } from '@/utils/analytics/chartScale';
 import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
-import { joinCaption } from '@/utils/format/formatText';
+import { joinCaption, preventQuantityBreaks } from '@/utils/format/formatText';
 import { PATTERN_WEEK_COUNT } from '@/utils/patterns/weeks';
 
 import { WeeklyBars } from './WeeklyBars';
@@ -21,14 +21,14 @@ interface PatternsCardProps {
 function describePatterns(patterns: Patterns): { headline: string; caption: string } {
   const { count, usualSeverity, timing } = patterns;
   const period = `the last ${PATTERN_WEEK_COUNT} weeks`;
-  if (usualSeverity === null)
-    return { headline: 'Quiet lately', caption: `No events in ${period}` };
-  const severity = `“${SEVERITY_LABELS[usualSeverity - 1]}”`;
+  if (count === 0) return { headline: 'Quiet lately', caption: `No events in ${period}` };
   const events = formatCount(count, 'event');
-  if (!timing) return { headline: `Usually ${severity}`, caption: `${events} in ${period}` };
+  const severity =
+    usualSeverity === null ? 'Severity varies' : `Usually “${SEVERITY_LABELS[usualSeverity - 1]}”`;
+  if (!timing) return { headline: `${events} in ${period}`, caption: severity };
   return {
     headline: `Mostly ${timing.phrase}`,
-    caption: joinCaption(`${formatNumber(timing.count)} of ${events}`, `usually ${severity}`),
+    caption: joinCaption(`${formatNumber(timing.count)} of ${events}`, severity),
   };
 }
 
@@ -42,7 +42,7 @@ export function PatternsCard({ patterns, color }: PatternsCardProps): ReactEleme
       <CardHeading icon="pulse-outline" label="Patterns" />
       <Column gap="xxs">
         <AppText variant="heading" isCentered>
-          {headline}
+          {preventQuantityBreaks(headline)}
         </AppText>
         <Caption isCentered>{caption}</Caption>
       </Column>

@@ -36,13 +36,12 @@ export function listCostliestContexts(occurrences: PatternOccurrence[]): Context
     .slice(0, CONTEXT_COUNT);
 }
 
-/** The most frequent severity and, among equally frequent ones, the highest. */
+/** The severity of at least half of `occurrences`, the higher one in a tie, or null. */
 export function findUsualSeverity(occurrences: PatternOccurrence[]): number | null {
   const counts = new Map<number, number>();
   for (const { severity } of occurrences) counts.set(severity, (counts.get(severity) ?? 0) + 1);
-  const [mostFrequent] = [...counts].sort(
-    ([leftSeverity, leftCount], [rightSeverity, rightCount]) =>
-      rightCount - leftCount || rightSeverity - leftSeverity,
-  );
-  return mostFrequent?.[0] ?? null;
+  const severities = [...counts]
+    .filter(([, count]) => 2 * count >= occurrences.length)
+    .map(([severity]) => severity);
+  return severities.length > 0 ? Math.max(...severities) : null;
 }
