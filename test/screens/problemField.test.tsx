@@ -115,6 +115,16 @@ describe('a typed alias', () => {
   });
 });
 
+it.each([
+  ['Locked out', true],
+  ['Paper stuck', true],
+  ['Printer jam', false],
+])('for "%s", "Another problem…" says that it remembers the text: %s', async (title, isAlias) => {
+  await typeTitle(title);
+  await pressButton('Another problem…');
+  expect(screen.queryByText(/will lead to it from now on/) !== null).toBe(isAlias);
+});
+
 it('remembers a wording that is assigned through "Another problem…"', async () => {
   const app = await typeTitle('Locked out');
   await pressButton('Another problem…');

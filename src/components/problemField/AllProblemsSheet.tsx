@@ -10,15 +10,15 @@ import { quoteText } from '@/utils/format/formatText';
 import { ProblemOptionRow } from './ProblemOptionRow';
 
 interface AllProblemsSheetProps {
-  /** The typed text, which the selected problem will remember. */
-  title: string;
+  /** The typed text, if the selected problem will remember it. */
+  alias: string | undefined;
   problems: ProblemOption[];
   onSelect: (problem: ProblemOption) => void;
   onClose: () => void;
 }
 
 export function AllProblemsSheet({
-  title,
+  alias,
   problems,
   onSelect,
   onClose,
@@ -32,9 +32,11 @@ export function AllProblemsSheet({
           <ProblemOptionRow problem={problem} onPress={() => onSelect(problem)} />
         )}
         ListHeaderComponent={
-          <Caption variant="label" isCentered>
-            {quoteText(title)} will lead to it from now on.
-          </Caption>
+          alias ? (
+            <Caption variant="label" isCentered>
+              {quoteText(alias)} will lead to it from now on.
+            </Caption>
+          ) : null
         }
       />
     </OverlaySheet>

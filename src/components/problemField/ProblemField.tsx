@@ -25,6 +25,8 @@ export function ProblemField(props: TemplateFields['problem']): ReactElement {
   const [isListOpen, setIsListOpen] = useState(false);
   const text = choice.kind === 'existing' ? (choice.alias ?? '') : choice.title;
   const title = trimInput(text);
+  // A problem's title never becomes an alias.
+  const alias = search.problem && !search.isJoinedByAlias ? undefined : title;
 
   /** The list collapses or expands, which moves the fields below it. */
   function changeChoice(nextChoice: ProblemChoice): void {
@@ -94,7 +96,7 @@ export function ProblemField(props: TemplateFields['problem']): ReactElement {
       )}
       {isListOpen && search.catalog && (
         <AllProblemsSheet
-          title={title}
+          alias={alias}
           problems={search.catalog.problems}
           onSelect={(problem) => changeChoice({ kind: 'existing', problem, alias: title })}
           onClose={() => setIsListOpen(false)}

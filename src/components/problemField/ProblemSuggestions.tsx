@@ -112,7 +112,9 @@ export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement
             key={index}
             {...match}
             typedText={title}
-            onPress={() => onChoose({ kind: 'existing', problem: match.problem })}
+            onPress={() =>
+              onChoose({ kind: 'existing', problem: match.problem, searchText: title })
+            }
           />
         ))}
         <SecondaryRow icon="list-outline" title="Another problem…" onPress={onOpenList} />
