@@ -11,6 +11,7 @@ import { SegmentedControl, type Segment } from '@/components/forms/SegmentedCont
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryContent } from '@/components/states/QueryContent';
 import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useAnalytics } from '@/hooks/analytics/useAnalytics';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { Analytics } from '@/services/queries/analytics';
@@ -28,6 +29,13 @@ const PERIOD_SEGMENTS: Segment<AnalyticsPeriod>[] = [
 function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElement {
   const navigation = useRootNavigation();
   const { updatePreferences } = usePreferences();
+  const startTapGuard = useStartTapGuard();
+
+  function showAllTime(): void {
+    startTapGuard();
+    updatePreferences({ analyticsPeriod: 'all' });
+  }
+
   return (
     <EmptyState
       drawing={hasHistory ? 'straightened' : 'loop'}
@@ -39,10 +47,7 @@ function NoOccurrences({ hasHistory }: Pick<Analytics, 'hasHistory'>): ReactElem
       }
     >
       {hasHistory ? (
-        <Button
-          label="Show all time"
-          onPress={() => updatePreferences({ analyticsPeriod: 'all' })}
-        />
+        <Button label="Show all time" onPress={showAllTime} />
       ) : (
         <Button label="Log an event" onPress={() => navigation.navigate('OccurrenceForm')} />
       )}

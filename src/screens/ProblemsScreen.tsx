@@ -10,6 +10,7 @@ import { StillHappeningNotice } from '@/components/problems/StillHappeningNotice
 import { QueryContent } from '@/components/states/QueryContent';
 import { RECENT_DAYS } from '@/constants/time';
 import { usePreferences } from '@/contexts/PreferencesProvider';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useProblemList, type ProblemListData } from '@/hooks/problems/useProblemList';
 import type { TabParamList } from '@/types/navigation';
 import { computeBarPercent } from '@/utils/analytics/chartScale';
@@ -20,10 +21,22 @@ export function ProblemsScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabParamList, 'Problems'>): ReactElement {
-  const { problemsSort: sort } = usePreferences();
+  const { problemsSort: sort, updatePreferences } = usePreferences();
   const { query, searchText, setSearchText } = useProblemList(route.params);
+  const startTapGuard = useStartTapGuard();
+
+  function showSolved(): void {
+    startTapGuard();
+    updatePreferences({ showSolved: true });
+  }
+
+  function clearSearch(): void {
+    startTapGuard();
+    setSearchText('');
+  }
 
   function clearFilter(): void {
+    startTapGuard();
     // Keeps the text on screen rather than one typed before the bar was tapped.
     setSearchText(searchText);
     navigation.setParams({ categoryId: undefined, period: undefined });
@@ -60,11 +73,14 @@ export function ProblemsScreen({
         ListEmptyComponent={
           <ProblemsEmptyState
             data={data}
-            onClearSearch={() => setSearchText('')}
+            onShowSolved={showSolved}
+            onClearSearch={clearSearch}
             onClearFilter={clearFilter}
           />
         }
-        ListFooterComponent={<StillHappeningNotice count={data.stillHappeningCount} />}
+        ListFooterComponent={
+          <StillHappeningNotice count={data.stillHappeningCount} onShowSolved={showSolved} />
+        }
       />
     );
   }

@@ -6,9 +6,20 @@ import {
   createDataset,
   createOccurrence,
   createPreset,
+  createProblem,
+  createSolution,
   createSolvedDataset,
+  getDaysAgo,
 } from '../support/factories';
-import { advanceTime, getButton, pressButton, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../support/renderApp';
+import { renderTab } from '../support/screenSteps';
 
 const PRESETS = { presets: [createPreset()] };
 
@@ -56,6 +67,40 @@ it('covers the touch point when the rows move after "Log again"', async () => {
   await advanceTime(5000);
   await advanceTime(REPEAT_TAP_MS);
   expect(queryGuard()).toBeOnTheScreen();
+});
+
+describe('covers the touch point when content replaces the button', () => {
+  const ids = ['a', 'b', 'c', 'd', 'e', 'f'];
+  const dataset = createDataset({
+    problems: ids.map((id) => createProblem({ id, title: id, status: 'solved' })),
+    solutions: ids.map((id) => createSolution({ id, problemId: id })),
+    occurrences: [createOccurrence({ problemId: 'a', occurredAt: getDaysAgo(60) })],
+  });
+
+  it.each([
+    ['Problems', 'Show solved problems'],
+    ['Analytics', 'Show more fixes'],
+    ['Analytics', 'Show all time'],
+  ])('on %s, "%s"', async (tabName, buttonName) => {
+    await renderTab(tabName, dataset);
+    await touchButton(buttonName);
+    expect(queryGuard()).toBeOnTheScreen();
+  });
+
+  it('on Problems, "Clear search"', async () => {
+    await renderTab('Problems', dataset);
+    await typeText('Search problems', 'zebra');
+    await touchButton('Clear search');
+    expect(queryGuard()).toBeOnTheScreen();
+  });
+
+  it('after a failed read, "Try again"', async () => {
+    const { repository } = await renderApp(dataset);
+    repository.failNextRead();
+    await openTab('Problems');
+    await touchButton('Try again');
+    expect(queryGuard()).toBeOnTheScreen();
+  });
 });
 
 it('ends after the time of a double tap', async () => {

@@ -8,6 +8,7 @@ import { LabelValueRow } from '@/components/common/LabelValueRow';
 import { Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
 import { Touchable } from '@/components/common/Touchable';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { SolutionHeadline } from '@/services/queries/comparison';
@@ -48,6 +49,13 @@ function SolutionRow({ headline }: { headline: SolutionHeadline }): ReactElement
 export function SolutionsCard({ headlines }: { headlines: SolutionHeadline[] }): ReactElement {
   const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(INITIAL_SOLUTION_COUNT);
+  const startTapGuard = useStartTapGuard();
+
+  function showNextPage(): void {
+    startTapGuard();
+    setVisibleCount(visibleCount + SOLUTION_PAGE_SIZE);
+  }
+
   return (
     <Card role="region" aria-label="Your fixes" style={styles.card}>
       <CardHeading icon="checkmark-done-outline" label="Your fixes" />
@@ -60,7 +68,7 @@ export function SolutionsCard({ headlines }: { headlines: SolutionHeadline[] }):
             <TextButton
               label="Show more"
               accessibilityLabel="Show more fixes"
-              onPress={() => setVisibleCount(visibleCount + SOLUTION_PAGE_SIZE)}
+              onPress={showNextPage}
             />
           </View>
         )}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/states/EmptyState';
-import { usePreferences } from '@/contexts/PreferencesProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { ProblemListData } from '@/hooks/problems/useProblemList';
 import { describePeriod } from '@/utils/analytics/periodText';
@@ -11,6 +10,7 @@ import { quoteText } from '@/utils/format/formatText';
 
 interface ProblemsEmptyStateProps {
   data: ProblemListData;
+  onShowSolved: () => void;
   onClearSearch: () => void;
   onClearFilter: () => void;
 }
@@ -25,13 +25,10 @@ function explainNoMatches({ filter, hiddenSolvedCount }: ProblemListData): strin
 }
 
 export function ProblemsEmptyState(props: ProblemsEmptyStateProps): ReactElement {
-  const { data, onClearSearch, onClearFilter } = props;
+  const { data, onShowSolved, onClearSearch, onClearFilter } = props;
   const navigation = useRootNavigation();
-  const { updatePreferences } = usePreferences();
   const { hasProblems, filter, isSearching, hiddenSolvedCount } = data;
-  const showSolvedButton = (
-    <Button label="Show solved problems" onPress={() => updatePreferences({ showSolved: true })} />
-  );
+  const showSolvedButton = <Button label="Show solved problems" onPress={onShowSolved} />;
 
   if (!hasProblems) {
     return (

@@ -4,13 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Caption } from '@/components/common/AppText';
 import { Row } from '@/components/common/Layout';
 import { TextButton } from '@/components/common/TextButton';
-import { usePreferences } from '@/contexts/PreferencesProvider';
 import { spacing } from '@/theme/metrics';
 import { formatCount } from '@/utils/format/formatNumber';
 
-/** `count` is the number of hidden solved problems that are still happening. */
-export function StillHappeningNotice({ count }: { count: number }): ReactElement | null {
-  const { updatePreferences } = usePreferences();
+interface StillHappeningNoticeProps {
+  /** The number of hidden solved problems that are still happening. */
+  count: number;
+  onShowSolved: () => void;
+}
+
+export function StillHappeningNotice(props: StillHappeningNoticeProps): ReactElement | null {
+  const { count, onShowSolved } = props;
   if (count === 0) return null;
   return (
     <Row wrap justify="center" style={styles.notice}>
@@ -20,7 +24,7 @@ export function StillHappeningNotice({ count }: { count: number }): ReactElement
       <TextButton
         label="Show"
         accessibilityLabel="Show the solved problems"
-        onPress={() => updatePreferences({ showSolved: true })}
+        onPress={onShowSolved}
       />
     </Row>
   );

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { useTapGuard } from '@/contexts/TapGuardProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import type { QueryState } from '@/hooks/common/useRepositoryQuery';
 import { spacing } from '@/theme/metrics';
@@ -38,6 +39,8 @@ function LoadingState(): ReactElement {
 }
 
 function ReadErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
+  // A successful retry puts other controls under the last touch.
+  useTapGuard();
   return (
     <EmptyState
       drawing="broken"
