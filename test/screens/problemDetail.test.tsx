@@ -79,6 +79,19 @@ it('shows Patterns once the fifth event is logged', async () => {
   expect(screen.getByText('5 events in the last 12 weeks')).toBeOnTheScreen();
 });
 
+it('says that severity varies when none has half of the events', async () => {
+  const occurrences = [1, 2, 3, 4, 5].map((severity) => createOccurrence({ severity }));
+  await renderDetail(createDataset({ occurrences }));
+  expect(screen.getByText('Severity varies')).toBeOnTheScreen();
+});
+
+it('adds the yearly pace below "Log again", which it would otherwise move', async () => {
+  await renderDetail(createDataset({ occurrences: createOccurrences([20, 3]) }));
+  await pressButton('Log again');
+  const [, lowerText] = screen.getAllByText(/^(Log again|At this pace)/);
+  expect(lowerText).toHaveTextContent(/^At this pace/);
+});
+
 describe('a removed alias', () => {
   beforeEach(async () => {
     await renderDetail(

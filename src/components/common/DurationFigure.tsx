@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { formatDuration, splitDuration } from '@/utils/format/formatNumber';
 
 import { AppText, Caption } from './AppText';
@@ -17,6 +18,7 @@ interface DurationFigureProps {
 /** The headline of a card: a small label over one large duration. */
 export function DurationFigure(props: DurationFigureProps): ReactElement {
   const { label, minutes, caption, icon = 'hourglass-outline' } = props;
+  const { isStacked } = useLayoutMode();
   return (
     <Column gap="xxs">
       <CardHeading icon={icon} label={label} />
@@ -30,7 +32,7 @@ export function DurationFigure(props: DurationFigureProps): ReactElement {
         {splitDuration(minutes).map(({ value, unit }) => (
           <Row key={unit} gap="xs" align="baseline">
             <AppText variant="figure">{value}</AppText>
-            <AppText color="textSecondary">{unit}</AppText>
+            <Caption variant={isStacked ? 'caption' : 'body'}>{unit}</Caption>
           </Row>
         ))}
       </Row>

@@ -1,9 +1,11 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ColorDot } from '@/components/common/ColorDot';
 import { ListRow } from '@/components/common/ListRow';
 import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useRootNavigation } from '@/hooks/common/useRootNavigation';
 import type { LabeledOccurrence } from '@/types/aggregates';
 import { formatRecentTime } from '@/utils/format/formatDate';
@@ -25,8 +27,11 @@ export function LatestOccurrenceRow({
 }: LatestOccurrenceRowProps): ReactElement {
   const navigation = useRootNavigation();
   const clock = useClock();
+  const { isNarrow, isStacked } = useLayoutMode();
   const caption = joinCaption(formatRecentTime(occurrence.occurredAt, clock), occurrence.context);
   const duration = formatDuration(occurrence.minutes);
+  // With the hours on their own line, the title keeps enough width for whole words.
+  const durationText = isNarrow && !isStacked ? duration.replace('h ', 'h\n') : duration;
   return (
     <ListRow
       aria-label={`Edit event: ${occurrence.problemTitle}, ${duration}, ${caption}`}
@@ -34,7 +39,11 @@ export function LatestOccurrenceRow({
       title={occurrence.problemTitle}
       isTitleClamped
       caption={caption}
-      value={<AppText variant="labelStrong">{duration}</AppText>}
+      value={
+        <AppText variant="labelStrong" style={styles.duration}>
+          {durationText}
+        </AppText>
+      }
       onPress={() => navigation.navigate('OccurrenceForm', { occurrenceId: occurrence.id })}
       action={
         <LogAgainButton
@@ -46,3 +55,7 @@ export function LatestOccurrenceRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  duration: { textAlign: 'right' },
+});

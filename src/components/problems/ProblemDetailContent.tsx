@@ -1,8 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import type { ButtonProps } from '@/components/common/Button';
 import { ButtonRow } from '@/components/common/ButtonRow';
+import { Card } from '@/components/common/Card';
 import { CompareCard } from '@/components/comparison/CompareCard';
 import { PatternsCard } from '@/components/patterns/PatternsCard';
 import { useStartTapGuard } from '@/contexts/TapGuardProvider';
@@ -11,6 +13,8 @@ import { useProblemActions } from '@/hooks/problems/useProblemActions';
 import type { ComparisonChoice } from '@/services/queries/comparison';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
 import { spacing } from '@/theme/metrics';
+import { formatCount } from '@/utils/format/formatNumber';
+import { preventLineBreaks } from '@/utils/format/formatText';
 
 import { AliasChips } from './AliasChips';
 import { LatestProblemOccurrences } from './LatestProblemOccurrences';
@@ -21,6 +25,18 @@ interface ProblemDetailContentProps {
   detail: ProblemDetail;
   /** `offsetY` is measured from the top of this component. */
   onScrollRequest: (offsetY: number) => void;
+}
+
+function YearlyPace({ minutes }: { minutes: number }): ReactElement {
+  const hours = formatCount(Math.round(minutes / 60), 'hour');
+  return (
+    <Card>
+      <AppText variant="label" isCentered>
+        At this pace, about{' '}
+        <AppText variant="labelStrong">{preventLineBreaks(hours)} a&nbsp;year</AppText>
+      </AppText>
+    </Card>
+  );
 }
 
 export function ProblemDetailContent(props: ProblemDetailContentProps): ReactElement {
@@ -67,6 +83,7 @@ export function ProblemDetailContent(props: ProblemDetailContentProps): ReactEle
     <View ref={contentRef} collapsable={false} style={styles.content}>
       <ProblemOverview detail={detail} onShowComparison={showCurrentComparison} />
       <ButtonRow buttons={[logButton, statusButton]} />
+      {detail.yearlyMinutes !== null && <YearlyPace minutes={detail.yearlyMinutes} />}
       <LatestProblemOccurrences detail={detail} />
       {latestComparison && (
         <>

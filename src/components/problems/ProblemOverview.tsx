@@ -5,16 +5,16 @@ import { Card } from '@/components/common/Card';
 import { ColorDot } from '@/components/common/ColorDot';
 import { DurationFigure } from '@/components/common/DurationFigure';
 import { Column, Row } from '@/components/common/Layout';
-import { Notice } from '@/components/common/Notice';
 import { SolutionResult } from '@/components/comparison/SolutionResult';
 import { RECENT_DAYS } from '@/constants/time';
 import { useClock } from '@/contexts/ClockProvider';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import type { ProblemDetail } from '@/services/queries/problemDetail';
 import { sizes, spacing } from '@/theme/metrics';
 import { formatDate } from '@/utils/format/formatDate';
-import { formatCount, formatDuration, formatNumber } from '@/utils/format/formatNumber';
-import { joinCaption, preventLineBreaks } from '@/utils/format/formatText';
+import { formatDuration, formatNumber } from '@/utils/format/formatNumber';
+import { joinCaption } from '@/utils/format/formatText';
 
 interface ProblemOverviewProps {
   detail: ProblemDetail;
@@ -24,6 +24,7 @@ interface ProblemOverviewProps {
 interface Statistic {
   value: string;
   label: string;
+  isDuration?: boolean;
 }
 
 function describeStatus(detail: ProblemDetail, now: Date): string {
@@ -46,21 +47,30 @@ function listStatistics({ problem, currentComparison }: ProblemDetail): Statisti
     { value: formatNumber(recentCount), label: `last ${RECENT_DAYS} days` },
   ];
   return currentComparison
-    ? [{ value: formatDuration(minutes), label: 'in total' }, ...counts]
-    : [...counts, { value: count === 0 ? '—' : formatDuration(minutes / count), label: 'average' }];
+    ? [{ value: formatDuration(minutes), label: 'in total', isDuration: true }, ...counts]
+    : [
+        ...counts,
+        {
+          value: count === 0 ? '—' : formatDuration(minutes / count),
+          label: 'average',
+          isDuration: true,
+        },
+      ];
 }
 
+/** With very large text a duration always has its own line, so that a new value adds none. */
 function StatisticRow({ statistics }: { statistics: Statistic[] }): ReactElement {
+  const { isStacked } = useLayoutMode();
   const styles = useStyles();
   return (
     <Row wrap style={styles.statistics}>
-      {statistics.map(({ value, label }) => (
+      {statistics.map(({ value, label, isDuration }) => (
         <Column
           key={label}
           accessible
           role="group"
           aria-label={`${value} ${label}`}
-          style={styles.statistic}
+          style={[styles.statistic, isStacked && isDuration && styles.fullWidth]}
         >
           <AppText variant="statistic" isCentered>
             {value}
@@ -72,9 +82,10 @@ function StatisticRow({ statistics }: { statistics: Statistic[] }): ReactElement
   );
 }
 
+/** Lies above "Log again", so logging to an open problem must not change its height. */
 export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewProps): ReactElement {
   const { now } = useClock();
-  const { problem, currentComparison, yearlyMinutes } = detail;
+  const { problem, currentComparison } = detail;
 
   return (
     <>
@@ -94,14 +105,6 @@ export function ProblemOverview({ detail, onShowComparison }: ProblemOverviewPro
           <DurationFigure label="Total time lost" minutes={problem.minutes} />
         )}
         <StatisticRow statistics={listStatistics(detail)} />
-        {yearlyMinutes !== null && (
-          <Notice>
-            At this pace, about{' '}
-            <AppText variant="labelStrong">
-              {preventLineBreaks(formatCount(Math.round(yearlyMinutes / 60), 'hour'))} a&nbsp;year
-            </AppText>
-          </Notice>
-        )}
       </Card>
     </>
   );
@@ -115,4 +118,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
   },
   statistic: { flexGrow: 1, minWidth: spacing.xxl + spacing.md, maxWidth: '100%' },
+  fullWidth: { width: '100%' },
 }));
