@@ -10,6 +10,7 @@ export function useAnalytics(period: AnalyticsPeriod): UseQueryResult<Analytics>
   return useRepositoryQuery({
     queryKey: ['analytics', period, firstWeekday],
     loadData: (reader, now) => loadAnalytics(reader, now, period, firstWeekday),
+    isEmpty: ({ totals }) => totals.count === 0,
     placeholderData: keepPreviousData,
   });
 }

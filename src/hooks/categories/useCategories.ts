@@ -15,5 +15,6 @@ export function useCategoryUsage(): UseQueryResult<CategoryUsage[]> {
   return useRepositoryQuery({
     queryKey: ['categoryUsage'],
     loadData: (reader) => reader.listCategoryUsage(),
+    isEmpty: (categories) => categories.length === 0,
   });
 }

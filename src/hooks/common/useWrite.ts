@@ -9,6 +9,8 @@ import { isDiskFullError, RecordNotFoundError } from '@/services/errors';
 import { reportHandledError } from '@/services/reportHandledError';
 import type { DataContext, Repository } from '@/types/repository';
 
+import { refreshQueries } from './useRepositoryQuery';
+
 /** Thrown by a write task to stop without an error toast, when the user cancels one of its prompts. */
 export class CancelledError extends Error {
   override readonly name = 'CancelledError';
@@ -61,7 +63,7 @@ export function useWrite(): PerformWrite {
       if (!isUndone) return;
       playTapHaptic();
       showToast({ title: 'Undone', detail: changeTitle });
-      void queryClient.invalidateQueries();
+      refreshQueries(queryClient);
       onUndo?.();
     }
     function undoWrite(): void {
@@ -91,7 +93,8 @@ export function useWrite(): PerformWrite {
           action: isBulk ? undefined : createUndoAction(undoId, toast.title, onUndo),
         });
         // After a bulk change, cached results would show deleted data until they are refetched.
-        void (isBulk ? queryClient.resetQueries() : queryClient.invalidateQueries());
+        if (isBulk) void queryClient.resetQueries();
+        else refreshQueries(queryClient);
         onSuccess?.(result);
         return true;
       },

@@ -21,7 +21,11 @@ interface Home {
 }
 
 export function useHome(): Home {
-  const { data, isError, refetch } = useRepositoryQuery({ queryKey: ['home'], loadData: loadHome });
+  const { data, isError, refetch } = useRepositoryQuery({
+    queryKey: ['home'],
+    loadData: loadHome,
+    isEmpty: ({ latestOccurrences }) => latestOccurrences.length === 0,
+  });
   const logFromTemplate = useQuickLog();
   const startTapGuard = useStartTapGuard();
   const isFocused = useIsFocused();

@@ -6,7 +6,11 @@ import { reorderPresets } from '@/services/presets';
 import type { LabeledPreset } from '@/types/aggregates';
 
 export function usePresets(): UseQueryResult<LabeledPreset[]> {
-  return useRepositoryQuery({ queryKey: ['presets'], loadData: (reader) => reader.listPresets() });
+  return useRepositoryQuery({
+    queryKey: ['presets'],
+    loadData: (reader) => reader.listPresets(),
+    isEmpty: (presets) => presets.length === 0,
+  });
 }
 
 /** Returns a function that resolves to whether the order was saved. */

@@ -9,5 +9,6 @@ export function useProblemDetail(problemId: string): UseQueryResult<ProblemDetai
   return useRepositoryQuery({
     queryKey: ['problemDetail', problemId, firstWeekday],
     loadData: (reader, now) => loadProblemDetail(reader, now, problemId, firstWeekday),
+    isEmpty: (detail) => detail === null,
   });
 }

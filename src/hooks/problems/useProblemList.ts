@@ -26,6 +26,7 @@ function useListQuery(params: TabParamList['Problems']): UseQueryResult<ProblemL
   return useRepositoryQuery({
     queryKey: ['problemList', bar],
     loadData: (reader, now) => loadProblemList(reader, now, bar),
+    isEmpty: ({ hasProblems }) => !hasProblems,
     placeholderData: keepPreviousData,
   });
 }
