@@ -1,22 +1,30 @@
-import type { Alias, Dataset } from '@/types/model';
+import type { Dataset } from '@/types/model';
 import { createTextKey } from '@/utils/common/text';
 import { createPairKey } from '@/utils/problems/distinctions';
 
 import { selectUnique } from './recordFilters';
 import { redirectReferences, type JoinedIds } from './redirectReferences';
 
-/** Joins each record to the first one whose name has the same key. */
-function joinByName<Value extends { id: string }>(
+export function getNameKey({ name }: { name: string }): string {
+  return createTextKey(name);
+}
+
+export function getTitleKey({ title }: { title: string }): string {
+  return createTextKey(title);
+}
+
+/** Joins each record to the first one that has the same key. */
+export function joinByKey<Value extends { id: string }>(
   records: Value[],
-  getName: (record: Value) => string,
+  getKey: (record: Value) => string,
 ): JoinedIds {
   const firstIdsByKey = new Map<string, string>();
   const joinedIds: JoinedIds = new Map();
   for (const record of records) {
-    const key = createTextKey(getName(record));
-    const firstId = firstIdsByKey.get(key) ?? record.id;
-    firstIdsByKey.set(key, firstId);
-    if (firstId !== record.id) joinedIds.set(record.id, firstId);
+    const key = getKey(record);
+    const firstId = firstIdsByKey.get(key);
+    if (firstId === undefined) firstIdsByKey.set(key, record.id);
+    else joinedIds.set(record.id, firstId);
   }
   return joinedIds;
 }
@@ -29,12 +37,12 @@ export function joinDuplicates(dataset: Dataset): Dataset {
   const openProblems = dataset.problems.filter(({ status }) => status === 'open');
   const joined = redirectReferences(
     dataset,
-    joinByName(dataset.categories, ({ name }) => name),
-    joinByName(openProblems, ({ title }) => title),
+    joinByKey(dataset.categories, getNameKey),
+    joinByKey(openProblems, getTitleKey),
   );
   return {
     ...joined,
-    aliases: selectUnique(joined.aliases, ({ title }: Alias) => createTextKey(title)),
+    aliases: selectUnique(joined.aliases, getTitleKey),
     distinctions: selectUnique(joined.distinctions, createPairKey),
   };
 }

@@ -1,20 +1,12 @@
 import type { DatasetOutline } from '@/services/readDataset';
 import type { Dataset, Problem } from '@/types/model';
+import { groupBy } from '@/utils/common/groupBy';
 import { createTextKey } from '@/utils/common/text';
 import { findProblemByTitle } from '@/utils/problems/joinRules';
 
 import type { JoinedIds } from './redirectReferences';
 
 type Candidate = Problem & { titleKey: string; lastSolvedAt: string | null };
-
-function groupBy<Value>(values: Value[], getKey: (value: Value) => string): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    groups.set(key, [...(groups.get(key) ?? []), value]);
-  }
-  return groups;
-}
 
 function listCandidates({ problems, solutions }: DatasetOutline): Candidate[] {
   const solutionsByProblem = groupBy(solutions, ({ problemId }) => problemId);

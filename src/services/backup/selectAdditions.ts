@@ -1,27 +1,12 @@
 import type { DatasetOutline } from '@/services/readDataset';
 import type { Alias, Dataset, Preset, Solution, Timestamp } from '@/types/model';
-import { createTextKey } from '@/utils/common/text';
+import { groupBy } from '@/utils/common/groupBy';
 import { createPairKey } from '@/utils/problems/distinctions';
 
+import { getNameKey, getTitleKey, joinByKey } from './joinDuplicates';
 import { joinProblems } from './joinProblems';
 import { excludeIds, selectUnique } from './recordFilters';
 import { redirectReferences, type JoinedIds } from './redirectReferences';
-
-function getTitleKey({ title }: { title: string }): string {
-  return createTextKey(title);
-}
-
-function joinCategories(stored: DatasetOutline, backup: Dataset): JoinedIds {
-  const storedIdsByKey = new Map(
-    stored.categories.map(({ id, name }) => [createTextKey(name), id]),
-  );
-  const joinedIds: JoinedIds = new Map();
-  for (const { id, name } of excludeIds(backup.categories, stored.categories)) {
-    const targetId = storedIdsByKey.get(createTextKey(name));
-    if (targetId) joinedIds.set(id, targetId);
-  }
-  return joinedIds;
-}
 
 /** Returns the IDs of the problems that have an occurrence, a solution or a preset. */
 function collectUsedProblemIds(
@@ -33,12 +18,11 @@ function collectUsedProblemIds(
 
 /** As in a merge, the title of a joined problem becomes an alias, unless two problems share it. */
 function createJoinAliases({ problems }: Dataset, problemIds: JoinedIds): Alias[] {
-  const titleKeys = problems.map(getTitleKey);
+  const problemsByTitleKey = groupBy(problems, getTitleKey);
   return problems.flatMap(({ id, title }) => {
     const problemId = problemIds.get(id);
-    if (!problemId) return [];
-    const key = createTextKey(title);
-    return titleKeys.indexOf(key) === titleKeys.lastIndexOf(key) ? [{ id, problemId, title }] : [];
+    const hasUniqueTitle = problemsByTitleKey.get(getTitleKey({ title }))?.length === 1;
+    return problemId && hasUniqueTitle ? [{ id, problemId, title }] : [];
   });
 }
 
@@ -66,8 +50,10 @@ function orderAfter(presets: Preset[], storedPresets: Preset[]): Preset[] {
 
 /** Returns the records to insert so that `stored` also holds `backup`. No stored record changes. */
 export function selectAdditions(stored: DatasetOutline, backup: Dataset, now: Timestamp): Dataset {
+  const unknownCategories = excludeIds(backup.categories, stored.categories);
+  const categoryIds = joinByKey([...stored.categories, ...unknownCategories], getNameKey);
   const problemIds = joinProblems(stored, backup);
-  const joined = redirectReferences(backup, joinCategories(stored, backup), problemIds);
+  const joined = redirectReferences(backup, categoryIds, problemIds);
   const occurrences = excludeIds(joined.occurrences, stored.occurrences);
   const solutions = excludeIds(joined.solutions, stored.solutions);
   const presets = excludeIds(joined.presets, stored.presets);

@@ -5,7 +5,7 @@ import { listFields } from '@/utils/validation/recordSchemas';
 
 import { getColumnName } from './rows';
 
-// Select lists that map rows to the model's field names.
+// SQL fragments that the readers share. Select lists map columns to the model's field names.
 
 export const CATEGORY_COLOR = `iif(
   categories.color GLOB '#${'[0-9A-Fa-f]'.repeat(6)}' AND typeof(categories.color) = 'text',
@@ -44,6 +44,14 @@ export const TABLE_COLUMNS = Object.fromEntries(
 
 export const CATEGORY_LABEL_COLUMNS = `categories.name AS categoryName,
   ${CATEGORY_COLOR} AS categoryColor`;
+
+export const LABEL_COLUMNS = `problems.title AS problemTitle, ${CATEGORY_COLOR} AS categoryColor`;
+
+export function selectLabeledOccurrences(source: string): string {
+  return `SELECT ${TABLE_COLUMNS.occurrences}, ${LABEL_COLUMNS} FROM ${source}
+    CROSS JOIN problems ON problems.id = occurrences.problem_id
+    CROSS JOIN categories ON categories.id = occurrences.category_id`;
+}
 
 export const TOTALS_COLUMNS = `count(*) AS count,
   coalesce(sum(occurrences.minutes), 0) AS minutes`;

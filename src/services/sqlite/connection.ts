@@ -2,7 +2,7 @@ import { createSerialQueue } from '@/utils/common/serialQueue';
 
 export type SqlValue = string | number | null;
 
-export interface SqlStatement {
+interface SqlStatement {
   executeAsync<Row>(parameters: SqlValue[]): Promise<{ getAllAsync(): Promise<Row[]> }>;
   finalizeAsync(): Promise<void>;
 }
@@ -40,27 +40,22 @@ export function createConnection(database: SqlDatabase): SqlConnection {
     return enqueueStatement(() => database.execAsync(sql));
   }
 
-  async function runPreparedStatement<Result>(
-    sql: string,
-    task: (statement: SqlStatement) => Promise<Result>,
-  ): Promise<Result> {
-    const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
-    statementsBySql.set(sql, statement);
-    try {
-      return await task(statement);
-    } catch (error) {
-      // A failed statement repeats its error when it is next reset or finalized.
-      statementsBySql.delete(sql);
-      await statement.finalizeAsync().catch(() => undefined);
-      throw error;
-    }
-  }
-
   function withStatement<Result>(
     sql: string,
     task: (statement: SqlStatement) => Promise<Result>,
   ): Promise<Result> {
-    return enqueueStatement(() => runPreparedStatement(sql, task));
+    return enqueueStatement(async () => {
+      const statement = statementsBySql.get(sql) ?? (await database.prepareAsync(sql));
+      statementsBySql.set(sql, statement);
+      try {
+        return await task(statement);
+      } catch (error) {
+        // A failed statement repeats its error when it is next reset or finalized.
+        statementsBySql.delete(sql);
+        await statement.finalizeAsync().catch(() => undefined);
+        throw error;
+      }
+    });
   }
 
   function selectRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {

@@ -4,11 +4,13 @@ import type { RecordReader } from '@/types/readers/recordReader';
 import {
   CATEGORY_COLOR,
   JOIN_LATEST_OCCURRENCE,
+  LABEL_COLUMNS,
   LAST_VALUE_COLUMNS,
   LIMIT,
   NEWEST_FIRST,
   OWN_OCCURRENCES,
   OWN_TOTALS_COLUMNS,
+  selectLabeledOccurrences,
   TABLE_COLUMNS,
 } from './columns';
 import type { SqlConnection } from './connection';
@@ -21,8 +23,6 @@ const OPTION_COLUMNS = `problems.id, problems.title, problems.title_key AS title
 
 const OPTION_SOURCE = `problems CROSS JOIN categories ON categories.id = problems.category_id
   ${JOIN_LATEST_OCCURRENCE}`;
-
-const LABEL_COLUMNS = `problems.title AS problemTitle, ${CATEGORY_COLOR} AS categoryColor`;
 
 export function createRecordReader(connection: SqlConnection): RecordReader {
   return {
@@ -72,9 +72,7 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
     // whole table. The subquery first narrows the rows to the range of the newest ones.
     listLatestOccurrences: (limit) =>
       connection.selectRows(
-        `SELECT ${TABLE_COLUMNS.occurrences}, ${LABEL_COLUMNS} FROM occurrences
-         CROSS JOIN problems ON problems.id = occurrences.problem_id
-         CROSS JOIN categories ON categories.id = occurrences.category_id
+        `${selectLabeledOccurrences('occurrences')}
          WHERE occurred_at >= (
            SELECT min(occurred_at)
            FROM (SELECT occurred_at FROM occurrences ORDER BY occurred_at DESC ${LIMIT}))

@@ -1,6 +1,6 @@
 import type { MatchedText, OccurrenceFilter, SearchReader } from '@/types/readers/searchReader';
 
-import { CATEGORY_COLOR, LIMIT, NEWEST_FIRST, TABLE_COLUMNS, TOTALS_COLUMNS } from './columns';
+import { LIMIT, NEWEST_FIRST, selectLabeledOccurrences, TOTALS_COLUMNS } from './columns';
 import type { SqlConnection, SqlValue } from './connection';
 import {
   buildMatchedText,
@@ -27,14 +27,6 @@ function buildFilterSql({ problemId, terms }: OccurrenceFilter): FilterSql {
   };
 }
 
-function selectLabeled(source: string): string {
-  return `SELECT ${TABLE_COLUMNS.occurrences}, problems.title AS problemTitle,
-      ${CATEGORY_COLOR} AS categoryColor
-    FROM ${source}
-    CROSS JOIN problems ON problems.id = occurrences.problem_id
-    CROSS JOIN categories ON categories.id = occurrences.category_id`;
-}
-
 export function createSearchReader(connection: SqlConnection): SearchReader {
   return {
     async listProblemMatches(terms) {
@@ -55,7 +47,7 @@ export function createSearchReader(connection: SqlConnection): SearchReader {
       // For a rare word, the time index would visit every row at three times the cost of a scan.
       if (filter.terms.length > 0 && !filter.problemId && !cursor) {
         return connection.selectRows(
-          `${WITH_TERMS} ${selectLabeled('occurrences')} WHERE occurrences.rowid IN (
+          `${WITH_TERMS} ${selectLabeledOccurrences('occurrences')} WHERE occurrences.rowid IN (
              SELECT rowid FROM occurrences NOT INDEXED WHERE ${condition}
              ORDER BY ${NEWEST_FIRST} ${LIMIT})
            ORDER BY ${NEWEST_FIRST}`,
@@ -64,7 +56,7 @@ export function createSearchReader(connection: SqlConnection): SearchReader {
       }
       const cursorValues = cursor ? [cursor.occurredAt, cursor.createdAt, cursor.id] : [];
       return connection.selectRows(
-        `${WITH_TERMS} ${selectLabeled(orderedSource)} WHERE ${condition}
+        `${WITH_TERMS} ${selectLabeledOccurrences(orderedSource)} WHERE ${condition}
            ${cursor ? 'AND (occurred_at, occurrences.created_at, occurrences.id) < (?, ?, ?)' : ''}
          ORDER BY ${NEWEST_FIRST} ${LIMIT}`,
         [termsJson, ...conditionValues, ...cursorValues, limit],

@@ -36,14 +36,10 @@ export function createWriter(connection: SqlConnection): Writer {
 
     // `id` comes first and is left out: assigning it would make SQLite check every referring row.
     updateRecord(table, record) {
-      const assignments = listColumns(table)
-        .slice(1)
-        .map((column) => `${column} = ?`);
-      const values = createRows(table, [record]).flat().slice(1);
-      return runStatement(`UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`, [
-        ...values,
-        record.id,
-      ]);
+      const [, ...assignments] = listColumns(table).map((column) => `${column} = ?`);
+      const [, ...values] = createRows(table, [record]).flat();
+      const sql = `UPDATE ${table} SET ${assignments.join(', ')} WHERE id = ?`;
+      return runStatement(sql, [...values, record.id]);
     },
 
     deleteRecord: (table, id) => runStatement(`DELETE FROM ${table} WHERE id = ?`, [id]),

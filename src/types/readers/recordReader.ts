@@ -16,7 +16,7 @@ import type {
   TableRecord,
 } from '@/types/model';
 
-export type ProblemRecordCounts = Pick<RecordCounts, 'occurrences' | 'solutions' | 'presets'>;
+type ProblemRecordCounts = Pick<RecordCounts, 'occurrences' | 'solutions' | 'presets'>;
 
 export interface RecordReader {
   /** Oldest first. */

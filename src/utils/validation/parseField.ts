@@ -10,9 +10,7 @@ import type { FieldSchema } from './recordSchemas';
 const DAMAGED_CHARACTER_PATTERN = /[\0\uD800-\uDFFF\uFFFD]/gu;
 const SPACES_ONLY_PATTERN = /^ *$/;
 const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
-
-/** Matches the IDs that the app creates, and decides them in one step. */
-const ASCII_ID_PATTERN = new RegExp(`^[!-~]{${TEXT_LENGTHS.id.min},${TEXT_LENGTHS.id.max}}$`);
+const ASCII_ID_PATTERN = /^[!-~]+$/;
 
 /**
  * Replaces characters that cannot be stored with U+FFFD. Damaged text is also shortened to
@@ -41,7 +39,9 @@ function parseText(value: unknown, bounds: Bounds): string | undefined {
 /** Not trimmed, because that could make two IDs equal. */
 function parseId(value: unknown): string | undefined {
   if (typeof value !== 'string') return undefined;
-  return ASCII_ID_PATTERN.test(value) ? value : parseNonBlankText(value, TEXT_LENGTHS.id);
+  // Decides the IDs that the app creates in one step.
+  const isPlainId = value.length <= TEXT_LENGTHS.id.max && ASCII_ID_PATTERN.test(value);
+  return isPlainId ? value : parseNonBlankText(value, TEXT_LENGTHS.id);
 }
 
 function parseColor(value: unknown): string | undefined {

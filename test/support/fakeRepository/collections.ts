@@ -28,21 +28,6 @@ export function sumOccurrences(occurrences: Occurrence[]): Totals {
   };
 }
 
-/** Groups in one pass, so that the benchmark's baseline is not needlessly slow. */
-export function groupOccurrences<Key>(
-  occurrences: Occurrence[],
-  getKey: (occurrence: Occurrence) => Key,
-): Map<Key, Occurrence[]> {
-  const groups = new Map<Key, Occurrence[]>();
-  for (const occurrence of occurrences) {
-    const key = getKey(occurrence);
-    const group = groups.get(key);
-    if (group) group.push(occurrence);
-    else groups.set(key, [occurrence]);
-  }
-  return groups;
-}
-
 export function filterByRange(occurrences: Occurrence[], { start, end }: TimeRange): Occurrence[] {
   return occurrences.filter(({ occurredAt }) => occurredAt >= start && occurredAt < end);
 }

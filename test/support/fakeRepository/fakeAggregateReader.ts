@@ -1,18 +1,17 @@
 import type { ProblemSummary, TimeRange } from '@/types/aggregates';
 import type { Dataset, Occurrence, Problem } from '@/types/model';
 import type { AggregateReader } from '@/types/readers/aggregateReader';
+import { groupBy } from '@/utils/common/groupBy';
 import { mapValues } from '@/utils/common/mapValues';
 import { rankProblems } from '@/utils/problems/ranking';
 
-import { filterByRange, getById, groupOccurrences, sortById, sumOccurrences } from './collections';
+import { filterByProblem, filterByRange, getById, sortById, sumOccurrences } from './collections';
 import { createFakeRecordReader } from './fakeRecordReader';
 import { createProblemOption } from './problemOptions';
 
 export function createFakeAggregateReader(data: Dataset): AggregateReader {
   function listOccurrences(problemId?: string): Occurrence[] {
-    return problemId
-      ? data.occurrences.filter((occurrence) => occurrence.problemId === problemId)
-      : data.occurrences;
+    return problemId ? filterByProblem(data.occurrences, problemId) : data.occurrences;
   }
 
   function getCategoryLabel(categoryId: string) {
@@ -21,7 +20,7 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
   }
 
   function sumByField(range: TimeRange, field: 'problemId' | 'categoryId') {
-    const groups = groupOccurrences(
+    const groups = groupBy(
       filterByRange(data.occurrences, range),
       (occurrence) => occurrence[field],
     );
@@ -39,14 +38,13 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
       ...problem,
       ...createProblemOption(data, problem, occurrences),
       ...getCategoryLabel(problem.categoryId),
-      ...sumOccurrences(occurrences),
       recentCount: occurrences.filter(({ occurredAt }) => occurredAt >= recentSince).length,
     };
   }
 
   /** Summarizes the problems that `occurrences` belong to, counting those occurrences only. */
   function summarizeOccurrences(occurrences: Occurrence[], recentSince: string): ProblemSummary[] {
-    const groups = groupOccurrences(occurrences, ({ problemId }) => problemId);
+    const groups = groupBy(occurrences, ({ problemId }) => problemId);
     return sortById(data.problems.filter(({ id }) => groups.has(id))).map((problem) =>
       summarizeProblem(problem, groups.get(problem.id) ?? [], recentSince),
     );
@@ -54,7 +52,7 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
 
   return {
     async listProblemSummaries(recentSince) {
-      const groups = groupOccurrences(data.occurrences, ({ problemId }) => problemId);
+      const groups = groupBy(data.occurrences, ({ problemId }) => problemId);
       return sortById(data.problems).map((problem) =>
         summarizeProblem(problem, groups.get(problem.id) ?? [], recentSince),
       );
@@ -129,7 +127,7 @@ export function createFakeAggregateReader(data: Dataset): AggregateReader {
     },
 
     async listCategoryUsage() {
-      const groups = groupOccurrences(data.occurrences, ({ categoryId }) => categoryId);
+      const groups = groupBy(data.occurrences, ({ categoryId }) => categoryId);
       return (await createFakeRecordReader(data).listCategories()).map((category) => ({
         ...category,
         problemCount: data.problems.filter(({ categoryId }) => categoryId === category.id).length,

@@ -1,22 +1,17 @@
 import { DAY_MS } from '@/constants/time';
 import type { Dataset, Solution } from '@/types/model';
 import type { FindingReader } from '@/types/readers/findingReader';
+import { groupBy } from '@/utils/common/groupBy';
 import { compareText, createSearchKey } from '@/utils/common/text';
 
-import {
-  compareNewestFirst,
-  filterByProblem,
-  filterByRange,
-  groupOccurrences,
-  sumOccurrences,
-} from './collections';
+import { compareNewestFirst, filterByProblem, filterByRange, sumOccurrences } from './collections';
 
 function compareLatestFirst(left: Solution, right: Solution): number {
   return compareText(right.solvedAt, left.solvedAt) || compareText(right.id, left.id);
 }
 
 export function createFakeFindingReader(data: Dataset): FindingReader {
-  const groupByProblem = () => groupOccurrences(data.occurrences, ({ problemId }) => problemId);
+  const groupByProblem = () => groupBy(data.occurrences, ({ problemId }) => problemId);
 
   return {
     async listCurrentSolutions() {
@@ -68,7 +63,7 @@ export function createFakeFindingReader(data: Dataset): FindingReader {
     },
 
     async sumProblemByDay(problemId, range) {
-      const groups = groupOccurrences(
+      const groups = groupBy(
         filterByRange(filterByProblem(data.occurrences, problemId), range),
         ({ occurredAt }) => Math.floor((Date.parse(occurredAt) - Date.parse(range.start)) / DAY_MS),
       );

@@ -1,32 +1,20 @@
 import type { Dataset, Occurrence } from '@/types/model';
 import type { RecordReader } from '@/types/readers/recordReader';
+import { groupBy } from '@/utils/common/groupBy';
 import { compareText, createSearchKey, createTextKey } from '@/utils/common/text';
 import { sortByRecency } from '@/utils/problems/ranking';
 
-import {
-  compareNewestFirst,
-  filterByProblem,
-  getById,
-  groupOccurrences,
-  sortById,
-} from './collections';
+import { compareNewestFirst, filterByProblem, getById, sortById } from './collections';
+import { createFakeSearchReader } from './fakeSearchReader';
 import { createProblemOption } from './problemOptions';
 
 export function createFakeRecordReader(data: Dataset): RecordReader {
   function listNewestFirst(problemId: string): Occurrence[] {
-    return data.occurrences
-      .filter((occurrence) => occurrence.problemId === problemId)
-      .sort(compareNewestFirst);
-  }
-
-  function getLabels(problemId: string, categoryId?: string) {
-    const problem = getById(data.problems, problemId);
-    const category = getById(data.categories, categoryId ?? problem.categoryId);
-    return { problemTitle: problem.title, categoryColor: category.color };
+    return filterByProblem(data.occurrences, problemId).sort(compareNewestFirst);
   }
 
   function createOptions(problems) {
-    const groups = groupOccurrences(data.occurrences, ({ problemId }) => problemId);
+    const groups = groupBy(data.occurrences, ({ problemId }) => problemId);
     return problems.map((problem) =>
       createProblemOption(data, problem, groups.get(problem.id) ?? []),
     );
@@ -59,14 +47,8 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
     findOccurrence: async (id) =>
       data.occurrences.find((occurrence) => occurrence.id === id) ?? null,
 
-    listLatestOccurrences: async (limit) =>
-      [...data.occurrences]
-        .sort(compareNewestFirst)
-        .slice(0, limit)
-        .map((occurrence) => ({
-          ...occurrence,
-          ...getLabels(occurrence.problemId, occurrence.categoryId),
-        })),
+    listLatestOccurrences: (limit) =>
+      createFakeSearchReader(data).listOccurrencePage({ terms: [] }, limit),
 
     listOccurrenceIds: async () => data.occurrences.map(({ id }) => id),
     listLastInsertedOccurrences: async (limit) => data.occurrences.slice(-limit).reverse(),
@@ -79,18 +61,23 @@ export function createFakeRecordReader(data: Dataset): RecordReader {
       )?.context ?? null,
 
     listSolutions: async (problemId) =>
-      sortById(data.solutions.filter((solution) => solution.problemId === problemId))
+      sortById(filterByProblem(data.solutions, problemId))
         .sort((left, right) => compareText(left.solvedAt, right.solvedAt))
         .reverse(),
 
     listPresets: async () =>
       sortById(data.presets)
         .sort((left, right) => left.sortOrder - right.sortOrder)
-        .map((preset) => ({
-          ...preset,
-          ...getLabels(preset.problemId),
-          problemStatus: getById(data.problems, preset.problemId).status,
-        })),
+        .map((preset) => {
+          const problem = getById(data.problems, preset.problemId);
+          const categoryColor = getById(data.categories, problem.categoryId).color;
+          return {
+            ...preset,
+            problemTitle: problem.title,
+            problemStatus: problem.status,
+            categoryColor,
+          };
+        }),
 
     findAlias: async (titleKey) =>
       data.aliases.find(({ title }) => createTextKey(title) === titleKey) ?? null,

@@ -6,6 +6,7 @@ import type {
   SearchReader,
   SearchTerm,
 } from '@/types/readers/searchReader';
+import { groupBy } from '@/utils/common/groupBy';
 import { compareText, createSearchKey } from '@/utils/common/text';
 
 import {
@@ -13,7 +14,6 @@ import {
   filterByProblem,
   filterByRange,
   getById,
-  groupOccurrences,
   sortById,
   sumOccurrences,
 } from './collections';
@@ -65,7 +65,7 @@ function filterOccurrences(data: Dataset, { problemId, terms }: OccurrenceFilter
 export function createFakeSearchReader(data: Dataset): SearchReader {
   return {
     async listProblemMatches(terms) {
-      const occurrencesByProblem = groupOccurrences(data.occurrences, ({ problemId }) => problemId);
+      const occurrencesByProblem = groupBy(data.occurrences, ({ problemId }) => problemId);
       return sortById(data.problems).flatMap((problem) => {
         const aliases = filterByProblem(data.aliases, problem.id).map(({ title }) => title);
         const contexts = (occurrencesByProblem.get(problem.id) ?? []).map(({ context }) => context);
