@@ -1,5 +1,14 @@
 import { showSolvedProblems } from '../../../e2e/support/app';
-import { LONGEST, SAMPLE, selectTab, tapButton, tapRadio, typeText, type State } from '../steps';
+import {
+  LONGEST,
+  SAMPLE,
+  selectTab,
+  tapButton,
+  tapRadio,
+  typeText,
+  waitForButton,
+  type State,
+} from '../steps';
 
 const LONG_NAMES = 'scenario=names';
 const tapCommuteBar = [selectTab('Analytics'), tapButton(/^Commute and/)];
@@ -32,6 +41,12 @@ export const ANALYTICS_STATES: State[] = [
   ['analytics-single', 'scenario=single', selectTab('Analytics'), tapRadio('7 days')],
   ['analytics-one-bucket', 'scenario=single', selectTab('Analytics'), tapRadio('All')],
   ['analytics-outlier', 'scenario=outlier', selectTab('Analytics')],
-  ['analytics-ten-years', 'scenario=decade', selectTab('Analytics'), tapRadio('All')],
+  [
+    'analytics-ten-years',
+    'scenario=decade',
+    selectTab('Analytics'),
+    tapRadio('All'),
+    waitForButton(/^Errands:/),
+  ],
   ['analytics-longest', LONGEST, selectTab('Analytics')],
 ];

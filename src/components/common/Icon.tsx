@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import type { ColorName } from '@/theme/colors';
 import { iconSizes } from '@/theme/metrics';
@@ -13,8 +14,13 @@ interface IconProps {
   color?: ColorName;
 }
 
+/** Small icons stand beside text, so they follow its size this far. */
+const MAX_SMALL_ICON_SCALE = 1.4;
+
 export function Icon(props: IconProps): ReactElement {
   const { name, size = 'md', color = 'textSecondary' } = props;
   const { colors } = useTheme();
-  return <Ionicons name={name} size={iconSizes[size]} color={colors[color]} aria-hidden />;
+  const { fontScale } = useLayoutMode();
+  const scale = size === 'sm' ? Math.min(fontScale, MAX_SMALL_ICON_SCALE) : 1;
+  return <Ionicons name={name} size={scale * iconSizes[size]} color={colors[color]} aria-hidden />;
 }

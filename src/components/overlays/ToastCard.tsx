@@ -87,11 +87,8 @@ export function ToastCard({ toast, minHeight, isDocked, style }: ToastCardProps)
         {!isNarrow && <ToneIcon tone={tone} />}
         {isTitleAbove && titleText}
         <Column
-          fill
-          style={[
-            isTitleAbove ? styles.detailBelow : styles.text,
-            !isDocked && styles.floatingText,
-          ]}
+          fill={isDocked || !isStacked}
+          style={isTitleAbove ? styles.detailBelow : styles.text}
         >
           {!isTitleAbove && titleText}
           {detail ? (
@@ -134,11 +131,9 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.toast,
   },
   floating: { boxShadow: shadows.floating },
-  // Moves a wide action to its own line.
-  floatingText: { minWidth: '50%' },
-  text: { paddingVertical: TEXT_PADDING },
+  text: { flexShrink: 1, paddingVertical: TEXT_PADDING },
   titleAbove: { width: '100%', paddingTop: TEXT_PADDING },
-  detailBelow: { paddingBottom: TEXT_PADDING },
+  detailBelow: { flexShrink: 1, paddingBottom: TEXT_PADDING },
   // At the bottom, so that a tall floating card puts only text over the content behind it.
   action: {
     alignSelf: 'flex-end',

@@ -3,8 +3,8 @@ import { truncateText } from '@/utils/common/text';
 const MAX_ABBREVIATED_LENGTH = 40;
 const RIGHT_TO_LEFT_PATTERN =
   /[\u0590-\u08FF\u200F\u202B\u202E\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
-/** A duration, a recent count, or a number with a short word. Each fits one line at any text size. */
-const QUANTITY_PATTERN = /\b\d{1,2} h \d+ min|\d in \d+ days|\d [a-z]{1,8}\b/gi;
+/** A duration, a recent count, a number with a short word, or the space before a separator. */
+const NO_BREAK_PATTERN = /\b\d{1,2} h \d+ min|\d in \d+ days|\d [a-z]{1,8}\b| ·/gi;
 
 /** Wraps right-to-left text in a Unicode isolate, so that it cannot reorder the words around it. */
 export function isolateText(text: string): string {
@@ -27,7 +27,7 @@ export function preventLineBreaks(text: string): string {
 
 /** Keeps each quantity, such as "3 h 40 min", "78 events" or "13 Dec", on one line. */
 export function preventQuantityBreaks(text: string): string {
-  return text.replace(QUANTITY_PATTERN, preventLineBreaks);
+  return text.replace(NO_BREAK_PATTERN, preventLineBreaks);
 }
 
 /** Joins the non-empty parts of a caption with middle dots. */

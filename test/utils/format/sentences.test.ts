@@ -34,7 +34,7 @@ it('isolates a right-to-left part of a caption', () => {
 });
 
 it.each([
-  ['30 events · 3 h 40 min', ['30 events', '·', '3 h 40 min']],
+  ['30 events · 3 h 40 min', ['30 events ·', '3 h 40 min']],
   ['4 in 14 days', ['4 in 14 days']],
   ['reopened 13 Dec', ['reopened', '13 Dec']],
   ['1,462 h 59 min', ['1,462 h', '59 min']],
