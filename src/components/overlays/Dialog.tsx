@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { AppText, Caption } from '@/components/common/AppText';
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { Column } from '@/components/common/Layout';
+import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
 import { useBlockingOverlay } from '@/hooks/common/useBlockingOverlay';
 import { radius, sizes, spacing } from '@/theme/metrics';
@@ -24,6 +25,7 @@ interface DialogProps {
 export function Dialog(props: DialogProps): ReactElement {
   const { title, message, onDismiss, buttons = [], children } = props;
   const styles = useStyles();
+  const { isStacked } = useLayoutMode();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const maxHeight = frame.height - 2 * (Math.max(insets.top, insets.bottom) + spacing.xl);
@@ -35,7 +37,10 @@ export function Dialog(props: DialogProps): ReactElement {
   return (
     <AlertDialog isOpen onClose={onDismiss}>
       <AlertDialogBackdrop style={styles.backdrop} />
-      <AlertDialogContent aria-label={title} style={[styles.dialog, { maxHeight }]}>
+      <AlertDialogContent
+        aria-label={title}
+        style={[styles.dialog, isStacked && styles.wide, { maxHeight }]}
+      >
         <ScrollView
           persistentScrollbar
           contentContainerStyle={styles.content}
@@ -54,7 +59,10 @@ export function Dialog(props: DialogProps): ReactElement {
           </Column>
           {children}
         </ScrollView>
-        <Column gap="sm" style={[styles.buttons, isScrollable && styles.divided]}>
+        <Column
+          gap="sm"
+          style={[styles.buttons, isStacked && styles.wideButtons, isScrollable && styles.divided]}
+        >
           {buttons.map((button) => (
             <Button key={button.label} {...button} />
           ))}
@@ -86,5 +94,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.surface,
   },
+  // With very large text, wider buttons need fewer lines and leave more height for the message.
+  wide: { width: '95%' },
+  wideButtons: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   divided: { borderTopColor: colors.border },
 }));
