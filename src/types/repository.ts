@@ -26,6 +26,7 @@ export interface Writer {
   setOccurrenceCategories(problemId: string, categoryId: string): Promise<void>;
   /** Runs a task that deletes or inserts most occurrences, faster than row by row. It must not read. */
   runBulkChange(task: () => Promise<void>): Promise<void>;
+  /** Cannot be undone. */
   deleteDataset(): Promise<void>;
 }
 

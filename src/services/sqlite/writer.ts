@@ -5,6 +5,12 @@ import type { Writer } from '@/types/repository';
 import type { SqlConnection } from './connection';
 import { createRows, listColumns } from './rows';
 
+/** The table, then its indexes and triggers. SQLite stores a trigger's statement without TEMP. */
+const SELECT_OCCURRENCE_DEFINITIONS = `
+  SELECT sql FROM sqlite_schema WHERE tbl_name = 'occurrences' AND sql NOTNULL
+  UNION ALL
+  SELECT replace(sql, 'CREATE', 'CREATE TEMP') FROM sqlite_temp_schema WHERE tbl_name = 'occurrences'`;
+
 export function createWriter(connection: SqlConnection): Writer {
   const { runStatement } = connection;
 
@@ -69,7 +75,13 @@ export function createWriter(connection: SqlConnection): Writer {
       for (const { sql } of indexes) await connection.runScript(sql);
     },
 
+    // With triggers and foreign keys, DELETE goes row by row. DROP TABLE frees whole pages.
     async deleteDataset() {
+      const definitions = await connection.selectRows<{ sql: string }>(
+        SELECT_OCCURRENCE_DEFINITIONS,
+      );
+      await connection.runScript('DROP TABLE occurrences');
+      await connection.runScript(definitions.map(({ sql }) => sql).join(';'));
       for (const table of [...TABLE_NAMES].reverse()) await runStatement(`DELETE FROM ${table}`);
     },
   };

@@ -47,6 +47,16 @@ it('has the same schema after a bulk change', async () => {
   expect(selectSchema.all()).toEqual(originalSchema);
 });
 
+it('has the same temporary triggers after a bulk change', async () => {
+  const context = await openDatabaseFile(':memory:');
+  const selectSchema = context.connection.database.prepare(
+    'SELECT name, sql FROM sqlite_temp_schema ORDER BY name',
+  );
+  const originalSchema = selectSchema.all();
+  await replaceDataset(context, createDataset());
+  expect(selectSchema.all()).toEqual(originalSchema);
+});
+
 it('opens the version 1 fixture whole', async () => {
   const path = createDatabasePath();
   copyFileSync(join(__dirname, '../../fixtures/databaseV1.sqlite'), path);
