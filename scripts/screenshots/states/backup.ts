@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 
 import { chooseBackupFile, downloadBackup } from '../../../e2e/support/app';
-import { SAMPLE, selectTab, tapButton, waitForButton, type State, type Step } from '../steps';
+import {
+  SAMPLE,
+  selectTab,
+  tapButton,
+  waitForButton,
+  waitForToast,
+  type State,
+  type Step,
+} from '../steps';
 
 const FIXTURE = readFileSync('test/fixtures/backupV1.json', 'utf8');
 const OTHER_PHONE_BACKUP = FIXTURE.replace(/("id"|Id"):"/g, '$&other-');
@@ -15,10 +23,10 @@ const startBackup = [selectTab('Settings'), tapButton('Save a backup')];
 export const BACKUP_STATES: State[] = [
   ['backup-damaged', 'scenario=damaged', ...startBackup],
   ['backup-destination', ANDROID, ...startBackup],
-  ['backup-saved', ANDROID, ...startBackup, tapButton('Save to a folder')],
+  ['backup-saved', ANDROID, ...startBackup, tapButton('Save to a folder'), waitForToast],
   ['restore-confirm', SAMPLE, chooseOwnBackup, waitForButton('Cancel')],
   ['restore-add', SAMPLE, chooseOtherBackup, waitForButton('Cancel')],
-  ['restore-added', SAMPLE, chooseOtherBackup, tapButton('Add to this phone')],
+  ['restore-added', SAMPLE, chooseOtherBackup, tapButton('Add to this phone'), waitForToast],
   ['restore-progress', `${SAMPLE}&fault=stalled`, chooseOwnBackup, tapButton('Restore')],
   ['restore-error', '', (page) => chooseBackupFile(page, BROKEN_BACKUP), waitForButton('OK')],
 ];

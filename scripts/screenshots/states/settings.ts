@@ -32,7 +32,7 @@ export const SETTINGS_STATES: State[] = [
   ['settings-damaged', 'scenario=damaged', selectTab('Settings')],
   ['delete-all', SAMPLE, ...openDeleteAll],
   ['delete-all-progress', `${SAMPLE}&fault=stalled`, ...openDeleteAll, ...confirmDeleteAll],
-  ['delete-all-done', SAMPLE, ...openDeleteAll, ...confirmDeleteAll],
+  ['delete-all-done', SAMPLE, ...openDeleteAll, ...confirmDeleteAll, waitForToast],
   ['fault-loading', 'fault=loading'],
   ['fault-read', 'fault=read'],
   ['fault-read-form', 'fault=read', openForm],
