@@ -14,7 +14,7 @@ const VARIANTS = {
   secondary: { fill: 'primarySubtle', text: 'primary' },
   danger: { fill: 'danger', text: 'onPrimary' },
   dangerSubtle: { fill: 'dangerSubtle', text: 'danger' },
-  plain: { fill: null, text: 'textSecondary' },
+  plain: { fill: null, text: 'textPrimary' },
 } satisfies Record<string, { fill: ColorName | null; text: ColorName }>;
 
 export type ButtonVariant = keyof typeof VARIANTS;
