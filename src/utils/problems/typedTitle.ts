@@ -29,8 +29,8 @@ export function findJoinedMatch(
 }
 
 /**
- * Whether `title`, typed over the title of `stored`, corrects it instead of naming another problem.
- * With `canBePartial`, text that `stored.title` contains is a search and not a correction.
+ * Whether `title`, typed over the title of `stored`, corrects it. An alias or another problem's title
+ * does not and, with `canBePartial`, neither does text that `stored.title` contains.
  */
 export function isTitleCorrection(
   catalog: ProblemCatalog,
@@ -39,7 +39,8 @@ export function isTitleCorrection(
   canBePartial: boolean,
 ): boolean {
   const joined = findJoinedMatch(catalog, title);
-  if (title === stored.title || (joined && joined.problem.id !== stored.id)) return false;
+  const isOtherName = joined && (joined.problem.id !== stored.id || joined.alias !== null);
+  if (title === stored.title || isOtherName) return false;
   const isClose = findCloseMatches(catalog.index, title).some(({ id }) => id === stored.id);
   if (canBePartial)
     return isClose && !createSearchKey(stored.title).includes(createSearchKey(title));

@@ -19,7 +19,7 @@ const CATALOG = {
 it.each([
   ['the right spelling, beside similar problems', 'Late train', true],
   ['another letter case', 'Late trian', true],
-  ['its own alias', 'Slow commute', true],
+  ['its own alias', 'Slow commute', false],
   ['the same title', 'late trian', false],
   ["another problem's title", 'Missed train', false],
   ['a wording of another problem', 'missed the train', false],
