@@ -14,6 +14,7 @@ import { HistoryEmptyState } from '@/components/history/HistoryEmptyState';
 import { HistoryListHeader } from '@/components/history/HistoryListHeader';
 import { OccurrenceRow } from '@/components/occurrences/OccurrenceRow';
 import { QueryContent } from '@/components/states/QueryContent';
+import { useStartTapGuard } from '@/contexts/TapGuardProvider';
 import { useHistory } from '@/hooks/occurrences/useHistory';
 import { spacing } from '@/theme/metrics';
 import type { History } from '@/types/history';
@@ -35,6 +36,7 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [jumpCount, setJumpCount] = useState(0);
   const { query, hasNextPageFailed, loadNextPage } = useHistory({ searchText, problemId, day });
+  const startTapGuard = useStartTapGuard();
   const hasNoOccurrences = query.data?.days.length === 0 && !query.data.isSearch;
   const hasControls = !hasNoOccurrences || searchText !== '';
 
@@ -47,6 +49,12 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
   function changeSearchText(text: string): void {
     setSearchText(text);
     if (day) selectDay();
+  }
+
+  /** For a button that rows are about to replace. */
+  function runWithTapGuard(action: () => void): void {
+    startTapGuard();
+    action();
   }
 
   function togglePicker(): void {
@@ -75,12 +83,22 @@ export function HistoryScreen({ route, navigation }: RootScreenProps<'History'>)
         onEndReached={loadNextPage}
         onScrollBeginDrag={closePicker}
         ListHeaderComponent={
-          days.length > 0 ? <HistoryListHeader summary={summary} onSelectDay={selectDay} /> : null
+          days.length > 0 ? (
+            <HistoryListHeader
+              summary={summary}
+              onSelectDay={(nextDay) => runWithTapGuard(() => selectDay(nextDay))}
+            />
+          ) : null
         }
         ListEmptyComponent={
-          <HistoryEmptyState summary={summary} onClearSearch={() => changeSearchText('')} />
+          <HistoryEmptyState
+            summary={summary}
+            onClearSearch={() => runWithTapGuard(() => changeSearchText(''))}
+          />
         }
-        ListFooterComponent={hasNextPageFailed ? <NextPageError onRetry={loadNextPage} /> : null}
+        ListFooterComponent={
+          hasNextPageFailed ? <NextPageError onRetry={() => runWithTapGuard(loadNextPage)} /> : null
+        }
       />
     );
   }
