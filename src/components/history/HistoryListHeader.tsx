@@ -48,7 +48,7 @@ export function HistoryListHeader({ summary, onSelectDay }: HistoryListHeaderPro
         </Column>
       )}
       {newerDay && (
-        <Row wrap style={styles.newerDays}>
+        <Row wrap justify="space-between">
           <Chip
             role="button"
             icon="arrow-up"
@@ -66,5 +66,4 @@ export function HistoryListHeader({ summary, onSelectDay }: HistoryListHeaderPro
 
 const styles = StyleSheet.create({
   totals: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  newerDays: { justifyContent: 'space-between', rowGap: 0 },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Caption } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { CardList } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
@@ -77,9 +77,9 @@ export function MergeChecklist({ data, params }: MergeChecklistProps): ReactElem
     <>
       <ScrollView>
         <Column gap="lg" style={styles.content}>
-          <AppText variant="label" color="textSecondary" isCentered>
+          <Caption variant="label" isCentered>
             Ticked problems become one. Every event, fix and preset is kept, and so are their names.
-          </AppText>
+          </Caption>
           <CardList>
             {rows.map((problem) => (
               <MergeRow

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -34,7 +33,7 @@ export function MergePreview({ plan }: { plan: MergePlan }): ReactElement {
       {notes.length > 0 && (
         <Column gap="md">
           {notes.map(({ topic, text }, index) => (
-            <Row key={index} gap="md" style={styles.note}>
+            <Row key={index} gap="md" align="flex-start">
               <Icon name={NOTE_ICONS[topic]} />
               <AppText variant="label" color="textSecondary">
                 {text}
@@ -46,7 +45,3 @@ export function MergePreview({ plan }: { plan: MergePlan }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { alignItems: 'flex-start' },
-});

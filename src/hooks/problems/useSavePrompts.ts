@@ -135,7 +135,7 @@ export function useSavePrompts(
     askForCategory: async () => ({
       name: await askQuestion({
         title: 'Which category?',
-        message: 'Categories show where your time goes. You can rename it and add more later.',
+        message: 'Categories show where your time goes. You can rename them and add more later.',
         choices: STARTER_CATEGORY_NAMES.map((name) => ({
           value: name,
           label: name,
