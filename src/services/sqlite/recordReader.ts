@@ -15,7 +15,7 @@ import {
 } from './columns';
 import type { SqlConnection } from './connection';
 
-const EXPORT_BATCH_SIZE = 1000;
+const EXPORT_BATCH_SIZE = 2000;
 
 const OPTION_COLUMNS = `problems.id, problems.title, problems.title_key AS titleKey,
   problems.category_id AS categoryId, problems.status, ${CATEGORY_COLOR} AS categoryColor,
@@ -142,19 +142,13 @@ export function createRecordReader(connection: SqlConnection): RecordReader {
     listDistinctions: () =>
       connection.selectRows(`SELECT ${TABLE_COLUMNS.distinctions} FROM distinctions ORDER BY id`),
 
+    // OFFSET walks the table's pages. A search by rowid would skip a row whose rowid is damaged.
     async exportTable(table, onBatch) {
-      const nextRows = `FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ${EXPORT_BATCH_SIZE}`;
-      for (let afterRowId = 0; ;) {
-        const { lastRowId } = await connection.selectRow<{ lastRowId: number | null }>(
-          `SELECT max(id) AS lastRowId FROM (SELECT rowid AS id ${nextRows})`,
-          [afterRowId],
-        );
-        if (lastRowId === null) return;
-        const records = await connection.selectRows(`SELECT ${TABLE_COLUMNS[table]} ${nextRows}`, [
-          afterRowId,
-        ]);
-        onBatch(records as TableRecord<typeof table>[]);
-        afterRowId = lastRowId;
+      const sql = `SELECT ${TABLE_COLUMNS[table]} FROM ${table} ORDER BY rowid LIMIT ? OFFSET ?`;
+      for (let offset = 0; ; offset += EXPORT_BATCH_SIZE) {
+        const records = await connection.selectRows(sql, [EXPORT_BATCH_SIZE, offset]);
+        if (records.length > 0) onBatch(records as TableRecord<typeof table>[]);
+        if (records.length < EXPORT_BATCH_SIZE) return;
       }
     },
   };

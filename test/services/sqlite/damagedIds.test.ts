@@ -77,6 +77,12 @@ it.each([
   },
 );
 
+it('backs up a row whose rowid has been damaged to 0', async () => {
+  const context = await openSqliteContext(DATASET);
+  context.connection.database.exec("UPDATE problems SET rowid = 0 WHERE id = 'printer'");
+  await expectBackupToHoldHistory(context);
+});
+
 it('skips only the event whose reference has a flipped bit', async () => {
   const context = await openWithFlippedBits('occurrences', 'office', 0x01);
   expect((await readDataset(context)).occurrences).toMatchObject([{ id: 'train' }]);

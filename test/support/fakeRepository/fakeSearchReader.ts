@@ -2,7 +2,7 @@ import type { Dataset, Occurrence, Problem } from '@/types/model';
 import type {
   MatchedText,
   OccurrenceFilter,
-  ProblemMatch,
+  ProblemSearchHit,
   SearchReader,
   SearchTerm,
 } from '@/types/readers/searchReader';
@@ -23,7 +23,11 @@ function containsTerm(searchKey: string, term: SearchTerm): boolean {
 }
 
 /** `texts` are the problem's aliases and contexts. Returns no match when a term is in none of them. */
-function matchProblem(problem: Problem, texts: MatchedText[], terms: SearchTerm[]): ProblemMatch[] {
+function matchProblem(
+  problem: Problem,
+  texts: MatchedText[],
+  terms: SearchTerm[],
+): ProblemSearchHit[] {
   const titleKey = createSearchKey(problem.title);
   const missingTerms = terms.filter((term) => !containsTerm(titleKey, term));
   if (missingTerms.length === 0) return [{ problemId: problem.id, matchedText: null }];
