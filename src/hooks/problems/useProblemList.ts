@@ -6,7 +6,7 @@ import { useRepositoryQuery, type QueryState } from '@/hooks/common/useRepositor
 import { loadProblemList, type ProblemList } from '@/services/queries/problemList';
 import { searchProblems } from '@/services/queries/search';
 import type { TabParamList } from '@/types/navigation';
-import type { ProblemMatch } from '@/types/readers/searchReader';
+import type { ProblemSearchHit } from '@/types/readers/searchReader';
 import { selectProblems, type ProblemSelection } from '@/utils/problems/problemSelection';
 
 export interface ProblemListData
@@ -31,7 +31,7 @@ function useListQuery(params: TabParamList['Problems']): UseQueryResult<ProblemL
   });
 }
 
-function useSearchQuery(searchText: string): UseQueryResult<ProblemMatch[] | null> {
+function useSearchQuery(searchText: string): UseQueryResult<ProblemSearchHit[] | null> {
   return useRepositoryQuery({
     queryKey: ['problemMatches', searchText],
     loadData: (reader) => searchProblems(reader, searchText),

@@ -16,7 +16,7 @@ export interface MatchedText {
   text: string;
 }
 
-export interface ProblemMatch {
+export interface ProblemSearchHit {
   problemId: string;
   /** A text with all the terms that the title lacks, else with some. Null when it lacks none. */
   matchedText: MatchedText | null;
@@ -30,7 +30,7 @@ export interface OccurrenceFilter {
 
 export interface SearchReader {
   /** Problems that have each term in their title, an alias or a context, in ascending ID order. */
-  listProblemMatches(terms: SearchTerm[]): Promise<ProblemMatch[]>;
+  listProblemMatches(terms: SearchTerm[]): Promise<ProblemSearchHit[]>;
   /** Newest first, starting after `cursor`. */
   listOccurrencePage(
     filter: OccurrenceFilter,

@@ -1,6 +1,6 @@
 import type { ProblemSummary } from '@/types/aggregates';
 import type { ProblemSort } from '@/types/preferences';
-import type { MatchedText, ProblemMatch } from '@/types/readers/searchReader';
+import type { MatchedText, ProblemSearchHit } from '@/types/readers/searchReader';
 import type { Headline } from '@/utils/comparison/headline';
 
 import { rankProblems } from './ranking';
@@ -13,7 +13,7 @@ interface ProblemSource {
 
 interface SelectionOptions {
   /** Null when there is no search. */
-  matches: ProblemMatch[] | null;
+  matches: ProblemSearchHit[] | null;
   sort: ProblemSort;
   includesSolved: boolean;
 }
