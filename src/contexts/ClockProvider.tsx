@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
@@ -20,16 +20,27 @@ const LOCALIZATION_MONDAY = 2;
 
 const Context = createContext<Clock | null>(null);
 
+/** Not `useCalendars`, which misses a change between 12 and 24 hours on Android. */
+function readClock(): Clock {
+  refreshTimeZone();
+  const [calendar] = getCalendars();
+  return {
+    now: new Date(),
+    uses24HourClock: calendar.uses24hourClock ?? true,
+    firstWeekday: (calendar.firstWeekday ?? LOCALIZATION_MONDAY) - 1,
+  };
+}
+
 /** Also invalidates every query at local midnight and on return to the foreground. */
 export function ClockProvider({ children }: { children: ReactNode }): ReactElement {
   const queryClient = useQueryClient();
-  const [calendar] = useCalendars();
-  const [now, setNow] = useState(() => new Date());
+  const [clock, setClock] = useState(readClock);
+  const { now } = clock;
 
   useEffect(() => {
     function advanceClock(): void {
       const nextNow = new Date();
-      setNow(nextNow);
+      setClock((current) => ({ ...current, now: nextNow }));
       const isNewDay = getLocalDayRange(nextNow).start !== getLocalDayRange(now).start;
       if (isNewDay) void queryClient.invalidateQueries();
     }
@@ -40,16 +51,13 @@ export function ClockProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') return;
-      refreshTimeZone();
-      setNow(new Date());
+      setClock(readClock());
       void queryClient.invalidateQueries();
     });
     return () => subscription.remove();
   }, [queryClient]);
 
-  const uses24HourClock = calendar.uses24hourClock ?? true;
-  const firstWeekday = (calendar.firstWeekday ?? LOCALIZATION_MONDAY) - 1;
-  return <Context value={{ now, uses24HourClock, firstWeekday }}>{children}</Context>;
+  return <Context value={clock}>{children}</Context>;
 }
 
 export function useClock(): Clock {

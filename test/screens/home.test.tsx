@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { REPEAT_TAP_MS } from '@/constants/time';
@@ -11,6 +11,7 @@ import {
   createOccurrence,
   createPreset,
   createProblem,
+  createSolution,
   createSolvedDataset,
   getDaysAgo,
   NOW,
@@ -195,6 +196,20 @@ describe('"Log again"', () => {
     expect(getButton('Log again: Late train, 2 events logged')).toBeOnTheScreen();
   });
 
+  it('leaves the rows free to change after it was cancelled', async () => {
+    const [printer, train] = TWO_ROWS.problems;
+    await renderApp({
+      ...TWO_ROWS,
+      problems: [printer, { ...train, status: 'solved' }],
+      solutions: [createSolution({ problemId: 'train' })],
+    });
+    await pressButton(/^Log Jam/);
+    await pressButton(TRAIN_BUTTON);
+    await pressOverlayButton('Cancel');
+    await pressOverlayButton('Undo');
+    expect(getRowTitles()).toEqual(ROW_TITLES);
+  });
+
   it('loses its mark after Undo', async () => {
     await renderApp(TWO_ROWS);
     await pressButton(TRAIN_BUTTON);
@@ -242,7 +257,7 @@ it.each([
   [false, /\d:\d\d [AP]M$/],
   [true, /^Yesterday, \d+:\d\d$/],
 ])('follows the clock setting uses24hourClock %s', async (uses24hourClock, expectedTime) => {
-  useCalendars.mockReturnValue([{ uses24hourClock, firstWeekday: 2 }]);
+  getCalendars.mockReturnValue([{ uses24hourClock, firstWeekday: 2 }]);
   await renderApp(createDataset({ occurrences: [createOccurrence()] }));
   expect(screen.getByText(expectedTime)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { createDataset, createOccurrence } from '../support/factories';
@@ -38,7 +38,7 @@ it.each([
   [7, '13 Jun – 15 Jun'],
   [1, '14 Jun – 15 Jun'],
 ])("starts weeks on the phone's weekday %d", async (firstWeekday, expectedWeek) => {
-  useCalendars.mockReturnValue([{ uses24hourClock: true, firstWeekday }]);
+  getCalendars.mockReturnValue([{ uses24hourClock: true, firstWeekday }]);
   await renderApp(createDataset({ occurrences: [createOccurrence()] }));
   await openTab('Analytics');
   await pressRadio('90 days');

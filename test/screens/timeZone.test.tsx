@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import { DAY_MS, HOUR_MS } from '@/constants/time';
@@ -35,14 +36,33 @@ async function returnToForeground() {
   await advanceTime(1000);
 }
 
-afterEach(() => Date.prototype.getHours.mockRestore());
+const DATASET = createDataset({
+  occurrences: [createOccurrence({ occurredAt: '2026-06-15T10:00:00.000Z' })],
+});
+
+afterEach(() => Date.prototype.getHours.mockRestore?.());
 
 it('shows times in a zone that changed while the app was in the background', async () => {
   const zone = mockCachedTimeZone();
-  const occurrences = [createOccurrence({ occurredAt: '2026-06-15T10:00:00.000Z' })];
-  await renderApp(createDataset({ occurrences }));
+  await renderApp(DATASET);
   await returnToForeground();
   zone.offsetHours = 9;
   await returnToForeground();
   expect(screen.getByText(/19:00/)).toBeOnTheScreen();
+});
+
+it('shows times in a zone that changed before App was mounted again', async () => {
+  const zone = mockCachedTimeZone();
+  await renderApp(DATASET);
+  screen.unmount();
+  zone.offsetHours = 9;
+  await renderApp(DATASET);
+  expect(screen.getByText(/19:00/)).toBeOnTheScreen();
+});
+
+it('follows a change to the 12-hour clock on return to the foreground', async () => {
+  await renderApp(DATASET);
+  getCalendars.mockReturnValue([{ uses24hourClock: false, firstWeekday: 2 }]);
+  await returnToForeground();
+  expect(screen.getByText(/\d:00\s[AP]M/i)).toBeOnTheScreen();
 });

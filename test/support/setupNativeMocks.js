@@ -10,5 +10,5 @@ jest.mock(
 );
 jest.mock('@/services/reportHandledError');
 jest.mock('expo-localization', () => ({
-  useCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2 }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true, firstWeekday: 2 }]),
 }));
