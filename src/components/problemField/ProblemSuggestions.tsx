@@ -15,7 +15,8 @@ import { describeProblemOption } from '@/utils/format/describeProblemOption';
 import { isolateText, quoteText } from '@/utils/format/formatText';
 import { findTitleError } from '@/utils/forms/fieldErrors';
 import type { ProblemChoice } from '@/utils/forms/templateFields';
-import { splitByMatch, type ProblemMatch } from '@/utils/matching/problemMatcher';
+import { splitByMatch } from '@/utils/matching/highlight';
+import type { ProblemMatch } from '@/utils/matching/problemMatcher';
 
 interface ProblemSuggestionsProps {
   /** The typed text, trimmed and not empty. */

@@ -1,17 +1,10 @@
 import { SUGGESTION_COUNT } from '@/constants/logging';
 import type { Alias } from '@/types/model';
-import { createSearchKey } from '@/utils/common/text';
 
 import { indexProblems, scoreProblems } from './problemIndex';
 import type { ProblemIndex, ProblemMatch, TitledProblem } from './problemIndex';
-import { getStem, tokenizeText, WORD_PATTERN } from './tokenize';
 
 export type { ProblemIndex, ProblemMatch };
-
-export interface TextSegment {
-  text: string;
-  isMatch: boolean;
-}
 
 const REPEAT_CANDIDATE_COUNT = 3;
 /** A shared complaint alone, as in "Lost keys" and "Lost wallet", scores 0.17. */
@@ -51,16 +44,4 @@ export function findRepeatCandidates<Item>(
 /** Returns the problems that match `title` in both subject and complaint, best first. */
 export function findCloseMatches<Item>(index: ProblemIndex<Item>, title: string): Item[] {
   return scoreProblems(index, title, CLOSE_OPTIONS).map(({ problem }) => problem);
-}
-
-/** Splits `title` into words and the text between them, and marks those that `typedText` starts. */
-export function splitByMatch(title: string, typedText: string): TextSegment[] {
-  const typedWords = tokenizeText(typedText).flatMap((token) => token.split(' '));
-  return title.split(WORD_PATTERN).map((text) => {
-    const key = createSearchKey(text);
-    const isMatch = typedWords.some(
-      (word) => key.startsWith(word) || getStem(key) === getStem(word),
-    );
-    return { text, isMatch };
-  });
 }
