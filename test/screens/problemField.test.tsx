@@ -143,16 +143,28 @@ it('does not remember the text that led to a tapped suggestion', async () => {
 });
 
 describe("correcting the title of an event's own problem", () => {
-  async function correctTitle(title, answer) {
+  async function retypeTitle(title) {
     const problems = [createProblem({ title: 'late trian' })];
     const app = await renderApp(createDataset({ problems, occurrences: [createOccurrence()] }));
     await pressButton(/^Edit event/);
     await pressButton(/^Change problem/);
     await typeText('Problem', title);
+    return app;
+  }
+
+  async function correctTitle(title, answer) {
+    const app = await retypeTitle(title);
     await pressButton('Save');
     await pressOverlayButton(answer);
     return (await app.readStored()).problems;
   }
+
+  it('offers the rename after a tap on the problem’s own suggestion', async () => {
+    await retypeTitle('Late train');
+    await pressButton(/^late trian/);
+    await pressButton('Save');
+    expect(screen.getByText('Rename this problem?')).toBeOnTheScreen();
+  });
 
   it.each(['Late train', 'Late trian'])('renames it to %s', async (title) => {
     expect(await correctTitle(title, 'Rename')).toMatchObject([{ id: 'printer', title }]);

@@ -51,6 +51,14 @@ describe('the fix form', () => {
     expect((await app.readStored()).problems[1].status).toBe('solved');
   });
 
+  it('asks before taking back a reopening discards an edit', async () => {
+    await openLateTrain();
+    await pressButton(/New cable/);
+    await typeText('Note', 'Worked for a week');
+    await pressButton('Take back the reopening');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('deletes a fix without a dialog', async () => {
     const app = await openLateTrain();
     await pressButton(/New cable/);

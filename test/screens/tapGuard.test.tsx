@@ -94,6 +94,14 @@ describe('covers the touch point when content replaces the button', () => {
     expect(queryGuard()).toBeOnTheScreen();
   });
 
+  it('on History, "Clear search"', async () => {
+    await renderApp(dataset);
+    await pressButton('History');
+    await typeText('Search events', 'zebra');
+    await touchButton('Clear search');
+    expect(queryGuard()).toBeOnTheScreen();
+  });
+
   it('after a failed read, "Try again"', async () => {
     const { repository } = await renderApp(dataset);
     repository.failNextRead();

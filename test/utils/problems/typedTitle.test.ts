@@ -3,13 +3,13 @@ import { isTitleCorrection } from '@/utils/problems/typedTitle';
 
 import { createAlias, createProblem } from '../../support/factories';
 
-const STORED = createProblem({ id: 'train', title: 'late trian' });
-const PROBLEMS = [
-  STORED,
-  createProblem({ id: 'missed', title: 'Missed train' }),
-  createProblem({ id: 'cancelled', title: 'Train cancelled' }),
+const PROBLEMS = ['late trian', 'Missed train', 'Train cancelled'].map((title) =>
+  createProblem({ id: title, title, titleKey: title.toLowerCase() }),
+);
+const [STORED] = PROBLEMS;
+const ALIASES = [
+  createAlias({ problemId: STORED.id, title: 'Slow commute', titleKey: 'slow commute' }),
 ];
-const ALIASES = [createAlias({ problemId: 'train', title: 'Slow commute' })];
 const CATALOG = {
   problems: PROBLEMS,
   aliases: ALIASES,
