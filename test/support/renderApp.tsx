@@ -11,6 +11,12 @@ import { App } from '../../App';
 
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+/** A browser draws a string outside a Text component, but a phone cannot. */
+function listBareStrings(node) {
+  if (typeof node === 'string') return [node];
+  return node && node.type !== 'Text' ? (node.children ?? []).flatMap(listBareStrings) : [];
+}
+
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 afterEach(() => {
   // Unmounting starts the query cache's 5-minute timers, which must not be real ones.
@@ -21,6 +27,7 @@ afterEach(() => {
 function createFakeDatabase(repository) {
   return {
     open: jest.fn(async () => repository),
+    salvage: jest.fn(() => readDataset({ repository })),
     replace: jest.fn((dataset) => replaceDataset({ repository }, dataset)),
     delete: jest.fn(() => replaceDataset({ repository }, createEmptyDataset())),
   };
@@ -52,6 +59,7 @@ export async function advanceTime(durationMs = 0) {
   for (let round = 0; round < 3; round += 1) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
+  expect([screen.toJSON()].flat().flatMap(listBareStrings)).toEqual([]);
 }
 
 export async function renderServices(services) {

@@ -106,7 +106,6 @@ export function ProblemSuggestions(props: ProblemSuggestionsProps): ReactElement
   // Keyed by position, so that a keystroke updates the rows instead of mounting new ones.
   return (
     <Section title="Happened before?">
-      {' '}
       <CardList>
         {matches.map((match, index) => (
           <SuggestionRow
