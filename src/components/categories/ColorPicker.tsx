@@ -14,18 +14,18 @@ interface ColorPickerProps {
 export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Color" style={styles.grid}>
-      {CATEGORY_COLORS.map((color) => {
-        const isSelected = color.value === value.toUpperCase();
+      {CATEGORY_COLORS.map(({ name, value: color }) => {
+        const isSelected = color === value.toUpperCase();
         return (
           <Touchable
-            key={color.value}
+            key={color}
             role="radio"
-            aria-label={color.name}
+            aria-label={name}
             aria-checked={isSelected}
-            onPress={() => onChange(color.value)}
+            onPress={() => onChange(color)}
             style={styles.cell}
           >
-            <View style={[styles.swatch, { backgroundColor: color.value }]}>
+            <View style={[styles.swatch, { backgroundColor: color }]}>
               {isSelected && <Icon name="checkmark" size="lg" color="onCategory" />}
             </View>
           </Touchable>
