@@ -35,14 +35,17 @@ function simulateDamage(database: Database, damagedDatabase: Database): Database
   const removeDamage = (): void => void (current = database);
   return {
     open: () => current.open(),
+    salvage: () => current.salvage(),
     replace: (...parameters) => database.replace(...parameters).then(removeDamage),
     delete: () => database.delete().then(removeDamage),
   };
 }
 
 const FAULTS: Record<string, (database: Database) => Database> = {
-  open: (database) =>
-    simulateDamage(database, { ...database, open: rejectWith('file is not a database') }),
+  open(database) {
+    const rejectCall = rejectWith('file is not a database');
+    return simulateDamage(database, { ...database, open: rejectCall, salvage: rejectCall });
+  },
   corrupt: (database) =>
     simulateDamage(
       database,

@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { replaceDataset } from '@/services/dataset';
+import { readDataset } from '@/services/readDataset';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
 import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
@@ -25,6 +26,7 @@ export function createBrowserDatabase(fileName: string): Database {
 
   return {
     open: openRepository,
+    salvage: async () => (await openRepository()).read(readDataset),
     async replace(dataset, onProgress) {
       await deleteFile();
       await replaceDataset({ repository: await openRepository() }, dataset, onProgress);

@@ -14,7 +14,7 @@ interface DatabaseErrorScreenProps {
   failure: DatabaseFailure;
 }
 
-function describeFailure({ error, repository }: DatabaseFailure): [title: string, advice: string] {
+function describeFailure({ error, canRepair }: DatabaseFailure): [title: string, advice: string] {
   if (error instanceof UnsupportedSchemaError) {
     return [
       'Your data needs a newer Unsnag',
@@ -24,8 +24,8 @@ function describeFailure({ error, repository }: DatabaseFailure): [title: string
   if (isDamagedDatabaseError(error)) {
     return [
       'Unsnag’s database is damaged',
-      repository
-        ? 'The last action didn’t finish. A repair copies your history into a new database.'
+      canRepair
+        ? 'Your history can still be read. A repair copies it into a new database.'
         : 'It can’t be read. A backup brings back your history up to the day you saved it.',
     ];
   }
@@ -39,15 +39,15 @@ function describeFailure({ error, repository }: DatabaseFailure): [title: string
 
 function FailureContent({ failure }: DatabaseErrorScreenProps): ReactElement {
   const { progress, retryOpen, repairDatabase, restoreBackup, startAgain } = useRecovery();
-  const { error, repository } = failure;
+  const { error, canRepair } = failure;
   const [title, advice] = describeFailure(failure);
   return (
     <>
       <ErrorScreen title={title} message={`${advice} Nothing has been deleted.`}>
-        {repository && <Button label="Repair my data" onPress={() => repairDatabase(repository)} />}
+        {canRepair && <Button label="Repair my data" onPress={repairDatabase} />}
         <Button
           label="Try again"
-          variant={repository ? 'secondary' : 'primary'}
+          variant={canRepair ? 'secondary' : 'primary'}
           onPress={retryOpen}
         />
         {isDamagedDatabaseError(error) && (

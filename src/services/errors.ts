@@ -49,24 +49,18 @@ export function isDiskFullError(error: unknown): boolean {
   return matchesMessage(error, /database or disk is full/);
 }
 
-/** SQLITE_CORRUPT or SQLITE_NOTADB. Not SQLITE_IOERR, which a full disk can also cause. */
-export function isCorruptionError(error: unknown): boolean {
-  return matchesMessage(
-    error,
-    /disk image is malformed|malformed database schema|file is not a database|unsupported file format/,
-  );
-}
+/** Not SQLITE_IOERR, which a full disk can also cause. */
+const DAMAGE_PATTERNS = [
+  // SQLITE_CORRUPT and SQLITE_NOTADB.
+  /disk image is malformed|malformed database schema|file is not a database|unsupported file format/,
+  // A schema unlike its `user_version`.
+  /no such (table|column|function)|unknown function|has no column named|has \d+ columns but/,
+  /(table|index) \w+ already exists|duplicate column name|error in table/,
+  // A header whose write version is unknown.
+  /readonly database/,
+];
 
-/**
- * Whether a failure to open is the file's fault: corruption, a schema unlike its `user_version`, or
- * a header whose write version is unknown, which SQLite reports as read-only.
- */
+/** Whether `error` is the fault of the database's file, and not of the storage or the app's version. */
 export function isDamagedDatabaseError(error: unknown): boolean {
-  return (
-    isCorruptionError(error) ||
-    matchesMessage(
-      error,
-      /no such (table|column)|(table|index) \w+ already exists|duplicate column name|readonly database/,
-    )
-  );
+  return DAMAGE_PATTERNS.some((pattern) => matchesMessage(error, pattern));
 }

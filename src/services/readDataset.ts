@@ -5,8 +5,10 @@ import { mapValues } from '@/utils/common/mapValues';
 /** A dataset whose occurrences, which are nearly all of its size, have only their IDs. */
 export type DatasetOutline = Omit<Dataset, 'occurrences'> & { occurrences: { id: string }[] };
 
+type TableReader = Pick<Reader, 'exportTable'>;
+
 async function readTable<Table extends TableName>(
-  reader: Reader,
+  reader: TableReader,
   table: Table,
 ): Promise<TableRecord<Table>[]> {
   const records: TableRecord<Table>[] = [];
@@ -14,7 +16,7 @@ async function readTable<Table extends TableName>(
   return records;
 }
 
-async function readOtherTables(reader: Reader): Promise<Omit<Dataset, 'occurrences'>> {
+async function readOtherTables(reader: TableReader): Promise<Omit<Dataset, 'occurrences'>> {
   return {
     categories: await readTable(reader, 'categories'),
     problems: await readTable(reader, 'problems'),
@@ -25,7 +27,7 @@ async function readOtherTables(reader: Reader): Promise<Omit<Dataset, 'occurrenc
   };
 }
 
-export async function readDataset(reader: Reader): Promise<Dataset> {
+export async function readDataset(reader: TableReader): Promise<Dataset> {
   return {
     ...(await readOtherTables(reader)),
     occurrences: await readTable(reader, 'occurrences'),

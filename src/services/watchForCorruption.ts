@@ -1,6 +1,6 @@
 import type { Repository } from '@/types/repository';
 
-import { isCorruptionError } from './errors';
+import { isDamagedDatabaseError } from './errors';
 
 /** Start-up reads no index page that it does not need, so corruption can first show in any call. */
 export function watchForCorruption(
@@ -8,7 +8,7 @@ export function watchForCorruption(
   onCorruption: (error: unknown) => void,
 ): Repository {
   function handleError(error: unknown): never {
-    if (isCorruptionError(error)) onCorruption(error);
+    if (isDamagedDatabaseError(error)) onCorruption(error);
     throw error;
   }
   return {

@@ -15,6 +15,8 @@ export interface KeyValueStorage {
 export interface Database {
   /** Resolves to the same repository each time. After a rejection, the next call tries again. */
   open(): Promise<Repository>;
+  /** Reads the records as they are, invalid ones too. It also works after `open` has rejected. */
+  salvage(): Promise<Dataset>;
   /** Sets the database's files aside unchanged, in favor of a new database that holds `dataset`. */
   replace(dataset: Dataset, onProgress?: (fraction: number) => void): Promise<void>;
   /** Deletes the database's files, and those that `replace` has set aside. */

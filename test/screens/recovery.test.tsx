@@ -5,7 +5,13 @@ import { reportHandledError } from '@/services/reportHandledError';
 
 import { createPickedBackup, createPickedFile } from '../support/backupFile';
 import { openFakeContext, readDataset } from '../support/dataContext';
-import { createDataset, createEmptyDataset, createPopulatedDataset } from '../support/factories';
+import {
+  createDataset,
+  createEmptyDataset,
+  createOccurrence,
+  createPopulatedDataset,
+  createProblem,
+} from '../support/factories';
 import {
   createTestServices,
   getButton,
@@ -87,6 +93,32 @@ describe('"Restore from a backup"', () => {
   });
 });
 
+describe('"Repair my data" at start-up', () => {
+  it('is not offered when the records are unreadable', async () => {
+    const services = createTestServices((await openFakeContext()).repository);
+    services.database.open.mockRejectedValue(CORRUPTION_ERROR);
+    services.database.salvage.mockRejectedValue(CORRUPTION_ERROR);
+    await renderServices(services);
+    expect(screen.queryByRole('button', { name: 'Repair my data' })).toBeNull();
+  });
+
+  it('counts the invalid and orphaned records that it leaves out', async () => {
+    const { database } = await renderWithOpenFailure();
+    database.salvage.mockResolvedValue(
+      createDataset({
+        problems: [
+          createProblem(),
+          createProblem({ id: 'train', title: 'Late train', status: '?' }),
+        ],
+        occurrences: [createOccurrence(), createOccurrence({ problemId: 'train' })],
+      }),
+    );
+    await pressButton('Repair my data');
+    await pressOverlayButton('Repair');
+    expect(screen.getByText('2 damaged records left out')).toBeOnTheScreen();
+  });
+});
+
 describe('"Start again"', () => {
   it('opens the app with no records', async () => {
     const { readStored } = await renderWithOpenFailure();
@@ -113,6 +145,13 @@ describe('corruption after start-up', () => {
 
   it('leads from a read to the error screen', async () => {
     await failNextCall('read');
+    await openTab('Problems');
+    expect(screen.getByText(DAMAGE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('leads from a damaged column name to the error screen', async () => {
+    const { repository } = await renderApp();
+    jest.spyOn(repository, 'read').mockRejectedValueOnce(new Error('no such column: color'));
     await openTab('Problems');
     expect(screen.getByText(DAMAGE_TITLE)).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { loadAsync as loadFontsAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { loadPreferences } from '@/services/preferences';
+import { canRepairDatabase } from '@/services/recovery';
 import { reportHandledError } from '@/services/reportHandledError';
 import { watchForCorruption } from '@/services/watchForCorruption';
 import { FONT_ASSETS } from '@/theme/fontAssets';
@@ -12,8 +13,7 @@ import type { AppServices, Database } from '@/types/services';
 export interface DatabaseFailure {
   status: 'failed';
   error: unknown;
-  /** Set when the database opened, and a later call found corruption. */
-  repository?: Repository;
+  canRepair: boolean;
 }
 
 type DatabaseState = { status: 'open'; repository: Repository } | DatabaseFailure;
@@ -34,12 +34,13 @@ function openDatabase(
     (repository) => ({
       status: 'open',
       repository: watchForCorruption(repository, (error) =>
-        setState({ status: 'failed', error, repository }),
+        // Start-up has read every record table, so later damage nearly always lies elsewhere.
+        setState({ status: 'failed', error, canRepair: true }),
       ),
     }),
-    (error) => {
+    async (error) => {
       reportHandledError('openDatabase', error);
-      return { status: 'failed', error };
+      return { status: 'failed', error, canRepair: await canRepairDatabase(database, error) };
     },
   );
 }

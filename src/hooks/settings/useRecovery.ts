@@ -8,10 +8,9 @@ import { useToast } from '@/contexts/ToastProvider';
 import { useLock } from '@/hooks/common/useLock';
 import { describeBackupError } from '@/services/backup/describeBackupError';
 import { pickBackup } from '@/services/backup/pickBackup';
-import { isCorruptionError, isDiskFullError } from '@/services/errors';
+import { isDamagedDatabaseError, isDiskFullError } from '@/services/errors';
 import { repairDatabase, resetDatabase } from '@/services/recovery';
 import { reportHandledError } from '@/services/reportHandledError';
-import type { Repository } from '@/types/repository';
 import { formatRelativeDate } from '@/utils/format/formatDate';
 import { formatCount } from '@/utils/format/formatNumber';
 
@@ -23,13 +22,14 @@ interface Progress {
 interface Recovery {
   progress: Progress | null;
   retryOpen: () => void;
-  repairDatabase: (repository: Repository) => void;
+  repairDatabase: () => void;
   restoreBackup: () => void;
   startAgain: () => void;
 }
 
 interface Replacement {
-  replaceDatabase: (onProgress: (fraction: number) => void) => Promise<void>;
+  /** A repair resolves to the number of records that it left out. */
+  replaceDatabase: (onProgress: (fraction: number) => void) => Promise<number | void>;
   progressTitle: string;
   successTitle: string;
   failureTitle: string;
@@ -39,7 +39,8 @@ const SET_ASIDE_MESSAGE = 'The damaged database is set aside, not deleted.';
 
 function describeReplacementError(error: unknown): string {
   if (isDiskFullError(error)) return STORAGE_FULL_MESSAGE;
-  if (isCorruptionError(error)) return 'The damage reaches your history. Restore a backup instead.';
+  if (isDamagedDatabaseError(error))
+    return 'The damage reaches your history. Restore a backup instead.';
   return 'Unsnag couldn’t write a new database. Check that your phone has free storage.';
 }
 
@@ -69,14 +70,18 @@ export function useRecovery(): Recovery {
     const showProgress = (fraction: number): void =>
       setProgress({ title: progressTitle, fraction });
     showProgress(0);
+    let skippedCount: number | void;
     try {
-      await replaceDatabase(showProgress);
+      skippedCount = await replaceDatabase(showProgress);
     } catch (error) {
       await showFailure(failureTitle, describeReplacementError(error), error);
       return;
     }
     await reopenDatabase();
-    showToast({ title: successTitle });
+    const detail = skippedCount
+      ? `${formatCount(skippedCount, 'damaged record')} left out`
+      : undefined;
+    showToast({ title: successTitle, detail });
   }
 
   async function restoreBackup(): Promise<void> {
@@ -118,7 +123,7 @@ export function useRecovery(): Recovery {
     });
   }
 
-  async function repairData(repository: Repository): Promise<void> {
+  async function repairData(): Promise<void> {
     const isConfirmed = await showDialog({
       title: 'Repair your data?',
       message: `Your history is copied into a new database. ${SET_ASIDE_MESSAGE} Any records that Unsnag had skipped stay in it, and Settings stops counting them.`,
@@ -126,7 +131,7 @@ export function useRecovery(): Recovery {
     });
     if (!isConfirmed) return;
     await runReplacement({
-      replaceDatabase: (onProgress) => repairDatabase(database, repository, onProgress),
+      replaceDatabase: (onProgress) => repairDatabase(database, onProgress),
       progressTitle: 'Repairing…',
       successTitle: 'Your data is repaired',
       failureTitle: 'Couldn’t repair your data',
@@ -136,7 +141,7 @@ export function useRecovery(): Recovery {
   return {
     progress,
     retryOpen: () => runWithLock(reopenDatabase),
-    repairDatabase: (repository) => runWithLock(() => repairData(repository)),
+    repairDatabase: () => runWithLock(repairData),
     restoreBackup: () => runWithLock(restoreBackup),
     startAgain: () => runWithLock(startAgain),
   };

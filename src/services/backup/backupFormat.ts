@@ -17,6 +17,8 @@ export type RecordDefect =
   | { kind: 'invalidField'; field: Field }
   | { kind: 'brokenReference'; targetTable: TableName };
 
+export type DefectHandler = (table: TableName, index: number, defect: RecordDefect) => void;
+
 export type BackupRejection =
   | { kind: 'tooLarge' | 'empty' | 'notUtf8' | 'malformedJson' | 'notBackup' }
   | { kind: 'newerVersion' | 'invalidVersion' | 'invalidExportTime' }
@@ -41,4 +43,8 @@ export class FileAccessError extends Error {
   ) {
     super(`file operation "${operation}" failed: ${String(cause)}`, { cause });
   }
+}
+
+export function throwInvalidRecord(table: TableName, index: number, defect: RecordDefect): never {
+  throw new BackupError({ kind: 'invalidRecord', table, index, defect });
 }

@@ -2,31 +2,37 @@ import type { Dataset, TableName, TableRecord } from '@/types/model';
 import { parseField } from '@/utils/validation/parseField';
 import { listFields } from '@/utils/validation/recordSchemas';
 
-import { BackupError, type RecordDefect } from './backupFormat';
+import { BackupError, throwInvalidRecord, type DefectHandler } from './backupFormat';
 import { joinDuplicates } from './joinDuplicates';
 import { validateRelations } from './validateRelations';
 
 type JsonObject = Record<string, unknown>;
 type UnparsedTables = Partial<Record<TableName, unknown>>;
 
+interface ParseOptions {
+  onProgress?: (fraction: number) => void;
+  /** The record is left out when this returns. The default throws a `BackupError`. */
+  onDefect?: DefectHandler;
+}
+
 const PROGRESS_INTERVAL = 5000;
 
 /** The returned function copies the fields of `table` and ignores every other key. */
 function createRecordParser<Table extends TableName>(
   table: Table,
-): (element: unknown, index: number) => TableRecord<Table> {
+  onDefect: DefectHandler,
+): (element: unknown, index: number) => TableRecord<Table> | void {
   const fields = listFields(table);
-  const createError = (index: number, defect: RecordDefect): BackupError =>
-    new BackupError({ kind: 'invalidRecord', table, index, defect });
-
   return (element, index) => {
-    if (typeof element !== 'object' || !element) throw createError(index, { kind: 'notObject' });
+    if (typeof element !== 'object' || !element)
+      return onDefect(table, index, { kind: 'notObject' });
     const record: JsonObject = {};
-    fields.forEach((field) => {
-      const value = parseField(field, (element as JsonObject)[field.name]);
-      if (value === undefined) throw createError(index, { kind: 'invalidField', field });
-      record[field.name] = value;
+    const field = fields.find((candidate) => {
+      const value = parseField(candidate, (element as JsonObject)[candidate.name]);
+      record[candidate.name] = value;
+      return value === undefined;
     });
+    if (field) return onDefect(table, index, { kind: 'invalidField', field });
     return record as unknown as TableRecord<Table>;
   };
 }
@@ -34,39 +40,38 @@ function createRecordParser<Table extends TableName>(
 async function parseTable<Table extends TableName>(
   tables: UnparsedTables,
   table: Table,
+  onDefect: DefectHandler,
   onProgress?: (fraction: number) => void,
 ): Promise<TableRecord<Table>[]> {
   const elements = tables[table];
   if (!Array.isArray(elements)) throw new BackupError({ kind: 'missingTable', table });
-  const parseRecord = createRecordParser(table);
+  const parseRecord = createRecordParser(table, onDefect);
   const records: TableRecord<Table>[] = [];
-  for (const element of elements) {
-    records.push(parseRecord(element, records.length));
-    if (records.length % PROGRESS_INTERVAL !== 0) continue;
-    onProgress?.(records.length / elements.length);
+  for (let index = 0; index < elements.length; index += 1) {
+    const record = parseRecord(elements[index], index);
+    if (record) records.push(record);
+    if ((index + 1) % PROGRESS_INTERVAL !== 0) continue;
+    onProgress?.((index + 1) / elements.length);
     // Yields to the event loop, so that the progress bar can be drawn.
     await new Promise((resolve) => setTimeout(resolve));
   }
   return records;
 }
 
-/**
- * Converts the tables of a backup, or of a damaged database, to records that a new database accepts.
- * Rejects with a `BackupError`.
- */
+/** Converts the tables of a backup, or of a damaged database, to records that a new database accepts. */
 export async function parseDataset(
   tables: UnparsedTables,
-  onProgress?: (fraction: number) => void,
+  { onProgress, onDefect = throwInvalidRecord }: ParseOptions,
 ): Promise<Dataset> {
   const dataset = joinDuplicates({
-    categories: await parseTable(tables, 'categories'),
-    problems: await parseTable(tables, 'problems'),
-    occurrences: await parseTable(tables, 'occurrences', onProgress),
-    solutions: await parseTable(tables, 'solutions'),
-    presets: await parseTable(tables, 'presets'),
-    aliases: await parseTable(tables, 'aliases'),
-    distinctions: await parseTable(tables, 'distinctions'),
+    categories: await parseTable(tables, 'categories', onDefect),
+    problems: await parseTable(tables, 'problems', onDefect),
+    occurrences: await parseTable(tables, 'occurrences', onDefect, onProgress),
+    solutions: await parseTable(tables, 'solutions', onDefect),
+    presets: await parseTable(tables, 'presets', onDefect),
+    aliases: await parseTable(tables, 'aliases', onDefect),
+    distinctions: await parseTable(tables, 'distinctions', onDefect),
   });
-  validateRelations(dataset);
+  validateRelations(dataset, onDefect);
   return dataset;
 }

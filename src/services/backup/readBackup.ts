@@ -22,5 +22,5 @@ export async function readBackup(
   const document = upgradeDocument(await readJson(file));
   const exportedAt = parseTimestamp(document.exportedAt);
   if (!exportedAt) throw new BackupError({ kind: 'invalidExportTime' });
-  return { exportedAt, dataset: await parseDataset(document, onProgress) };
+  return { exportedAt, dataset: await parseDataset(document, { onProgress }) };
 }

@@ -2,18 +2,28 @@ import { TABLE_NAMES } from '@/constants/tables';
 import type { Dataset, TableName, TableRecord } from '@/types/model';
 import { listReferences } from '@/utils/validation/recordSchemas';
 
-import { BackupError, type RecordDefect } from './backupFormat';
+import { throwInvalidRecord, type DefectHandler, type RecordDefect } from './backupFormat';
 
-/** Throws a `BackupError` for a record that repeats an ID or breaks a reference. */
-export function validateRelations(dataset: Dataset): void {
+/**
+ * Passes each record that repeats an ID or breaks a reference to `onDefect` and, unless that throws,
+ * removes it from `dataset`.
+ */
+export function validateRelations(
+  dataset: Dataset,
+  onDefect: DefectHandler = throwInvalidRecord,
+): void {
   function rejectRecords<Table extends TableName>(
     table: Table,
     defect: RecordDefect,
     hasDefect: (record: TableRecord<Table>) => boolean,
   ): void {
     const records: TableRecord<Table>[] = dataset[table];
-    const index = records.findIndex(hasDefect);
-    if (index !== -1) throw new BackupError({ kind: 'invalidRecord', table, index, defect });
+    const validRecords = records.filter((record, index) => {
+      if (!hasDefect(record)) return true;
+      onDefect(table, index, defect);
+      return false;
+    });
+    Object.assign(dataset, { [table]: validRecords });
   }
 
   for (const table of TABLE_NAMES) {

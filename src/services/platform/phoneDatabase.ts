@@ -1,8 +1,10 @@
 import { replaceDataset } from '@/services/dataset';
 import { isDamagedDatabaseError } from '@/services/errors';
+import { readDataset } from '@/services/readDataset';
 import { reportHandledError } from '@/services/reportHandledError';
 import type { SqlDatabase } from '@/services/sqlite/connection';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
+import { salvageDataset } from '@/services/sqlite/salvage';
 import type { Dataset } from '@/types/model';
 import type { Repository } from '@/types/repository';
 import type { Database } from '@/types/services';
@@ -53,13 +55,17 @@ export function createPhoneDatabase(): Database {
   let connection: SqlDatabase | null = null;
   let repository: Repository | null = null;
 
-  async function openRepository(): Promise<Repository> {
+  async function openConnection(): Promise<SqlDatabase> {
     if (!connection) {
       promoteReplacementDirectory();
       deleteLeftoverFiles();
       connection = await openDatabaseFile('current');
     }
-    repository ??= await openSqliteRepository(connection);
+    return connection;
+  }
+
+  async function openRepository(): Promise<Repository> {
+    repository ??= await openSqliteRepository(await openConnection());
     return repository;
   }
 
@@ -79,6 +85,11 @@ export function createPhoneDatabase(): Database {
 
   return {
     open: () => enqueueOperation(openRepository),
+
+    salvage: () =>
+      enqueueOperation(async () =>
+        repository ? repository.read(readDataset) : salvageDataset(await openConnection()),
+      ),
 
     replace: (dataset, onProgress) =>
       enqueueOperation(async () => {

@@ -63,11 +63,17 @@ export function quarantineInvalidRows(connection: SqlConnection): Promise<void> 
   return connection.runInTransaction(async () => {
     for (const table of TABLE_NAMES) {
       const invalidRows = `FROM ${table} WHERE (${buildValidityCondition(table)}) IS NOT TRUE`;
-      if (!(await connection.selectOptionalRow(`SELECT 1 ${invalidRows} LIMIT 1`))) continue;
+      const findInvalidRow = (): Promise<unknown> =>
+        connection.selectOptionalRow(`SELECT 1 ${invalidRows} LIMIT 1`);
+      if (!(await findInvalidRow())) continue;
       // SQLite refuses to delete a row whose damaged value differs from its copy in an index.
       await connection.runScript(`REINDEX ${table}`);
       await connection.runScript(`INSERT INTO quarantined_${table} SELECT * ${invalidRows}`);
       await connection.runScript(`DELETE ${invalidRows}`);
+      // DELETE passes over a row whose rowid is out of order, without an error.
+      if (await findInvalidRow()) {
+        throw new Error(`database disk image is malformed: a row of ${table} cannot be deleted`);
+      }
     }
   });
 }

@@ -4,6 +4,7 @@ import { TABLE_NAMES } from '@/constants/tables';
 import { createBackup } from '@/services/backup/createBackup';
 import { readBackup } from '@/services/backup/readBackup';
 import { replaceDataset } from '@/services/dataset';
+import { readDataset as readAllRecords } from '@/services/readDataset';
 import { repairDatabase } from '@/services/recovery';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
 import { getColumnName, listColumns } from '@/services/sqlite/rows';
@@ -153,10 +154,10 @@ it('repairs any database that opens', () => {
   const property = fc.asyncProperty(damagesArbitrary, async (damages) => {
     const source = await openDamagedContext(damages);
     const target = await openSqliteContext();
-    await repairDatabase(
-      { replace: (dataset) => replaceDataset(target, dataset) },
-      source.repository,
-    );
+    await repairDatabase({
+      salvage: () => source.repository.read(readAllRecords),
+      replace: (dataset) => replaceDataset(target, dataset),
+    });
     await expectSameHistory(source, target);
   });
   return fc.assert(property, { seed: 20270110, numRuns: 50 });

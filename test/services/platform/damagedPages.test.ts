@@ -1,10 +1,13 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { replaceDataset } from '@/services/dataset';
-import { isCorruptionError, isDamagedDatabaseError } from '@/services/errors';
+import { isDamagedDatabaseError } from '@/services/errors';
 import { logOccurrence } from '@/services/occurrences';
 import { loadAnalytics } from '@/services/queries/analytics';
 import { loadHome } from '@/services/queries/home';
 import { loadProblemSummaries } from '@/services/queries/problemList';
-import { repairDatabase } from '@/services/recovery';
+import { canRepairDatabase, repairDatabase } from '@/services/recovery';
 
 import { readDataset, runQuery } from '../../support/dataContext';
 import {
@@ -16,11 +19,13 @@ import {
 import {
   countPages,
   createUsedFiles,
+  DATABASE_FILE,
   hasSetAsideCopy,
   openContext,
   readFiles,
   restartPhone,
   zeroPage,
+  zeroRootPage,
 } from '../../support/simulatedPhone';
 
 const BACKUP = {
@@ -67,7 +72,7 @@ async function tryRestoreFromSettings(database) {
     .then(
       () => null,
       (error) => {
-        expect(isCorruptionError(error)).toBe(true);
+        expect(isDamagedDatabaseError(error)).toBe(true);
         return error;
       },
     );
@@ -98,11 +103,37 @@ it('gets the user going with a restore, whichever page is zeroed', async () => {
 it('keeps every record in a repair, whichever page is zeroed in a database that opens', async () => {
   let repairCount = 0;
   for (const database of startWithEachPageZeroed()) {
-    const repository = await database.open().catch(() => null);
-    if (!repository) continue;
-    await repairDatabase(database, repository);
+    if (!(await database.open().catch(() => null))) continue;
+    await repairDatabase(database);
     expect(await readDataset(await openContext(database))).toEqual(storedDataset);
     repairCount += 1;
   }
   expect(repairCount).toBeGreaterThan(20);
+});
+
+describe('a version 1 database whose upgrade fails', () => {
+  const RELEASED_FILES = {
+    [DATABASE_FILE]: readFileSync(join(__dirname, '../../fixtures/databaseV1.sqlite')),
+  };
+
+  async function startWithZeroedTree(name) {
+    const database = restartPhone(zeroRootPage(RELEASED_FILES, name));
+    return { database, error: await database.open().catch((error) => error) };
+  }
+
+  it.each(['occurrences_by_context', 'sqlite_autoindex_problems_1', 'quarantined_solutions'])(
+    'is repaired with every record when %s is zeroed',
+    async (name) => {
+      const expected = await readDataset(await openContext(restartPhone(RELEASED_FILES)));
+      const { database, error } = await startWithZeroedTree(name);
+      expect(await canRepairDatabase(database, error)).toBe(true);
+      await repairDatabase(database);
+      expect(await readDataset(await openContext(database))).toEqual(expected);
+    },
+  );
+
+  it('is not offered a repair when its events are unreadable', async () => {
+    const { database, error } = await startWithZeroedTree('occurrences');
+    expect(await canRepairDatabase(database, error)).toBe(false);
+  });
 });

@@ -69,7 +69,7 @@ describe.each([
   {
     name: 'a repair',
     damagedTree: 'aliases_by_problem',
-    runOperation: async (database) => repairDatabase(database, await database.open()),
+    runOperation: (database) => repairDatabase(database),
     getExpectedDataset: (originalDataset) => originalDataset,
     expectOldFiles: expectSetAside,
   },

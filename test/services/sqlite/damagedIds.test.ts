@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { createBackup } from '@/services/backup/createBackup';
 import { readBackup } from '@/services/backup/readBackup';
+import { isDamagedDatabaseError } from '@/services/errors';
 import { deleteOccurrence } from '@/services/occurrences';
 import { loadProblemSummaries } from '@/services/queries/problemList';
 import { openSqliteRepository } from '@/services/sqlite/openSqliteRepository';
@@ -13,7 +14,12 @@ import {
   readDataset,
   runQuery,
 } from '../../support/dataContext';
-import { createDataset, createOccurrence, createProblem } from '../../support/factories';
+import {
+  createDataset,
+  createOccurrence,
+  createPreset,
+  createProblem,
+} from '../../support/factories';
 import { createDatabasePath } from '../../support/temporaryFiles';
 
 jest.mock('@/services/reportHandledError');
@@ -38,13 +44,18 @@ async function openWithIdBytes(printerBytes, trainBytes, onStatement) {
   return { ...context, repository: await openSqliteRepository(context.connection) };
 }
 
+function getRootPageRange(database, treeName) {
+  const pageSize = database.pragma('page_size', { simple: true });
+  const rootPageQuery = database.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?');
+  const end = rootPageQuery.pluck().get(treeName) * pageSize;
+  return { start: end - pageSize, end };
+}
+
 /** Changes the first byte of `id` in the page of one table or index, and no other copy of it. */
 async function openWithFlippedBits(treeName, id, bitMask) {
   const path = createDatabasePath();
   const { database } = (await openSqliteContext(DATASET, path)).connection;
-  const rootPageQuery = database.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?');
-  const pageEnd =
-    rootPageQuery.pluck().get(treeName) * database.pragma('page_size', { simple: true });
+  const pageEnd = getRootPageRange(database, treeName).end;
   database.close();
   const bytes = readFileSync(path);
   bytes[bytes.lastIndexOf(id, pageEnd - 1)] ^= bitMask;
@@ -81,6 +92,22 @@ it('backs up a row whose rowid has been damaged to 0', async () => {
   const context = await openSqliteContext(DATASET);
   context.connection.database.exec("UPDATE problems SET rowid = 0 WHERE id = 'printer'");
   await expectBackupToHoldHistory(context);
+});
+
+it('reports damage when an invalid row cannot be skipped, because its rowid is out of order', async () => {
+  const path = createDatabasePath();
+  const presets = ['a', 'b', 'c'].map((id) => createPreset({ id }));
+  const { database } = (await openSqliteContext({ ...DATASET, presets }, path)).connection;
+  database.exec(
+    "PRAGMA ignore_check_constraints = ON; UPDATE presets SET minutes = 0 WHERE id = 'a'",
+  );
+  const pageStart = getRootPageRange(database, 'presets').start;
+  database.close();
+  const bytes = readFileSync(path);
+  // A leaf's first cell pointer is at byte 8. The cell starts with its length and then its rowid.
+  bytes[pageStart + bytes.readUInt16BE(pageStart + 8) + 1] = 9;
+  writeFileSync(path, bytes);
+  expect(await openDatabaseFile(path).catch(isDamagedDatabaseError)).toBe(true);
 });
 
 it('skips only the event whose reference has a flipped bit', async () => {
