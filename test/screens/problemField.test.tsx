@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createAlias,
@@ -8,6 +8,7 @@ import {
   createProblem,
 } from '../support/factories';
 import {
+  advanceTime,
   pressButton,
   pressOverlayButton,
   pressRadio,
@@ -83,6 +84,30 @@ describe("Save's question", () => {
     await pressButton('New problem “Primter jam”');
     await pressButton('Save');
     expect((await app.readStored()).problems).toHaveLength(3);
+  });
+});
+
+describe('the focused minutes field', () => {
+  it('is not rewritten when the problems load late', async () => {
+    const { repository } = await renderApp(DATASET);
+    await pressButton('Log event');
+    const { read } = repository;
+    jest.spyOn(repository, 'read').mockImplementation(async (task) => {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      return read(task);
+    });
+    await typeText('Problem', 'Printer jam');
+    fireEvent(screen.getByLabelText('Minutes lost'), 'focus');
+    await advanceTime(1000);
+    expect(screen.getByLabelText('Minutes lost')).toHaveDisplayValue('5');
+  });
+
+  it('still takes the minutes of a problem that is picked afterwards', async () => {
+    await renderApp(DATASET);
+    await pressButton('Log event');
+    fireEvent(screen.getByLabelText('Minutes lost'), 'focus');
+    await pressButton(/^Printer jam/);
+    expect(screen.getByLabelText('Minutes lost')).toHaveDisplayValue('12');
   });
 });
 

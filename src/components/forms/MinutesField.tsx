@@ -10,10 +10,10 @@ import { MINUTE_CHOICES } from '@/constants/logging';
 import { useLayoutMode } from '@/contexts/LayoutModeProvider';
 import { useTheme } from '@/contexts/ThemeProvider';
 import { createStylesHook } from '@/hooks/common/createStylesHook';
+import type { TemplateFields } from '@/hooks/problems/useTemplateFields';
 import { getInputColors } from '@/theme/inputColors';
 import { sizes, spacing } from '@/theme/metrics';
 import { FIGURE_FONT_SIZE, MAX_FONT_SCALES } from '@/theme/typography';
-import type { Field } from '@/types/forms';
 import { parseWholeNumber } from '@/utils/validation/fieldRules';
 
 import { Chip } from './Chip';
@@ -23,7 +23,8 @@ import { FormField } from './FormField';
 const DIGIT_WIDTH = 0.6 * FIGURE_FONT_SIZE;
 const MAX_VISIBLE_DIGITS = 4;
 
-export function MinutesField({ value: text, error, onChange }: Field<string>): ReactElement {
+export function MinutesField(props: TemplateFields['minutes']): ReactElement {
+  const { value: text, error, onChange, onFocus } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const { fontScale, isStacked } = useLayoutMode();
@@ -51,6 +52,7 @@ export function MinutesField({ value: text, error, onChange }: Field<string>): R
               aria-label="Minutes lost"
               value={text}
               onChangeText={onChange}
+              onFocus={onFocus}
               inputMode="numeric"
               returnKeyType="done"
               selectTextOnFocus

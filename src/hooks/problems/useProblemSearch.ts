@@ -11,6 +11,7 @@ import { findJoinedMatch, type ProblemCatalog } from '@/utils/problems/typedTitl
 export interface ProblemSearch {
   /** Undefined until the user starts to type. */
   catalog: ProblemCatalog | undefined;
+  isLoading: boolean;
   isError: boolean;
   /** Starts reading the catalog ahead of the first keystroke, or again after an error. */
   loadCatalog: () => void;
@@ -44,6 +45,7 @@ function searchCatalog(
 export function useProblemSearch(choice: ProblemChoice): ProblemSearch {
   const {
     data: catalog,
+    isLoading,
     isError,
     refetch,
   } = useFormQuery({
@@ -54,6 +56,7 @@ export function useProblemSearch(choice: ProblemChoice): ProblemSearch {
   });
   return {
     catalog,
+    isLoading,
     isError,
     loadCatalog: () => void (catalog ?? refetch({ cancelRefetch: false })),
     ...searchCatalog(catalog, choice),

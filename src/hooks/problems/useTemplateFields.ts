@@ -19,7 +19,7 @@ export interface TemplateFields {
     recentProblems: TemplateFormData['recentProblems'];
   };
   category: Field<CategoryReference> & { categories: Category[] };
-  minutes: Field<string>;
+  minutes: Field<string> & { onFocus: () => void };
   severity: Field<number>;
   context: Field<string> & { problemId: string | undefined };
 }
@@ -53,6 +53,13 @@ export function useTemplateFields<Values extends TemplateValues>(
     search.matches[0]?.problem.categoryId ?? data.lastCategoryId,
   );
 
+  const minutesText = minutes.value ?? defaults.minutes;
+
+  /** A default that arrived after the focus would drop the selection, and typing would append to it. */
+  function keepMinutesWhileLoading(): void {
+    if (search.isLoading) minutes.onChange(minutesText);
+  }
+
   const fields: TemplateFields = {
     problem: { ...problem, search, recentProblems: data.recentProblems },
     category: {
@@ -60,14 +67,14 @@ export function useTemplateFields<Values extends TemplateValues>(
       value: category.value ?? defaults.category,
       categories: data.categories,
     },
-    minutes: { ...minutes, value: minutes.value ?? defaults.minutes },
+    minutes: { ...minutes, value: minutesText, onFocus: keepMinutesWhileLoading },
     severity: { ...severity, value: severity.value ?? defaults.severity },
     context: { ...context, problemId: search.problem?.id },
   };
 
   /** The values on screen at Save stay, instead of following the problem that the answer names. */
   function keepAnswer(choice: ProblemChoice): void {
-    minutes.onChange(fields.minutes.value);
+    minutes.onChange(minutesText);
     severity.onChange(fields.severity.value);
     problem.onChange(choice);
   }
@@ -86,7 +93,7 @@ export function useTemplateFields<Values extends TemplateValues>(
     buildInput: async (reference) => ({
       problem: reference,
       category: await getCategory(reference),
-      minutes: parseMinutes(fields.minutes.value) ?? Number.NaN,
+      minutes: parseMinutes(minutesText) ?? Number.NaN,
       severity: fields.severity.value,
       context: context.value,
     }),
