@@ -1,4 +1,5 @@
 import type { Alias, Problem } from '@/types/model';
+import { groupBy } from '@/utils/common/groupBy';
 
 import { findSimilarTerms, insertTerm, type Term, type TermIndex } from './termIndex';
 import { getStem, isComplaint, tokenizeText } from './tokenize';
@@ -42,12 +43,12 @@ export function* indexProblems<Item extends TitledProblem>(
   const terms = { stem: new Map(), typo: new Map(), trigram: new Map(), initial: new Map() };
   const texts: ProblemIndex<Item>['texts'] = [];
   const termsByToken = new Map<string, Term>();
-  const aliasesById = new Map(problems.map(({ id }) => [id, [] as string[]]));
-  for (const { problemId, title } of aliases) aliasesById.get(problemId)?.push(title);
+  const aliasesById = groupBy(aliases, ({ problemId }) => problemId);
 
   for (const problem of problems) {
     const titleIndex = texts.length;
-    for (const alias of [null, ...aliasesById.get(problem.id)!]) {
+    const aliasTitles = aliasesById.get(problem.id)?.map(({ title }) => title) ?? [];
+    for (const alias of [null, ...aliasTitles]) {
       const text = { problem, alias, subjectCount: 0, complaintCount: 0 };
       tokenizeText(alias ?? problem.title).forEach((token) => {
         if (!termsByToken.has(token)) termsByToken.set(token, insertTerm(terms, token));
