@@ -1,7 +1,7 @@
 import type { Occurrence, Solution, Timestamp } from './model';
 
 /** The latest solution of a solved problem that has not been reopened. */
-export interface CurrentSolution extends Omit<Solution, 'note'> {
+export interface CurrentSolution extends Omit<Solution, 'note' | 'reopenedAt'> {
   problemTitle: string;
   firstOccurredAt: Timestamp | null;
 }

@@ -7,7 +7,7 @@ import type { SqlConnection } from './connection';
 
 const SELECT_CURRENT_SOLUTIONS = `
   SELECT solutions.id, problems.id AS problemId, problems.title AS problemTitle, intervention,
-    solved_at AS solvedAt, reopened_at AS reopenedAt,
+    solved_at AS solvedAt,
     (SELECT min(occurred_at) ${OWN_OCCURRENCES}) AS firstOccurredAt
   FROM problems CROSS JOIN solutions ON solutions.rowid = (
     SELECT rowid FROM solutions WHERE problem_id = problems.id AND reopened_at IS NULL

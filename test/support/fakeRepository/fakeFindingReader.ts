@@ -26,7 +26,7 @@ export function createFakeFindingReader(data: Dataset): FindingReader {
         .sort(compareLatestFirst);
       return activeSolutions
         .filter((solution) => solution === filterByProblem(activeSolutions, solution.problemId)[0])
-        .map(({ note: _note, ...solution }) => ({
+        .map(({ note: _note, reopenedAt: _reopenedAt, ...solution }) => ({
           ...solution,
           problemTitle: solvedTitles.get(solution.problemId)!,
           firstOccurredAt: (groups.get(solution.problemId) ?? []).reduce<string | null>(
